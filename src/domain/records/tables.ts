@@ -1,0 +1,31 @@
+import type { z } from 'zod';
+
+import { dayNoteSchema } from '../diary/dayNote';
+import { goalSchema } from '../diary/goals';
+import { logEntrySchema } from '../diary/logEntry';
+import { favoriteSchema, foodDataSchema } from '../food/food';
+import { lipidResultSchema } from '../health/lipidResult';
+import { weightEntrySchema } from '../health/weightEntry';
+import { profileFieldSchema } from '../profile';
+import type { Identified } from './identified';
+
+/** Everything that a user creates. A table listed here is stored, synced and backed up. */
+export const TABLE_SCHEMAS = {
+  dayNotes: dayNoteSchema,
+  favorites: favoriteSchema,
+  foods: foodDataSchema,
+  goals: goalSchema,
+  lipidResults: lipidResultSchema,
+  logEntries: logEntrySchema,
+  profileFields: profileFieldSchema,
+  weightEntries: weightEntrySchema,
+};
+
+export type TableName = keyof typeof TABLE_SCHEMAS;
+export type RecordData<Table extends TableName> = z.infer<(typeof TABLE_SCHEMAS)[Table]>;
+export type StoredRecord<Table extends TableName> = Identified<RecordData<Table>>;
+
+/** A write of one record. `data: null` deletes it. */
+export type RecordChange = {
+  [Table in TableName]: { table: Table; id: string; data: RecordData<Table> | null };
+}[TableName];
