@@ -1,0 +1,36 @@
+import type { Day, DayRange } from '@/domain/days';
+import type { EntryContent, LogEntry } from '@/domain/diary/logEntry';
+import type { Meal } from '@/domain/diary/meals';
+import type { RecordChange } from '@/domain/records/tables';
+import type { SqlReader } from '@/sql/connection';
+
+import { listRecordsInRange } from './recordQueries';
+import type { Transaction } from './userDatabase';
+
+export type NewLogEntry = EntryContent & { date: Day; meal: Meal };
+
+function getSortKey({ date, createdAt, id }: LogEntry): string {
+  return date + createdAt + id;
+}
+
+/** Returns the entries in `range`, ordered by date and then by when they were logged. */
+export async function listLogEntries(reader: SqlReader, range: DayRange): Promise<LogEntry[]> {
+  const entries = await listRecordsInRange(reader, 'logEntries', range);
+  return entries.sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}
+
+/** Logs `entries` under new ids. Returns the changes that undo this. */
+export function addLogEntries(
+  transaction: Transaction,
+  entries: readonly NewLogEntry[],
+): Promise<RecordChange[]> {
+  const nowMs = transaction.getCurrentTime().getTime();
+  return transaction.applyChanges(
+    entries.map((entry, index) => ({
+      table: 'logEntries',
+      id: transaction.createId(),
+      // One millisecond apart, so that entries logged together keep their order.
+      data: { ...entry, createdAt: new Date(nowMs + index).toISOString() },
+    })),
+  );
+}

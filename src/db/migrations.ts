@@ -1,0 +1,56 @@
+import type { QueuedConnection } from '@/sql/queuedConnection';
+
+/** Migration N is at index N - 1. A released migration is never edited; append a new one. */
+const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE records (
+    table_name TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    date TEXT, -- copy of data.date, for range queries
+    data TEXT, -- JSON; NULL marks a tombstone
+    PRIMARY KEY (table_name, id)
+  );
+  CREATE INDEX records_by_date ON records (table_name, date) WHERE data IS NOT NULL;
+
+  -- Each change replaces the record's row and takes a new id, so an id identifies one version.
+  CREATE TABLE sync_queue (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    table_name TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    op TEXT NOT NULL CHECK (op IN ('upsert', 'delete')),
+    queued_at TEXT NOT NULL,
+    UNIQUE (table_name, record_id)
+  );
+
+  CREATE TABLE recent_views (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    food_id TEXT NOT NULL UNIQUE,
+    viewed_at TEXT NOT NULL,
+    food TEXT NOT NULL
+  );
+  `,
+];
+
+export class NewerDatabaseError extends Error {
+  constructor(version: number, supportedVersion: number) {
+    super(`Database schema version ${version} is newer than supported ${supportedVersion}`);
+  }
+}
+
+/** Applies each pending migration in its own transaction. A newer database is left untouched. */
+export async function migrateDatabase(
+  queue: QueuedConnection,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  const [row] = await queue.selectRows<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) throw new NewerDatabaseError(version, migrations.length);
+
+  for (const [index, sql] of migrations.entries()) {
+    if (index < version) continue;
+    await queue.runTransaction((connection) =>
+      connection.runScript(`${sql}; PRAGMA user_version = ${index + 1};`),
+    );
+  }
+}
