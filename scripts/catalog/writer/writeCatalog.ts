@@ -1,0 +1,93 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import Database from 'better-sqlite3';
+
+import type { CatalogInfo } from '@/catalog/catalog';
+import { FORMAT_VERSION, type CatalogMetadata } from '@/catalog/format/metadata';
+import type { TermUsage } from '@/catalog/format/postingCodec';
+import { splitStems } from '@/domain/search/words';
+
+import type { SourceFood } from '../sourceFood';
+import { writeFoodTables } from './foodTables';
+import { writeIndexTables } from './indexTables';
+import { CREATE_DATA_TABLES, CREATE_INDEXES, CREATE_METADATA_TABLE } from './schema';
+import { stageFood, STORED_NUTRIENT_KEYS, type StagedFood } from './stagedFood';
+
+const VERSION_HASH_LENGTH = 16;
+
+function getStaticScore(food: StagedFood): number {
+  return (food.brand === null ? 100 : 0) + (food.hasCholesterol ? 20 : 0);
+}
+
+function getTerms(food: StagedFood): Map<string, TermUsage> {
+  const stems = splitStems([food.name, food.brand ?? '', ...food.aliases].join(' '));
+  return new Map(stems.map((stem) => [stem, { role: 'modifier', weight: 1 / stems.length }]));
+}
+
+function countValues<Value>(values: readonly Value[]): Map<Value, number> {
+  const counts = new Map<Value, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return counts;
+}
+
+async function writeDatabase(
+  database: Database.Database,
+  foods: StagedFood[],
+): Promise<CatalogInfo> {
+  foods.sort(
+    (left, right) =>
+      getStaticScore(right) - getStaticScore(left) || right.popularity - left.popularity,
+  );
+  database.transaction(() => {
+    database.exec(CREATE_DATA_TABLES);
+    writeFoodTables(database, foods);
+    writeIndexTables(database, foods, getTerms);
+    database.exec(CREATE_INDEXES);
+  })();
+  database.exec('VACUUM');
+
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(database.name), hash);
+  const metadata: CatalogMetadata = {
+    info: {
+      version: `${FORMAT_VERSION}-${hash.digest('hex').slice(0, VERSION_HASH_LENGTH)}`,
+      foodCount: foods.length,
+      barcodeCount: foods.filter((food) => food.barcode !== null).length,
+      sources: Object.fromEntries(countValues(foods.map((food) => food.sourceName))),
+    },
+    nutrientKeys: STORED_NUTRIENT_KEYS,
+    staticScoreRuns: [...countValues(foods.map(getStaticScore))],
+  };
+  // Created after VACUUM so that it occupies the final pages, where any truncation damages it.
+  database.exec(CREATE_METADATA_TABLE);
+  database
+    .prepare('INSERT INTO catalog_metadata VALUES (?, ?)')
+    .run(FORMAT_VERSION, JSON.stringify(metadata));
+  return metadata.info;
+}
+
+/** Writes a catalogue of `foods`. `outputPath` is replaced atomically, and only on success. */
+export async function writeCatalog(
+  foods: Iterable<SourceFood> | AsyncIterable<SourceFood>,
+  outputPath: string,
+): Promise<CatalogInfo> {
+  const stagedFoods: StagedFood[] = [];
+  for await (const food of foods) stagedFoods.push(stageFood(food));
+
+  await mkdir(path.dirname(outputPath), { recursive: true });
+  const temporaryPath = `${outputPath}.${process.pid}.tmp`;
+  const database = new Database(temporaryPath);
+  try {
+    const info = await writeDatabase(database, stagedFoods);
+    database.close();
+    await rename(temporaryPath, outputPath);
+    return info;
+  } finally {
+    database.close();
+    await rm(temporaryPath, { force: true });
+  }
+}

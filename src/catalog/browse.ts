@@ -1,0 +1,29 @@
+import type { FoodCategory } from '@/domain/food/categories';
+
+import type { FoodPage, Subcategory } from './catalog';
+import type { CatalogFile } from './catalogFile';
+import { getSubcategoryTerm } from './format/metadata';
+import { readPage } from './search/paging';
+
+export function listSubcategories(file: CatalogFile): Promise<Subcategory[]> {
+  return file.reader.selectRows<Subcategory>(
+    `SELECT category, name, food_count AS foodCount FROM catalog_subcategories
+     ORDER BY category, name COLLATE NOCASE`,
+  );
+}
+
+/** Returns the foods of a subcategory in descending static score order. */
+export async function browseFoods(
+  file: CatalogFile,
+  category: FoodCategory,
+  subcategory: string,
+  cursor?: string,
+): Promise<FoodPage> {
+  const [row] = await file.reader.selectRows<{ id: number }>(
+    'SELECT id FROM catalog_subcategories WHERE category = ? AND name = ?',
+    [category, subcategory],
+  );
+  if (!row) return { foods: [], nextCursor: null };
+  const term = getSubcategoryTerm(row.id);
+  return readPage(file, [[{ firstTerm: term, lastTerm: term, scoresByUsage: [] }]], cursor);
+}

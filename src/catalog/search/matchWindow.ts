@@ -1,0 +1,43 @@
+import type { CatalogFile } from '../catalogFile';
+import { FOODS_PER_BLOCK } from '../format/postingCodec';
+import { intersectPostings } from './intersectPostings';
+import { selectPostings, type Clause } from './postingQueries';
+
+/** Each step is one query. Reading stops after the first step that reaches its match count. */
+const READ_STEPS = [
+  { blockLimit: 1, sufficientMatchCount: 25 },
+  { blockLimit: 6, sufficientMatchCount: 25 },
+  { blockLimit: 1000, sufficientMatchCount: 0 },
+];
+
+/** The matches in a run of consecutive blocks, which are ranked against each other. */
+export interface MatchWindow {
+  /** Best first. */
+  foodNumbers: number[];
+  /** The first block of the following window; null after the last window. */
+  nextBlock: number | null;
+}
+
+/** Blocks are in descending static score order, so the first window has the likeliest foods. */
+export async function readMatchWindow(
+  file: CatalogFile,
+  clauses: readonly Clause[],
+  firstBlock: number,
+): Promise<MatchWindow> {
+  const matches: { foodNumber: number; score: number }[] = [];
+  let nextBlock: number | null = firstBlock;
+  for (const { blockLimit, sufficientMatchCount } of READ_STEPS) {
+    const blocks = await selectPostings(file.reader, clauses, nextBlock, blockLimit);
+    for (const { block, listsByClause } of blocks) {
+      intersectPostings(listsByClause).forEach((score, offset) => {
+        const foodNumber = block * FOODS_PER_BLOCK + offset;
+        matches.push({ foodNumber, score: score + (file.staticScores[foodNumber] ?? 0) });
+      });
+      nextBlock = block + 1;
+    }
+    if (blocks.length < blockLimit) nextBlock = null;
+    if (nextBlock === null || matches.length >= sufficientMatchCount) break;
+  }
+  matches.sort((left, right) => right.score - left.score || left.foodNumber - right.foodNumber);
+  return { foodNumbers: matches.map(({ foodNumber }) => foodNumber), nextBlock };
+}

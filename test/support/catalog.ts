@@ -1,0 +1,41 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { openCatalog } from '@/catalog/openCatalog';
+
+import { writeCatalog } from '../../scripts/catalog/writer/writeCatalog';
+import { openNodeConnection } from '../../scripts/sqlite/nodeConnection';
+
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'lipidary-catalog-'));
+process.on('exit', () => rmSync(temporaryDirectory, { recursive: true, force: true }));
+let catalogCount = 0;
+
+function createCatalogPath() {
+  catalogCount += 1;
+  return path.join(temporaryDirectory, `${catalogCount}.db`);
+}
+
+function createSourceFood({
+  sourceName = 'sr28',
+  subcategory = 'Other',
+  aliases = [],
+  popularity = 0,
+  ...food
+}) {
+  return { food, sourceName, subcategory, aliases, popularity };
+}
+
+/**
+ * Writes a real catalogue file and returns its path. Each of `foods` is a `Food` that may also
+ * have `sourceName`, `subcategory`, `aliases` and `popularity`.
+ */
+export async function writeTestCatalog(foods, outputPath = createCatalogPath()) {
+  await writeCatalog(foods.map(createSourceFood), outputPath);
+  return outputPath;
+}
+
+/** Writes and opens a real catalogue. Its foods have `source: 'bundled'`. */
+export async function openTestCatalog(foods) {
+  return openCatalog(openNodeConnection(await writeTestCatalog(foods), { readonly: true }));
+}
