@@ -1,0 +1,34 @@
+import type { FastifyBaseLogger, FastifyServerOptions } from 'fastify';
+
+export interface LogOptions {
+  level: string;
+  /** Defaults to stdout. */
+  stream?: { write(line: string): void };
+}
+
+/**
+ * Replaces the default serializers, which would log personal data: the client's IP address, the
+ * barcode in a URL, and the row values in a PostgreSQL error's `detail`.
+ */
+export function createLoggerOptions(options: LogOptions): FastifyServerOptions['logger'] {
+  return {
+    ...options,
+    serializers: {
+      req: (request) => ({ method: request.method, url: request.routeOptions.url }),
+      err: ({ name, message, code, stack = '' }) => ({ type: name, message, code, stack }),
+    },
+  };
+}
+
+/** Logs the failure of an external service, whose message may quote `sensitiveValues`. */
+export function logProviderError(
+  log: FastifyBaseLogger,
+  error: unknown,
+  sensitiveValues: readonly string[],
+): void {
+  const reason = sensitiveValues.reduce(
+    (text, value) => text.replaceAll(value, '[redacted]'),
+    String(error),
+  );
+  log.error({ reason }, 'provider call failed');
+}
