@@ -25,5 +25,6 @@ export async function browseFoods(
   );
   if (!row) return { foods: [], nextCursor: null };
   const term = getSubcategoryTerm(row.id);
-  return readPage(file, [[{ firstTerm: term, lastTerm: term, scoresByUsage: [] }]], cursor);
+  const range = { firstTerm: term, lastTerm: term, baseScore: 0, usageScores: [] };
+  return readPage(file, [{ ranges: [range], absentScore: null }], cursor);
 }

@@ -4,6 +4,7 @@ import { getSubcategoryTerm } from '@/catalog/format/metadata';
 import { encodePosting, FOODS_PER_BLOCK, type TermUsage } from '@/catalog/format/postingCodec';
 import { splitIntoBatches } from '@/sql/batches';
 
+import { createSpellingTableWriter } from './spellingTable';
 import type { StagedFood } from './stagedFood';
 
 const SUBCATEGORY_USAGE: TermUsage = { role: 'modifier', weight: 0 };
@@ -33,18 +34,22 @@ export function writeIndexTables(
   getTerms: (food: StagedFood) => Map<string, TermUsage>,
 ): void {
   const subcategoryIds = writeSubcategories(database, foods);
+  const spellingTable = createSpellingTableWriter(database);
   const insertBlock = database.prepare('INSERT INTO catalog_blocks VALUES (?)');
   const insertTerm = database.prepare('INSERT INTO catalog_terms VALUES (?, ?, ?)');
 
   splitIntoBatches(foods, FOODS_PER_BLOCK).forEach((blockFoods, block) => {
     const postingsByTerm = new Map<string, string>();
     blockFoods.forEach((food, offset) => {
+      const terms = getTerms(food);
+      spellingTable.countTerms(food, terms);
       const subcategoryTerm = getSubcategoryTerm(subcategoryIds.get(getSubcategoryKey(food)) ?? 0);
-      for (const [term, usage] of getTerms(food).set(subcategoryTerm, SUBCATEGORY_USAGE)) {
+      for (const [term, usage] of terms.set(subcategoryTerm, SUBCATEGORY_USAGE)) {
         postingsByTerm.set(term, (postingsByTerm.get(term) ?? '') + encodePosting(offset, usage));
       }
     });
     insertBlock.run(block);
     for (const [term, postings] of postingsByTerm) insertTerm.run(block, term, postings);
   });
+  spellingTable.writeTable();
 }

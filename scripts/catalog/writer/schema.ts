@@ -31,6 +31,11 @@ export const CREATE_DATA_TABLES = `
     postings TEXT NOT NULL,
     PRIMARY KEY (block, term)
   ) WITHOUT ROWID;
+  CREATE TABLE catalog_spellings (
+    term TEXT PRIMARY KEY,
+    frequency INTEGER NOT NULL,
+    letter_mask INTEGER NOT NULL
+  ) WITHOUT ROWID;
 `;
 
 export const CREATE_INDEXES = `

@@ -8,44 +8,32 @@ import Database from 'better-sqlite3';
 
 import type { CatalogInfo } from '@/catalog/catalog';
 import { FORMAT_VERSION, type CatalogMetadata } from '@/catalog/format/metadata';
-import type { TermUsage } from '@/catalog/format/postingCodec';
-import { splitStems } from '@/domain/search/words';
 
 import type { SourceFood } from '../sourceFood';
+import { countValues } from './counter';
 import { writeFoodTables } from './foodTables';
 import { writeIndexTables } from './indexTables';
+import { getFoodTerms } from './ranking/foodTerms';
+import { rankFoods } from './ranking/staticScores';
+import { buildSynonymRules } from './ranking/synonyms';
+import { buildVocabulary } from './ranking/vocabulary';
 import { CREATE_DATA_TABLES, CREATE_INDEXES, CREATE_METADATA_TABLE } from './schema';
 import { stageFood, STORED_NUTRIENT_KEYS, type StagedFood } from './stagedFood';
 
 const VERSION_HASH_LENGTH = 16;
 
-function getStaticScore(food: StagedFood): number {
-  return (food.brand === null ? 100 : 0) + (food.hasCholesterol ? 20 : 0);
-}
-
-function getTerms(food: StagedFood): Map<string, TermUsage> {
-  const stems = splitStems([food.name, food.brand ?? '', ...food.aliases].join(' '));
-  return new Map(stems.map((stem) => [stem, { role: 'modifier', weight: 1 / stems.length }]));
-}
-
-function countValues<Value>(values: readonly Value[]): Map<Value, number> {
-  const counts = new Map<Value, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return counts;
-}
-
 async function writeDatabase(
   database: Database.Database,
-  foods: StagedFood[],
+  stagedFoods: readonly StagedFood[],
 ): Promise<CatalogInfo> {
-  foods.sort(
-    (left, right) =>
-      getStaticScore(right) - getStaticScore(left) || right.popularity - left.popularity,
-  );
+  const vocabulary = buildVocabulary(stagedFoods);
+  const synonymRules = buildSynonymRules(vocabulary);
+  const rankedFoods = rankFoods(stagedFoods, vocabulary);
+  const foods = rankedFoods.map(({ food }) => food);
   database.transaction(() => {
     database.exec(CREATE_DATA_TABLES);
     writeFoodTables(database, foods);
-    writeIndexTables(database, foods, getTerms);
+    writeIndexTables(database, foods, (food) => getFoodTerms(food, vocabulary, synonymRules));
     database.exec(CREATE_INDEXES);
   })();
   database.exec('VACUUM');
@@ -60,7 +48,7 @@ async function writeDatabase(
       sources: Object.fromEntries(countValues(foods.map((food) => food.sourceName))),
     },
     nutrientKeys: STORED_NUTRIENT_KEYS,
-    staticScoreRuns: [...countValues(foods.map(getStaticScore))],
+    staticScoreRuns: [...countValues(rankedFoods.map(({ staticScore }) => staticScore))],
   };
   // Created after VACUUM so that it occupies the final pages, where any truncation damages it.
   database.exec(CREATE_METADATA_TABLE);

@@ -28,8 +28,8 @@ export async function readMatchWindow(
   let nextBlock: number | null = firstBlock;
   for (const { blockLimit, sufficientMatchCount } of READ_STEPS) {
     const blocks = await selectPostings(file.reader, clauses, nextBlock, blockLimit);
-    for (const { block, listsByClause } of blocks) {
-      intersectPostings(listsByClause).forEach((score, offset) => {
+    for (const { block, clausePostings } of blocks) {
+      intersectPostings(clausePostings).forEach((score, offset) => {
         const foodNumber = block * FOODS_PER_BLOCK + offset;
         matches.push({ foodNumber, score: score + (file.staticScores[foodNumber] ?? 0) });
       });

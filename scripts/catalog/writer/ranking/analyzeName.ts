@@ -1,0 +1,119 @@
+import type { TermRole } from '@/catalog/format/postingCodec';
+import { splitStems } from '@/domain/search/words';
+
+import {
+  ANIMAL_STEMS,
+  CLASSIFIER_PATTERN,
+  DEFAULT_FORM_PATTERN,
+  MINOR_STEMS,
+  NEGATION_STEMS,
+  NEUTRAL_STEMS,
+  PART_STEMS,
+  PREPOSITION_STEMS,
+  STATE_STEMS,
+} from './wordClasses';
+
+/** How much a word narrows what the food is. A query should account for most of a name's total. */
+export const SIGNIFICANCE = { none: 0, state: 0.05, minor: 0.25, ordinary: 1, head: 1.5 };
+
+const PARENTHESES_PATTERN = /\(([^)]*)\)/g;
+
+export interface NameWord {
+  stem: string;
+  role: TermRole;
+  significance: number;
+  /** Whether the word follows "or", so that it can replace the preceding word. */
+  isAlternative: boolean;
+}
+
+export interface NameAnalysis {
+  /** One entry per distinct stem, in name order. */
+  words: NameWord[];
+  totalSignificance: number;
+  /** The parenthesized parts of the name. */
+  remarks: string[];
+}
+
+function getSignificance(stem: string, isNegated: boolean): number {
+  if (NEUTRAL_STEMS.has(stem)) return SIGNIFICANCE.none;
+  if (STATE_STEMS.has(stem)) return SIGNIFICANCE.state;
+  const isMinor = isNegated || MINOR_STEMS.has(stem) || /^\d/.test(stem);
+  return isMinor ? SIGNIFICANCE.minor : SIGNIFICANCE.ordinary;
+}
+
+function analyzeSegment(segment: string, brandStems: ReadonlySet<string>): NameWord[] {
+  const defaultFormStems = splitStems(DEFAULT_FORM_PATTERN.exec(segment)?.[0] ?? '');
+  const stems = splitStems(segment.replaceAll(' / ', ' or '));
+  const negationIndex = stems.findIndex((stem) => NEGATION_STEMS.has(stem) || stem === 'ns');
+  return stems.map((stem, index) => {
+    const isNegated = negationIndex >= 0 && index >= negationIndex;
+    const isIgnored = defaultFormStems.includes(stem) || brandStems.has(stem);
+    return {
+      stem,
+      role: isNegated && index > negationIndex ? 'incidental' : 'modifier',
+      significance: isIgnored ? SIGNIFICANCE.none : getSignificance(stem, isNegated),
+      isAlternative: stems[index - 1] === 'or',
+    };
+  });
+}
+
+/** Returns the final noun of the segment's leading phrase, and the noun that it stands for. */
+function findHeadWords(segment: readonly NameWord[]): NameWord[] {
+  const phraseEnd = segment.findIndex(
+    ({ stem }, index) => index > 0 && (PREPOSITION_STEMS.has(stem) || NEGATION_STEMS.has(stem)),
+  );
+  const nouns = segment
+    .slice(0, phraseEnd < 0 ? undefined : phraseEnd)
+    .filter((word) => word.significance === SIGNIFICANCE.ordinary);
+  const lastNoun = nouns.at(-1);
+  return nouns.slice(
+    lastNoun && (lastNoun.isAlternative || PART_STEMS.has(lastNoun.stem)) ? -2 : -1,
+  );
+}
+
+function markHeadWords(segments: readonly NameWord[][]): void {
+  const headWords = segments.map(findHeadWords).find((words) => words.length > 0) ?? [];
+  for (const word of headWords) {
+    word.role = 'head';
+    if (!PART_STEMS.has(word.stem)) word.significance = SIGNIFICANCE.head;
+  }
+  if (!headWords.some(({ stem }) => ANIMAL_STEMS.has(stem))) return;
+  for (const word of segments.flat()) {
+    if (word.role === 'modifier' && PART_STEMS.has(word.stem)) word.role = 'head';
+  }
+}
+
+function keepMostSignificant(words: readonly NameWord[]): NameWord[] {
+  const wordsByStem = new Map<string, NameWord>();
+  for (const word of words) {
+    const previousSignificance = wordsByStem.get(word.stem)?.significance ?? -1;
+    if (word.significance > previousSignificance) wordsByStem.set(word.stem, word);
+  }
+  return [...wordsByStem.values()];
+}
+
+/** Classifies the words of a USDA name ("Milk, chocolate") or a label name ("Chocolate Milk"). */
+export function analyzeName(name: string, brandStems: ReadonlySet<string>): NameAnalysis {
+  const texts = name
+    .replace(PARENTHESES_PATTERN, ' ')
+    .split(/[,;]/)
+    .map((text) => text.trim());
+  const segments = texts.map((text) => analyzeSegment(text, brandStems));
+  if (segments.length > 1 && CLASSIFIER_PATTERN.test(texts[0] ?? '')) {
+    for (const word of segments[0] ?? []) {
+      word.role = 'head';
+      word.significance = Math.min(word.significance, SIGNIFICANCE.state);
+    }
+  }
+  markHeadWords(segments);
+
+  const words = keepMostSignificant(segments.flat());
+  return {
+    words,
+    totalSignificance: words.reduce(
+      (sum, word) => sum + (word.isAlternative ? 0 : word.significance),
+      0,
+    ),
+    remarks: [...name.matchAll(PARENTHESES_PATTERN)].map(([, remark = '']) => remark),
+  };
+}

@@ -1,0 +1,52 @@
+import { splitStems } from '@/domain/search/words';
+
+function createStemSet(words: string): ReadonlySet<string> {
+  return new Set(splitStems(words));
+}
+
+/** Leading segments of USDA names that classify a food and that people omit: "Fish, salmon". */
+export const CLASSIFIER_PATTERN =
+  /^(fish|crustaceans|mollusks|nuts|seeds|spices|melons|squash|snacks?|candies|game meat|(alcoholic |carbonated )?beverages?|soft drink|cereals?( ready-to-eat)?|fast foods?|restaurant|leavening agents|frozen novelties|desserts)$/i;
+
+/** USDA phrases that describe the default form of a food, or a distinction that people ignore. */
+export const DEFAULT_FORM_PATTERN =
+  /\b(ns as to .*|no added fat|(without|no) (added )?salt( added)?|trimmed to .*|separable lean and fat|composite of .*|broilers? or fryers|all (grades|classes|types|areas|(commercial )?varieties)|variety meats and by-products|mixed species|year round average|mature seeds|(with|without) added (vitamin|ascorbic).*|prepared with (tap )?water|with (skin|peel)$|flesh and skin|ready-to-(eat|serve|drink|bake or -fry)|solids and liquids?|drained solids|regular pack|commercially prepared|(dry|moist) heat|salad or cooking|excluding honey roasted|^ ?100%$)/i;
+
+/** Words that do not distinguish a food from its plain form. */
+export const NEUTRAL_STEMS = createStemSet(`
+  a an and or of the with in on from for to as made nfs fresh plain regular fluid drained enriched
+  domestic domesticated choice select commercial prepared type style original classic generic
+  common table includes oz
+`);
+
+/** The two states in which a plain food is logged. */
+export const STATE_STEMS = createStemSet('raw cooked');
+
+/** Words that narrow a food only slightly. */
+export const MINOR_STEMS = createStemSet(`
+  whole boiled baked roasted broiled grilled steamed brewed ripe boneless skinless meat only eaten
+  lean salted unsalted unsweetened bottled hot sliced flavor flavored natural premium
+`);
+
+/** Words that end the noun phrase: "Tuna in oil". */
+export const PREPOSITION_STEMS = createStemSet('with in on from for made');
+
+export const NEGATION_STEMS = createStemSet('no not without excluding except');
+
+/** Parts of an animal or plant. "Chicken breast" is both a breast and chicken. */
+export const PART_STEMS = createStemSet(`
+  breast thigh wing leg drumstick chop steak fillet loin sirloin tenderloin rib brisket liver
+  kidney bacon ham nut seed kernel root fruit
+`);
+
+/** USDA lists the cuts of these animals in later segments: "Pork, cured, bacon". */
+export const ANIMAL_STEMS = createStemSet('beef pork lamb veal chicken turkey');
+
+/** Marks generic foods that few adults log. */
+export const SPECIALIST_PATTERN =
+  /\b(baby ?food|baby toddler|infant|toddler|human|industrial|commodity|school|as ingredient|for use (in|on|with)|topping from|imported|imitation|substitute|meatless|unprepared|not reconstituted|undiluted|dry mix|dehydrated|separable fat|mechanically|giblets|(skin|fat) only|alaska native|navajo|apache|hopi|indians|shoshone|puerto rican)\b/i;
+
+/** Parts of a company's name that people do not type. */
+export const CORPORATE_STEMS = createStemSet(`
+  inc incorporated llc ltd limited co company corp corporation lp the and of
+`);

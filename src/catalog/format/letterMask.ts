@@ -1,0 +1,8 @@
+const FIRST_LETTER_CODE = 'a'.charCodeAt(0);
+
+/** Returns a bit set of the letters in `word`, which contains only `a` to `z`. */
+export function getLetterMask(word: string): number {
+  let mask = 0;
+  for (const letter of word) mask |= 1 << (letter.charCodeAt(0) - FIRST_LETTER_CODE);
+  return mask;
+}

@@ -1,0 +1,116 @@
+import { listPrefixDistances } from '@/domain/search/editDistance';
+import type { QueryWord } from '@/domain/search/query';
+import { formatPlaceholderRows } from '@/sql/batches';
+import type { SqlReader } from '@/sql/connection';
+
+import { getLetterMask } from '../format/letterMask';
+import { getPrefixUpperBound } from './postingQueries';
+
+const CORRECTABLE_PATTERN = /^[a-z]{4,20}$/;
+const MAX_CORRECTED_WORD_COUNT = 3;
+const MAX_CANDIDATE_COUNT = 30;
+
+/** A word this frequent is spelled correctly. One use in a generic name is sufficient. */
+const TRUSTED_FREQUENCY = 200;
+/** A rarer word may be a misspelling on a label, but a short one is more often a product name. */
+const MIN_RARE_WORD_LENGTH = 6;
+const MIN_FREQUENCY_RATIO = 30;
+
+/** In units of edit distance. */
+const INCOMPLETE_WORD_COST = 0.6;
+const FREQUENCY_DISCOUNT_PER_DECADE = 0.2;
+
+/** Initial letters that are confused because they can sound alike. Others are assumed correct. */
+const SIMILAR_INITIALS: Record<string, string> = { k: 'c', s: 'c', j: 'g', e: 'a', a: 'o', h: 'j' };
+
+interface SuspectWord extends QueryWord {
+  /** The highest frequency among the terms that the word matches as typed. */
+  frequency: number;
+}
+
+interface Candidate {
+  term: string;
+  frequency: number;
+}
+
+async function findSuspectWords(
+  reader: SqlReader,
+  words: readonly QueryWord[],
+): Promise<SuspectWord[]> {
+  if (words.length === 0) return [];
+  const bounds = words.map(({ stem, text }) => [stem, text, getPrefixUpperBound(text)]);
+  const rows = await reader.selectRows<{ frequency: number | null }>(
+    `SELECT (
+       SELECT max(frequency) FROM catalog_spellings WHERE term = column1 OR term BETWEEN column2 AND column3
+     ) AS frequency FROM (VALUES ${formatPlaceholderRows(bounds)})`,
+    bounds.flat(),
+  );
+  return words
+    .map((word, index) => ({ ...word, frequency: rows[index]?.frequency ?? 0 }))
+    .filter(
+      ({ text, frequency }) =>
+        frequency < (text.length < MIN_RARE_WORD_LENGTH ? 1 : TRUSTED_FREQUENCY),
+    );
+}
+
+/**
+ * Selects terms that lack at most one of the word's letters; `mask & (mask - 1)` clears one bit.
+ * Terms that also add at most one letter come first.
+ */
+function selectCandidates(
+  reader: SqlReader,
+  { stem, frequency }: SuspectWord,
+): Promise<Candidate[]> {
+  const initial = stem.charAt(0);
+  const mask = getLetterMask(stem);
+  const missingLetters = `(${mask} & ~letter_mask)`;
+  const addedLetters = `(letter_mask & ~${mask})`;
+  return reader.selectRows<Candidate>(
+    `SELECT term, frequency FROM json_each(?) AS initial
+     CROSS JOIN catalog_spellings ON term BETWEEN initial.value AND initial.value || '~'
+     WHERE ${missingLetters} & (${missingLetters} - 1) = 0 AND frequency > ? AND length(term) >= ?
+     ORDER BY (${missingLetters} > 0) + (${addedLetters} & (${addedLetters} - 1) > 0), frequency DESC
+     LIMIT ${MAX_CANDIDATE_COUNT}`,
+    [
+      JSON.stringify([initial, ...(SIMILAR_INITIALS[initial] ?? '')]),
+      Math.max(frequency * MIN_FREQUENCY_RATIO, 9),
+      stem.length - 2,
+    ],
+  );
+}
+
+function getMaxDistance({ text, frequency }: SuspectWord): number {
+  if (frequency > 0 || text.length < 6) return 1;
+  return text.length < 8 ? 1.5 : 2;
+}
+
+/** Returns Infinity if `candidate` is too different to be what was meant. */
+function getCorrectionCost(word: SuspectWord, { term, frequency }: Candidate): number {
+  const maxDistance = getMaxDistance(word);
+  const distances = listPrefixDistances(word.stem, term);
+  const wholeWordDistance = distances[term.length] ?? Infinity;
+  const prefixDistance = word.frequency === 0 ? Math.min(...distances) : Infinity;
+  const cost = Math.min(
+    wholeWordDistance <= maxDistance ? wholeWordDistance : Infinity,
+    prefixDistance <= 1 ? prefixDistance + INCOMPLETE_WORD_COST : Infinity,
+  );
+  return cost - FREQUENCY_DISCOUNT_PER_DECADE * Math.log10(frequency);
+}
+
+/** Returns the likeliest index term for each misspelled word, keyed by the word's stem. */
+export async function findCorrections(
+  reader: SqlReader,
+  words: readonly QueryWord[],
+): Promise<Map<string, string>> {
+  const correctableWords = words.filter(({ text }) => CORRECTABLE_PATTERN.test(text));
+  const suspectWords = await findSuspectWords(reader, correctableWords);
+  const corrections = new Map<string, string>();
+  for (const word of suspectWords.slice(0, MAX_CORRECTED_WORD_COUNT)) {
+    const [best] = (await selectCandidates(reader, word))
+      .map((candidate) => ({ term: candidate.term, cost: getCorrectionCost(word, candidate) }))
+      .filter(({ cost }) => cost < Infinity)
+      .sort((left, right) => left.cost - right.cost);
+    if (best) corrections.set(word.stem, best.term);
+  }
+  return corrections;
+}
