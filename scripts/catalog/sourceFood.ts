@@ -1,6 +1,5 @@
 import type { Food } from '@/domain/food/food';
 
-/** Each name is also the prefix of its foods' ids, except that every product's id is `gtin:<barcode>`. */
 export type SourceName =
   'sr28' | 'fndds' | 'restaurantChains' | 'menuStat' | 'branded' | 'openFoodFacts';
 

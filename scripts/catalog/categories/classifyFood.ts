@@ -13,10 +13,6 @@ const KEYWORD_RULES = Object.entries(SUBCATEGORIES).flatMap(([name, [, keywords]
     : [],
 );
 
-export function getClassification(subcategory: SubcategoryName): Classification {
-  return { category: SUBCATEGORIES[subcategory][0], subcategory };
-}
-
 /** Returns the first subcategory, of `candidates` if given, that has a keyword in `text`. */
 export function matchSubcategory(
   text: string,
@@ -25,4 +21,10 @@ export function matchSubcategory(
   return KEYWORD_RULES.find(
     ({ name, pattern }) => (!candidates || candidates.includes(name)) && pattern.test(text),
   )?.name;
+}
+
+/** Without `candidates`, every subcategory is considered and the default is "Other foods". */
+export function classifyByName(name: string, candidates?: SubcategoryCandidates): Classification {
+  const subcategory = matchSubcategory(name, candidates) ?? candidates?.[0] ?? 'Other foods';
+  return { category: SUBCATEGORIES[subcategory][0], subcategory };
 }

@@ -1,16 +1,6 @@
-import { getClassification, matchSubcategory, type Classification } from './classifyFood';
+import { DISHES, DRINKS, FRUIT, VEGETABLES } from './candidateGroups';
+import { classifyByName, matchSubcategory, type Classification } from './classifyFood';
 import type { SubcategoryCandidates } from './subcategories';
-
-const DISHES: SubcategoryCandidates = [
-  'Ready meals',
-  'Pizza',
-  'Mexican dishes',
-  'Sandwiches and burgers',
-  'Pasta dishes',
-  'Stews and chili',
-  'Side dishes',
-  'Salads',
-];
 
 const CANDIDATES_BY_GROUP: Record<string, SubcategoryCandidates> = {
   '0100': [
@@ -37,39 +27,12 @@ const CANDIDATES_BY_GROUP: Record<string, SubcategoryCandidates> = {
   '0600': ['Soups', 'Cooking sauces and gravy', 'Dips and salsa'],
   '0700': ['Deli meats', 'Sausages and hot dogs', 'Bacon and ham'],
   '0800': ['Cold cereals', 'Hot cereals'],
-  '0900': [
-    'Fresh and frozen fruit',
-    'Dried fruit',
-    'Canned fruit',
-    'Juice and fruit drinks',
-    'Pickles and olives',
-  ],
+  '0900': [...FRUIT, 'Juice and fruit drinks', 'Pickles and olives'],
   '1000': ['Pork', 'Bacon and ham', 'Offal'],
-  '1100': [
-    'Other vegetables',
-    'Potatoes',
-    'Tomatoes',
-    'Leafy greens',
-    'Root vegetables and onions',
-    'Mushrooms',
-    'Peas, green beans and corn',
-    'Juice and fruit drinks',
-    'Pickles and olives',
-  ],
+  '1100': [...VEGETABLES, 'Juice and fruit drinks', 'Pickles and olives', 'Table sauces'],
   '1200': ['Nuts', 'Seeds', 'Nut and seed butters'],
   '1300': ['Beef', 'Offal'],
-  '1400': [
-    'Other drinks',
-    'Alcoholic drinks',
-    'Coffee',
-    'Tea',
-    'Soft drinks',
-    'Juice and fruit drinks',
-    'Sports and energy drinks',
-    'Protein and meal drinks',
-    'Drink mixes',
-    'Water',
-  ],
+  '1400': DRINKS,
   '1500': ['Fish', 'Shellfish'],
   '1600': [
     'Beans and lentils',
@@ -135,10 +98,6 @@ export function classifySr28Food(groupCode: string, name: string): Classificatio
   const candidates = CANDIDATES_BY_GROUP[groupCode] ?? ['Other foods'];
   const [kind = ''] = name.split(',');
   const isNamedByKind = GROUPS_NAMED_BY_KIND.has(groupCode) || /^Alcoholic|ready-to-eat/.test(kind);
-  const nameWithoutPreparation = name.replace(/prepared with.*/, '');
-  return getClassification(
-    (isNamedByKind ? matchSubcategory(kind, candidates) : undefined) ??
-      matchSubcategory(nameWithoutPreparation, candidates) ??
-      candidates[0],
-  );
+  const isKindDecisive = isNamedByKind && matchSubcategory(kind, candidates) !== undefined;
+  return classifyByName(isKindDecisive ? kind : name.replace(/prepared with.*/, ''), candidates);
 }

@@ -10,7 +10,7 @@ export const SUBCATEGORIES = {
   'Baby food': ['babyFood', 'baby ?food'],
   'Meat alternatives and tofu': [
     'legumes',
-    "tofu|tempeh|seitan|meatless|meat substitute|(veggie|vegan|vegetarian|plant.based|black bean) (burger|sausage|patt(y|ie)|nugget)|chik'?n|morningstar|worthington|loma linda|gardenburger",
+    "tofu|tempeh|seitan|meatless|vegetarian (?!baked|bean|refried)\\w+|meat substitute|(veggie|vegan|vegetarian|plant.based|black bean) (burger|sausage|patt(y|ie)|nugget)|chik'?n|morningstar|worthington|loma linda|gardenburger",
   ],
   'Baking mixes and dough': [
     'bakingAndSpices',
@@ -79,7 +79,7 @@ export const SUBCATEGORIES = {
   'Side dishes': ['meals', 'stuffing|fried rice|pilaf|risotto|rice (and \\w+ )?mix'],
   'Cakes and pies': [
     'bakery',
-    '(?<!(crab|fish) )cake|cupcake|cheesecake|coffeecake|pie|tart(?! cherr)|cobbler',
+    '(?<!(crab|fish) )cake|cupcake|cheesecake|coffeecake|pie|(?<!pop.)tart(?! cherr)|cobbler',
   ],
   'Pastries and muffins': [
     'bakery',
@@ -204,7 +204,7 @@ export const SUBCATEGORIES = {
   'Dried fruit': ['fruit', 'dried|dehydrated|raisin|prune|date'],
   'Canned fruit': [
     'fruit',
-    'apple ?sauce|fruit cocktail|in .*(syrup|juice|gel)|(syrup|juice|water) pack|cranberry sauce',
+    'apple ?sauce|fruit cocktail|(?<=, )canned|in .*(syrup|juice|gel)|(syrup|juice|water) pack|cranberry sauce',
   ],
   'Sugar, honey and syrup': [
     'sweets',

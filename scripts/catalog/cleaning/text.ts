@@ -1,5 +1,5 @@
 const ACRONYMS = new Set(
-  'A1 A2 AA AHA ALA ARA DHA EAS EPA EVOO GMO HEB IBC IGA IHOP II III IPA IQF NY NYC RTE UHT UK USA USDA XO'.split(
+  'AA AHA ALA ARA DHA EAS EPA EVOO GMO HEB IBC IGA IHOP II III IPA IQF NY NYC RTE UHT UK US USA USDA XO'.split(
     ' ',
   ),
 );
@@ -60,14 +60,15 @@ export function isAcronym(word: string): boolean {
   return ACRONYMS.has(word) || (/^[B-DF-HJ-NP-TV-XZ]{1,4}$/.test(word) && !ABBREVIATIONS.has(word));
 }
 
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function capitalizeWord(word: string): string {
-  return word
-    .toLowerCase()
-    .replace(
-      /^(mc|[odl]')(\p{L})(?=\p{L}{2})/u,
-      (_match, prefix: string, letter: string) => prefix + letter.toUpperCase(),
-    )
-    .replace(/^./u, (letter) => letter.toUpperCase());
+  return capitalizeFirstLetter(word.toLowerCase()).replace(
+    /(?<=^(Mc|[ODL]'))\p{L}{3}/u,
+    capitalizeFirstLetter,
+  );
 }
 
 function recaseWord(word: string, textBefore: string, textAfter: string): string {

@@ -1,4 +1,5 @@
 import type { Portion } from '@/domain/food/food';
+import { GRAMS_PER_OUNCE } from '@/domain/units';
 
 import { normalizeText } from '../cleaning/text';
 import {
@@ -16,7 +17,7 @@ const SERVING_PREFIX_PATTERN = new RegExp(
 
 /** Amounts for analysts and survey coders, which nobody would choose at a meal. */
 const TECHNICAL_PATTERN =
-  /^guideline|^quantity not|from (1|one) lb|yields|surface inch|^[\d.]+ (lb|g|grams?)\b/i;
+  /^guideline|^quantity not|from (1|one) lb|yields|recipe|surface inch|^[\d.]+ (lb|g|grams?|ml)\b/i;
 const REMARK_PATTERN =
   /,? ?\((\d )?NLEA[^)]*\)|,? (\d )?NLEA serving.*|,? \(?NFS\)?|,? \(?NS as to.*|, any size|,? from \d{5}|, 1 serving/gi;
 /** A parenthesis is kept when it says how large a pack is or whether a drink has ice. */
@@ -41,7 +42,9 @@ export function parseUsdaPortion(description: string, grams: number | undefined)
   const quantity = parseQuantity(quantityText);
   if (!(quantity > 0)) return null;
   // Every food offers ounces as a unit, so a weight in ounces only marks a serving.
-  if (/^oz\b/.test(unit)) return { name: `serving (${quantity} oz)`, size: grams };
+  if (/^oz\b/.test(unit)) {
+    return { name: `serving (${Math.round((4 * grams) / GRAMS_PER_OUNCE) / 4} oz)`, size: grams };
+  }
   const name = quantity > 1 ? unit.replace(/^[^,(]*[^,( ]/, convertToSingular) : unit;
   return createPortion(name.replace(/^(\d.*) (\w+)$/, '$2, $1'), quantity, grams);
 }

@@ -5,7 +5,12 @@ import { findKnownChain } from '../categories/chains';
 import type { Classification } from '../categories/classifyFood';
 import { classifySr28Food } from '../categories/sr28Groups';
 import { cleanBrand } from '../cleaning/brands';
-import { convertToOrdinaryCase, isAcronym, normalizeText } from '../cleaning/text';
+import {
+  capitalizeFirstLetter,
+  convertToOrdinaryCase,
+  isAcronym,
+  normalizeText,
+} from '../cleaning/text';
 import { parseAmount } from '../files/parseAmount';
 import { EVERYDAY_PORTIONS } from '../portions/everydayPortions';
 import { listSr28Portions } from '../portions/sr28Portions';
@@ -24,6 +29,7 @@ const FIRST_NUTRIENT_FIELD = 2;
 const PORTION_FIELDS = [48, 50];
 
 const RESTAURANT_GROUPS = new Set(['2100', '3600']);
+const PARENT_COMPANY_PATTERN = /( ?- |\/).*/;
 const UNNAMED_RESTAURANT = 'Any restaurant';
 
 interface Identity extends Classification {
@@ -49,14 +55,15 @@ function findTrademark(name: string): string | undefined {
 }
 
 function identifyFood(usdaName: string, groupCode: string, maker: string): Identity {
-  const [firstPart = '', ...otherParts] = usdaName.split(',');
-  const chain = RESTAURANT_GROUPS.has(groupCode) ? findKnownChain(firstPart) : undefined;
+  const trademark = findTrademark(usdaName) ?? '';
+  const chain = RESTAURANT_GROUPS.has(groupCode) ? findKnownChain(trademark) : undefined;
   if (chain) {
-    const itemName = convertToOrdinaryCase(normalizeText(otherParts.join(',')));
-    const name = itemName.replace(/^./, (letter) => letter.toUpperCase());
+    const name = capitalizeFirstLetter(
+      convertToOrdinaryCase(normalizeText(usdaName.replace(trademark, ''))),
+    );
     return { name, brand: chain, category: 'restaurants', subcategory: chain };
   }
-  if (/^(Fast foods?|Restaurant)$/i.test(firstPart)) {
+  if (/^(Fast foods?|Restaurant),/i.test(usdaName)) {
     return {
       name: usdaName,
       brand: null,
@@ -64,10 +71,9 @@ function identifyFood(usdaName: string, groupCode: string, maker: string): Ident
       subcategory: UNNAMED_RESTAURANT,
     };
   }
-  const trademark = findTrademark(usdaName);
   return {
     name: trademark ? convertToOrdinaryCase(usdaName) : usdaName,
-    brand: cleanBrand(maker) ?? cleanBrand(trademark ?? ''),
+    brand: cleanBrand(maker.replace(PARENT_COMPANY_PATTERN, '')) ?? cleanBrand(trademark),
     ...classifySr28Food(groupCode, usdaName),
   };
 }

@@ -1,0 +1,103 @@
+import { createHash } from 'node:crypto';
+
+import { scaleNutrients, type NutrientSet } from '@/domain/nutrients';
+import { getMaximumPer100g } from '@/domain/food/plausibility';
+
+import type { RecordOutcome } from '../buildReport';
+import { MAX_SERVING_SIZE, parseLabelServing, type LabelServing } from '../portions/labelServing';
+import type { SourceFood } from '../sourceFood';
+import { cleanLabelNutrients, isWeightConsistent, type Label } from './labelNutrients';
+import {
+  capitalizeFirstLetter,
+  convertToOrdinaryCase,
+  getComparisonKey,
+  listWords,
+  normalizeText,
+} from './text';
+
+/** A restaurant's item as its source gives it. `nutrients` is per serving. */
+export interface RawMenuItem extends Pick<SourceFood, 'sourceName' | 'popularity'> {
+  chain: string;
+  name: string;
+  serving: LabelServing;
+  nutrients: NutrientSet;
+}
+
+const ID_HASH_LENGTH = 12;
+
+function cleanItemName(text: string): string {
+  const name = normalizeText(
+    text.replace(/\bw\/ ?o(ut)?\b/gi, 'without').replace(/\bw\//gi, 'with '),
+  );
+  return capitalizeFirstLetter(convertToOrdinaryCase(name));
+}
+
+/** Ignores punctuation and word order, so that "Fries, Large" and "Large Fries" are one item. */
+function getMenuItemId(chain: string, name: string): string {
+  const words = listWords(name).filter((word) => word !== 'and' && word !== 'with');
+  const key = [getComparisonKey(chain), ...words.sort()].join(' ');
+  return `menu:${createHash('sha256').update(key).digest('hex').slice(0, ID_HASH_LENGTH)}`;
+}
+
+/** Converts a per-serving label to 100 g or ml; null if the size is unknown or cannot be right. */
+function convertToMeasuredBasis(
+  label: Label,
+  { size, unit }: LabelServing,
+  record: RecordOutcome,
+): Label | null {
+  if (!size) return null;
+  const servingsPerBasis = 100 / size;
+  const nutrients = scaleNutrients(label.nutrients, servingsPerBasis);
+  const measuredLabel: Label = {
+    ...label,
+    basis: unit === 'ml' ? '100ml' : '100g',
+    nutrients,
+    servingsPerBasis,
+  };
+  if (
+    isWeightConsistent(measuredLabel) &&
+    (nutrients.kcal ?? 0) <= getMaximumPer100g('kcal') &&
+    size <= MAX_SERVING_SIZE
+  )
+    return measuredLabel;
+  record('corrected', 'impossible serving weight removed');
+  return null;
+}
+
+/** Returns the cleaned item, or null after recording why it is unusable. */
+export function cleanMenuItem(item: RawMenuItem, record: RecordOutcome): SourceFood | null {
+  const { chain, serving, sourceName, popularity } = item;
+  const name = cleanItemName(item.name);
+  if (!name || !chain || item.nutrients.kcal === undefined) {
+    record('dropped', 'no name or no energy');
+    return null;
+  }
+  const servingLabel: Label = {
+    name,
+    category: 'restaurants',
+    basis: 'serving',
+    nutrients: item.nutrients,
+    servingsPerBasis: 1,
+  };
+  const measuredLabel = convertToMeasuredBasis(servingLabel, serving, record);
+  const label = measuredLabel ?? servingLabel;
+  return {
+    food: {
+      id: getMenuItemId(chain, name),
+      source: 'bundled',
+      name,
+      brand: chain,
+      category: 'restaurants',
+      barcode: null,
+      basis: label.basis,
+      nutrients: cleanLabelNutrients(label, record),
+      portions: parseLabelServing(
+        measuredLabel ? serving : { text: serving.text, size: 1, unit: 'serving' },
+      ),
+    },
+    sourceName,
+    subcategory: chain,
+    aliases: [],
+    popularity,
+  };
+}
