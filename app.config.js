@@ -1,0 +1,38 @@
+require('tsx/cjs');
+const path = require('node:path');
+
+const { version } = require('./package.json');
+const { PALETTES } = require('./src/theme/tokens.ts');
+
+const APP_ID = 'app.lipidary';
+const backgroundColor = PALETTES.dark.page;
+
+function resolveImage(fileName) {
+  return path.join(__dirname, 'assets/images', fileName);
+}
+
+module.exports = {
+  name: 'Lipidary',
+  slug: 'lipidary',
+  scheme: 'lipidary',
+  version,
+  userInterfaceStyle: 'automatic',
+  backgroundColor,
+  icon: resolveImage('icon.png'),
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: resolveImage('mark.png'), backgroundColor },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: resolveImage('icon.png') },
+  plugins: [
+    ['expo-splash-screen', { image: resolveImage('mark.png'), imageWidth: 200, backgroundColor }],
+    ['expo-sqlite', { enableFTS: false }],
+    'expo-localization',
+  ],
+};

@@ -1,0 +1,26 @@
+import type { LipidKey } from '@/domain/health/lipidResult';
+import type { NutrientKey } from '@/domain/nutrients';
+
+import type { ColorName } from './tokens';
+
+const NUTRIENT_COLORS: Partial<Record<NutrientKey, ColorName>> = {
+  cholesterolMg: 'cholesterol',
+  satFatG: 'satFat',
+  polyFatG: 'polyFat',
+  monoFatG: 'monoFat',
+  fatG: 'fat',
+  kcal: 'calories',
+  proteinG: 'protein',
+  carbG: 'carb',
+};
+
+export function getNutrientColor(key: NutrientKey): ColorName {
+  return NUTRIENT_COLORS[key] ?? 'text';
+}
+
+export const LIPID_COLORS: Record<LipidKey, ColorName> = {
+  totalMgDl: 'totalCholesterol',
+  ldlMgDl: 'ldl',
+  hdlMgDl: 'hdl',
+  trigMgDl: 'triglycerides',
+};

@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+
+import { PALETTES, type ColorScheme, type Palette } from './tokens';
+
+export const ColorSchemeContext = createContext<ColorScheme>('dark');
+
+export function useColorScheme(): ColorScheme {
+  return useContext(ColorSchemeContext);
+}
+
+/** The current colours, for props that take a value rather than a class name. */
+export function usePalette(): Palette {
+  return PALETTES[useColorScheme()];
+}

@@ -1,0 +1,39 @@
+const { spacing } = require('tailwindcss/defaultTheme');
+
+const { FONT_FAMILIES, PALETTES, RADII, TYPE_SCALE } = require('./src/theme/tokens.ts');
+
+const PIXELS_PER_REM = 16;
+
+function mapValues(object, transform) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
+  );
+}
+
+function convertToRem(pixels) {
+  return `${pixels / PIXELS_PER_REM}rem`;
+}
+
+function convertToPixels(length) {
+  return length.endsWith('rem') ? `${parseFloat(length) * PIXELS_PER_REM}px` : length;
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./App.tsx', './src/**/*.tsx'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(PALETTES.dark, (_, name) => `var(--color-${name})`),
+    },
+    // Type is in rem and spacing in px, so a browser's text size scales text alone, as a phone's does.
+    spacing: mapValues(spacing, convertToPixels),
+    fontSize: mapValues(TYPE_SCALE, ({ size, lineHeight }) => [size, lineHeight].map(convertToRem)),
+    fontFamily: FONT_FAMILIES,
+    borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+  },
+  // Each Onest weight is its own family; with a fontWeight, Android falls back to Roboto.
+  corePlugins: { fontWeight: false },
+};
