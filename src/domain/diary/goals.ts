@@ -7,7 +7,7 @@ import {
   type GoalDirection,
   type NutrientKey,
 } from '../nutrients';
-import type { NumberRange } from '../text/fieldSchemas';
+import { createNumberField, type NumberRange } from '../text/fieldSchemas';
 
 export const goalSchema = z.object({
   nutrientKey: nutrientKeySchema,
@@ -31,6 +31,7 @@ export const BASE_GOALS = {
 } satisfies Partial<Record<NutrientKey, { defaultTarget: number; range: NumberRange }>>;
 
 export type BaseGoalKey = keyof typeof BASE_GOALS;
+export const BASE_GOAL_KEYS = Object.keys(BASE_GOALS) as BaseGoalKey[];
 
 export function isBaseGoalKey(key: NutrientKey): key is BaseGoalKey {
   return key in BASE_GOALS;
@@ -56,4 +57,20 @@ export function findGoalOnDay(
 
 export function getBaseTarget(goals: readonly Goal[], key: BaseGoalKey, day: Day): number {
   return findGoalOnDay(goals, key, day)?.dailyTarget ?? BASE_GOALS[key].defaultTarget;
+}
+
+export const baseGoalsFormSchema = z.object({
+  cholesterolMg: createNumberField(BASE_GOALS.cholesterolMg.range),
+  kcal: createNumberField(BASE_GOALS.kcal.range),
+});
+
+export type BaseTargets = z.infer<typeof baseGoalsFormSchema>;
+
+export function createBaseGoals(targets: BaseTargets, startDate: Day): Goal[] {
+  return BASE_GOAL_KEYS.map((nutrientKey) => ({
+    nutrientKey,
+    startDate,
+    dailyTarget: targets[nutrientKey],
+    direction: 'limit',
+  }));
 }

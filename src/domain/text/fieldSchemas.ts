@@ -10,7 +10,7 @@ export interface NumberRange {
   isInteger?: boolean;
 }
 
-/** Why a field's text was rejected. `hooks/useSchemaForm.ts` translates it for display. */
+/** Why a field's text was rejected. `locales/formatFieldIssue.ts` translates it for display. */
 export type FieldIssue =
   | { kind: 'required' | 'notANumber' | 'notAnInteger' | 'notADate' }
   | { kind: 'outOfRange'; min: number; max: number }
