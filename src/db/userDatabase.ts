@@ -1,4 +1,4 @@
-import type { RecordChange } from '@/domain/records/tables';
+import type { RecordChange, TableName } from '@/domain/records/tables';
 import type { SqlConnection } from '@/sql/connection';
 import { createQueuedConnection, type QueuedConnection } from '@/sql/queuedConnection';
 
@@ -10,6 +10,9 @@ export interface RecordEnvironment {
   createId(): string;
   getCurrentTime(): Date;
 }
+
+/** The record tables, and the tables that stay on this device. */
+export type ObservableTable = TableName | 'syncQueue' | 'recentViews';
 
 export interface Transaction extends SqlConnection, RecordEnvironment {
   /** Writes the user's `changes` with their SyncQueue rows. Returns the changes that undo them. */

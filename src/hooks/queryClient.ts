@@ -1,0 +1,31 @@
+import { QueryClient, type Query } from '@tanstack/react-query';
+
+import type { UserDatabase } from '@/db/userDatabase';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `tables` lists the database tables that the query reads. */
+    queryMeta: { tables?: readonly string[] };
+  }
+}
+
+/** Creates a client that refetches a query whenever a commit changes one of its tables. */
+export function createQueryClient(database: UserDatabase): QueryClient {
+  const queryClient = new QueryClient();
+  database.subscribeToCommits((changedTables) => {
+    const predicate = (query: Query): boolean =>
+      query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
+    // Unobserved results are dropped, so a screen never opens on outdated figures.
+    queryClient.removeQueries({ predicate, type: 'inactive' });
+    void queryClient.invalidateQueries({ predicate });
+  });
+  return queryClient;
+}
+
+/** Options for queries of the device's own data, which neither expires nor needs a network. */
+export const LOCAL_QUERY_OPTIONS = {
+  networkMode: 'always',
+  staleTime: Infinity,
+  gcTime: 5000,
+  retry: false,
+} as const;

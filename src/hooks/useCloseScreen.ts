@@ -1,0 +1,28 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type NavigationAction,
+} from '@react-navigation/native';
+
+/** Marks a navigation that follows a save, and so needs no "Discard your changes?" prompt. */
+const AFTER_SAVE = { isAfterSave: true };
+
+export function isAfterSave(action: NavigationAction): boolean {
+  return 'isAfterSave' in action;
+}
+
+/** Returns a function that closes the current screen or sheet once its work is saved. */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.dispatch({ ...CommonActions.goBack(), ...AFTER_SAVE });
+  };
+}
+
+/** Returns a function that closes every screen and sheet and shows Day Log. */
+export function useReturnToDayLog(): () => void {
+  const navigation = useNavigation();
+  return () =>
+    navigation.dispatch({ ...StackActions.popTo('Tabs', { screen: 'DayLog' }), ...AFTER_SAVE });
+}

@@ -1,0 +1,36 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { ObservableTable } from '@/db/userDatabase';
+import type { SqlReader } from '@/sql/connection';
+
+import { LOCAL_QUERY_OPTIONS } from './queryClient';
+import { useServices } from './useServices';
+
+interface DatabaseQuery<Data> {
+  /** A name followed by every value that `load` depends on. */
+  key: QueryKey;
+  /** Every table that `load` reads. A commit to any of them reruns it. */
+  tables: readonly ObservableTable[];
+  load(reader: SqlReader): Promise<Data>;
+  /** Keeps the previous key's data until the new data arrives. That data must say what it is for. */
+  keepsPreviousData?: boolean;
+  /** While false the query does not rerun, which suits an expensive query on a hidden screen. */
+  isSubscribed?: boolean;
+}
+
+export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
+  const { database } = useServices();
+  return useQuery<Data>({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: query.key,
+    queryFn: () => query.load(database),
+    meta: { tables: query.tables },
+    placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: query.isSubscribed,
+  });
+}

@@ -1,0 +1,50 @@
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { getLocalDay, type Day } from '@/domain/days';
+import { getLocaleFirstWeekday } from '@/services/deviceLocale';
+
+const CLOCK_POLL_INTERVAL_MS = 5000;
+
+interface DayState {
+  today: Day;
+  /** null follows `today`, so the log moves to the new day at midnight. */
+  selectedDay: Day | null;
+}
+
+const useDayStore = create<DayState>(() => ({ today: getLocalDay(new Date()), selectedDay: null }));
+
+export function useToday(): Day {
+  return useDayStore((state) => state.today);
+}
+
+/** The day that Day Log shows, and that new entries are logged on. */
+export function useSelectedDay(): Day {
+  return useDayStore((state) => state.selectedDay ?? state.today);
+}
+
+export function selectDay(day: Day): void {
+  useDayStore.setState(({ today }) => ({ selectedDay: day === today ? null : day }));
+}
+
+export function useFirstWeekday(): number {
+  return useMemo(getLocaleFirstWeekday, []);
+}
+
+function refreshToday(): void {
+  useDayStore.setState({ today: getLocalDay(new Date()) });
+}
+
+/** Keeps `useToday` current across midnight, time zone changes and time in the background. */
+export function useTodayRefresh(): void {
+  useEffect(() => {
+    refreshToday();
+    const timer = setInterval(refreshToday, CLOCK_POLL_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', refreshToday);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
+}

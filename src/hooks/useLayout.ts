@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+
+import { getBrowserFontScale } from '@/services/browserFontScale';
+import { BREAKPOINTS } from '@/theme/tokens';
+
+/** The window width, in units of the user's text size, below which rows of text must stack. */
+const COMPACT_WIDTH = 300;
+
+interface Layout {
+  hasRail: boolean;
+  hasTwoColumns: boolean;
+  /** The text is large for the window, so side-by-side content should stack. */
+  isCompact: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / (fontScale * getBrowserFontScale());
+  return {
+    hasRail: width >= BREAKPOINTS.rail,
+    hasTwoColumns: scaledWidth >= BREAKPOINTS.twoColumns,
+    isCompact: scaledWidth < COMPACT_WIDTH,
+  };
+}

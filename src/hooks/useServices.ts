@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { UserDatabase } from '@/db/userDatabase';
+import type { Services } from '@/services/services';
+
+export interface OpenServices extends Services {
+  database: UserDatabase;
+}
+
+export const ServicesContext = createContext<OpenServices | null>(null);
+
+export function useServices(): OpenServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

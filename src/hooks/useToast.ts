@@ -1,0 +1,31 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+const TOAST_DURATION_MS = 8000;
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  onUndo?(): Promise<void>;
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function useToast(): Toast | null {
+  return useToastStore((state) => state.toast);
+}
+
+export function dismissToast(): void {
+  clearTimeout(dismissTimer);
+  useToastStore.setState({ toast: null });
+}
+
+/** Replaces the current toast. It stays visible across navigation. */
+export function showToast(toast: Toast): void {
+  clearTimeout(dismissTimer);
+  dismissTimer = setTimeout(dismissToast, TOAST_DURATION_MS);
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
