@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { usePalette } from '@/theme/theme';
+import type { ColorName } from '@/theme/tokens';
+
+const VARIANT_CLASSES = {
+  hero: 'font-bold text-hero',
+  heading: 'font-bold text-heading',
+  figure: 'font-bold text-figure',
+  title: 'font-semibold text-title',
+  item: 'font-medium text-title',
+  strong: 'font-semibold text-body',
+  body: 'font-regular text-body',
+  label: 'font-semibold text-caption',
+  overline: 'font-semibold text-caption uppercase tracking-[0.6px]',
+  caption: 'font-regular text-caption',
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  ...props
+}: TextProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      style={{ color: palette[color], fontVariant: ['tabular-nums'] }}
+      maxFontSizeMultiplier={2}
+      {...props}
+    />
+  );
+}
+
+/** The heading of a card or section, one level below the screen's title. */
+export function Heading({ variant = 'title', ...props }: TextProps): ReactNode {
+  return <Text role="heading" aria-level={2} variant={variant} {...props} />;
+}

@@ -1,0 +1,42 @@
+import { useEffect, useRef, type FocusEvent, type KeyboardEvent, type ReactNode } from 'react';
+
+import type { FocusScopeProps } from './FocusScope';
+
+export function FocusScope({ isActive, isModal, onEscape, children }: FocusScopeProps): ReactNode {
+  const scopeRef = useRef<HTMLDivElement>(null);
+  const lastFocusedRef = useRef<HTMLElement>(null);
+
+  useEffect(() => {
+    const scope = scopeRef.current;
+    if (!isActive || !scope || scope.contains(document.activeElement)) return;
+    const opener = document.activeElement;
+    const target = lastFocusedRef.current?.isConnected ? lastFocusedRef.current : scope;
+    target.focus({ preventScroll: true });
+    return () => {
+      if (isModal && opener instanceof HTMLElement) opener.focus();
+    };
+  }, [isActive, isModal]);
+
+  function handleBlur({ currentTarget, relatedTarget }: FocusEvent<HTMLElement>): void {
+    if (isModal && relatedTarget && !currentTarget.contains(relatedTarget)) currentTarget.focus();
+  }
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Escape') onEscape?.();
+  }
+
+  return (
+    <div
+      ref={scopeRef}
+      inert={!isActive}
+      tabIndex={-1}
+      className="flex min-h-0 flex-auto flex-col outline-none"
+      onFocus={(event) => (lastFocusedRef.current = event.target)}
+      onBlur={handleBlur}
+      // The capture phase, because react-native-web's TextInput stops key events from bubbling.
+      onKeyDownCapture={handleKeyDown}
+    >
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { dismissToast, useToast } from '@/hooks/useToast';
+import { CONTENT_WIDTHS, RADII } from '@/theme/tokens';
+
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+const WRAPPER_STYLE = {
+  position: 'relative',
+  alignSelf: 'center',
+  maxWidth: CONTENT_WIDTHS.sheet,
+  paddingBottom: 0,
+} as const;
+
+/** Shows the current toast. Each screen and sheet positions its own, clear of its main button. */
+export function ToastView({ className }: { className?: string }): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isFocused = useIsFocused();
+  if (!toast || !isFocused) return null;
+
+  async function handleUndo(): Promise<void> {
+    dismissToast();
+    await toast?.onUndo?.();
+  }
+
+  return (
+    <View pointerEvents="box-none" className={className}>
+      <Snackbar
+        visible
+        duration={Infinity}
+        onDismiss={dismissToast}
+        wrapperStyle={WRAPPER_STYLE}
+        style={{ borderRadius: RADII.row }}
+      >
+        <View
+          role={toast.isError ? 'alert' : 'status'}
+          className="-my-2 -mr-3 flex-row items-center"
+        >
+          <Icon
+            name={toast.isError ? 'alert-circle-outline' : 'check'}
+            color={toast.isError ? 'error' : 'text'}
+            size={20}
+          />
+          <Text className="mx-3 flex-1" numberOfLines={toast.isError ? undefined : 3}>
+            {toast.message}
+          </Text>
+          {toast.onUndo && <Button variant="text" label={t('common.undo')} onPress={handleUndo} />}
+          <IconButton icon="close" label={t('common.dismiss')} onPress={dismissToast} />
+        </View>
+      </Snackbar>
+    </View>
+  );
+}
