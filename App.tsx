@@ -1,0 +1,62 @@
+import './src/theme/global.css';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ThemeProvider } from '@/components/layout/ThemeProvider';
+import { createQueryClient } from '@/hooks/queryClient';
+import { ServicesContext, type OpenServices } from '@/hooks/useServices';
+import { useStartup } from '@/hooks/useStartup';
+import { i18n } from '@/locales/i18n';
+import { AppContent } from '@/navigation/AppContent';
+import { StartupProblemScreen } from '@/screens/Startup/StartupProblemScreen';
+import type { Services } from '@/services/services';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps<AppServices> {
+  services: AppServices;
+  /** Rendered beneath the app once its database is open, with access to the same hooks. */
+  children?: ReactNode;
+}
+
+function OpenApp({ services, children }: AppProps<OpenServices>): ReactNode {
+  const [queryClient] = useState(() => createQueryClient(services.database));
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <AppContent />
+        {children}
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+export function App({ services, children }: AppProps<Services>): ReactNode {
+  const [startup, retryStartup] = useStartup(services);
+
+  useEffect(() => {
+    if (startup.status !== 'opening') SplashScreen.hide();
+  }, [startup.status]);
+
+  if (startup.status === 'opening') return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            {startup.status === 'ready' ? (
+              <OpenApp services={startup.services}>{children}</OpenApp>
+            ) : (
+              <StartupProblemScreen problem={startup.status} onRetry={retryStartup} />
+            )}
+          </ThemeProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,10 @@
+import type { CatalogInfo } from '@/catalog/catalog';
+import type { UserDatabase } from '@/db/userDatabase';
+
+/** What the dev entry exchanges with browser tests and benchmarks. */
+declare global {
+  /** Set before the page loads to replace the bundled catalogue. */
+  var lipidaryCatalog: { info: CatalogInfo; url: string } | undefined;
+  /** Set by the dev entry once the database is open. */
+  var lipidaryDatabase: UserDatabase | undefined;
+}

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createCatalogAsset } from '@/services/catalog/catalogAsset';
+import { createDeviceServices, type Services } from '@/services/services';
+
+import { App } from '../App';
+import { DevTools } from './DevTools';
+
+const catalog = globalThis.lipidaryCatalog;
+
+const services: Services = {
+  ...createDeviceServices(),
+  ...(catalog && { catalogAsset: createCatalogAsset(catalog.info, catalog.url) }),
+};
+
+registerRootComponent(() => createElement(App, { services }, createElement(DevTools)));

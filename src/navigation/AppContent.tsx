@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { useCatalog } from '@/hooks/useCatalog';
+import { useTodayRefresh } from '@/hooks/useDays';
+
+import { RootNavigator } from './RootNavigator';
+
+/** A component of its own, so that these hooks' updates do not re-render the navigator. */
+function BackgroundTasks(): ReactNode {
+  useTodayRefresh();
+  useCatalog();
+  return null;
+}
+
+export function AppContent(): ReactNode {
+  return (
+    <>
+      <RootNavigator />
+      <BackgroundTasks />
+    </>
+  );
+}

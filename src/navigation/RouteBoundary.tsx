@@ -1,0 +1,51 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FocusScope } from '@/components/layout/FocusScope';
+import { useReturnToDayLog } from '@/hooks/useCloseScreen';
+import { selectDay, useToday } from '@/hooks/useDays';
+
+function RouteError({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const returnToDayLog = useReturnToDayLog();
+
+  function returnToToday(): void {
+    selectDay(today);
+    returnToDayLog();
+    resetErrorBoundary();
+  }
+
+  return (
+    <View role="alert" className="flex-1 justify-center bg-page">
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('shell.screenError.title')}
+        message={t('shell.screenError.message')}
+      >
+        <Button label={t('shell.screenError.goHome')} onPress={returnToToday} />
+        <Button variant="text" label={t('common.retry')} onPress={resetErrorBoundary} />
+      </EmptyState>
+    </View>
+  );
+}
+
+interface RouteBoundaryProps {
+  closesOnEscape?: boolean;
+  children: ReactNode;
+}
+
+/** Wraps every route: contains its errors, and scopes keyboard focus to it. */
+export function RouteBoundary({ closesOnEscape, children }: RouteBoundaryProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <FocusScope isActive={useIsFocused()} onEscape={closesOnEscape ? navigation.goBack : undefined}>
+      <ErrorBoundary FallbackComponent={RouteError}>{children}</ErrorBoundary>
+    </FocusScope>
+  );
+}

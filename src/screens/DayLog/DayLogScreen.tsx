@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+
+export function DayLogScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('shell.tabs.DayLog')}>{null}</Screen>;
+}

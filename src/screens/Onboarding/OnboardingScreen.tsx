@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppLogo } from '@/components/AppLogo';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { BaseGoalFields } from '@/components/fields/BaseGoalFields';
+import { UnitSystemField } from '@/components/fields/UnitSystemField';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/Text';
+import { BASE_GOALS, baseGoalsFormSchema, type BaseTargets } from '@/domain/diary/goals';
+import { useSaveBaseGoals } from '@/hooks/useGoals';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { updateSettings } from '@/hooks/useSettings';
+
+const DEFAULT_TARGETS: BaseTargets = {
+  cholesterolMg: BASE_GOALS.cholesterolMg.defaultTarget,
+  kcal: BASE_GOALS.kcal.defaultTarget,
+};
+
+export function OnboardingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const saveBaseGoals = useSaveBaseGoals();
+  const { control, handleSubmit } = useSchemaForm(baseGoalsFormSchema, {
+    cholesterolMg: String(DEFAULT_TARGETS.cholesterolMg),
+    kcal: String(DEFAULT_TARGETS.kcal),
+  });
+
+  async function finishOnboarding(targets: BaseTargets): Promise<void> {
+    if (await saveBaseGoals(targets)) updateSettings({ isOnboarded: true });
+  }
+  const submitGoals = handleSubmit(finishOnboarding);
+
+  return (
+    <Screen
+      title={t('onboarding.title')}
+      actions={
+        <Button
+          variant="text"
+          label={t('onboarding.skip')}
+          onPress={() => finishOnboarding(DEFAULT_TARGETS)}
+        />
+      }
+      footer={<Button label={t('onboarding.start')} onPress={submitGoals} />}
+    >
+      <View className="flex-row items-center gap-3">
+        <AppLogo />
+        <Text variant="item" color="textSecondary" className="flex-1">
+          {t('onboarding.introduction')}
+        </Text>
+      </View>
+      <Card>
+        <View className="gap-6">
+          <UnitSystemField />
+          <BaseGoalFields control={control} onSubmit={submitGoals} />
+        </View>
+      </Card>
+      <Text color="textMuted" className="px-1">
+        {t('onboarding.changeLater')} {t('goals.disclaimer')}
+      </Text>
+    </Screen>
+  );
+}
