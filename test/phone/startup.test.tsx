@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { NewerDatabaseError } from '@/db/migrations';
+
+import { openTestDatabase } from '../support/database';
+import { renderApp } from './support/renderApp';
+
+test('Skip on onboarding opens the log', async () => {
+  await renderApp('', { settings: { isOnboarded: false } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+  expect(await screen.findByRole('button', { name: 'Add food' })).toBeOnTheScreen();
+});
+
+test('Retry opens a database that failed to open', async () => {
+  const openDatabase = jest
+    .fn(() => openTestDatabase())
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await renderApp('', { services: { openDatabase } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  expect(await screen.findByRole('button', { name: 'Add food' })).toBeOnTheScreen();
+});
+
+test('a database from a newer release asks for an update', async () => {
+  const openDatabase = () => Promise.reject(new NewerDatabaseError(2, 1));
+  await renderApp('', { services: { openDatabase } });
+  expect(await screen.findByText('Update Lipidary to open your log')).toBeOnTheScreen();
+});

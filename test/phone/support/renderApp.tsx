@@ -1,0 +1,33 @@
+import { act, render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { getLocalDay } from '@/domain/days';
+import { selectDay } from '@/hooks/useDays';
+import { updateSettings } from '@/hooks/useSettings';
+import { dismissToast } from '@/hooks/useToast';
+
+import { App } from '../../../App';
+import { commitChanges, openTestDatabase } from '../../support/database';
+import { EGG } from '../../support/foods';
+import { createTestServices } from './services';
+
+export const TODAY = getLocalDay(new Date());
+
+afterEach(() => act(dismissToast));
+
+/** Renders the whole app, opened by a deep link to `path`, with `records` already stored. */
+export async function renderApp(
+  path,
+  { records = [], foods = [EGG], settings, services: overrides } = {},
+) {
+  const database = await openTestDatabase();
+  await commitChanges(database, records);
+  const services = { ...(await createTestServices(database, foods)), ...overrides };
+
+  updateSettings({ isOnboarded: true, unitSystem: 'us', appearance: 'dark', ...settings });
+  selectDay(TODAY);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`lipidary://${path}`);
+
+  render(<App services={services} />);
+  return { database, services };
+}
