@@ -85,6 +85,8 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          // A string passed to a function is a key or a route name, not text.
+          callees: { exclude: ['.*'] },
           'jsx-attributes': {
             include: ['.*[lL]abel', '(sub)?title', 'placeholder', 'message', 'description', 'hint'],
           },
