@@ -17,7 +17,8 @@ export interface SourceFood {
    *
    * - `sr28`: 1 if the national survey uses the food, plus 2 if it is one of our everyday foods.
    * - `fndds`: the number of survey recipes that use the food, plus 1 for an unspecified form (NFS).
-   * - `restaurantChains`, `menuStat`: 1 for a regular item; 0 for a regional or limited-time one.
+   * - `restaurantChains`, `menuStat`: 1 for a regular item; 0 for a topping, or a regional or
+   *   limited-time item.
    * - `branded`: the number of label revisions after the first.
    * - `openFoodFacts`: the number of people who scanned the product.
    */

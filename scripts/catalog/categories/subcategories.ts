@@ -43,16 +43,16 @@ export const SUBCATEGORIES = {
   'Dressings and mayonnaise': ['saucesAndCondiments', 'dressing|vinaigrette|mayonnaise|mayo|aioli'],
   'Herbs and spices': [
     'bakingAndSpices',
-    'seasoning|^spice|rub|(garlic|onion|chili|curry) (powder|salt)|paprika|oregano|cumin|peppercorn|ground (cinnamon|ginger|nutmeg|clove|black pepper)',
+    'seasoning|^spice|rub|(garlic|onion|chili|curry) (powder|salt)|paprika|oregano|cumin|bay leave|turmeric$|peppercorn|ground (cinnamon|ginger|nutmeg|clove|black pepper)',
   ],
   'Dips and salsa': ['saucesAndCondiments', 'dip|salsa|hummus|houmous|guacamole'],
   'Table sauces': [
     'saucesAndCondiments',
-    'ketchup|catsup|mustard(?! green)|(bbq|barbecue|hot|soy|steak|tartar|cocktail|worcestershire) sauce|vinegar|horseradish',
+    'ketchup|catsup|mustard(?! green)|(bbq|barbecue|hot|soy|steak|tartar|cocktail|worcestershire) sauce|vinegar|horseradish|chutney',
   ],
   'Cooking sauces and gravy': [
     'saucesAndCondiments',
-    '(?<!\\b(in|with) .*)(?<!(apple|cranberry) )(sauce|gravy)|marinade|pesto|curry paste',
+    '(?<!\\b(in|with) .*)(?<!(apple|cranberry) )(sauce|gravy)|marinade|pesto|curry paste|harissa|chimichurri',
   ],
   Pizza: ['meals', 'pizza|calzone'],
   'Pancakes and waffles': [
@@ -61,7 +61,7 @@ export const SUBCATEGORIES = {
   ],
   'Mexican dishes': [
     'meals',
-    'burrito|taco(?! shell)|enchilada|quesadilla|tamale|taquito|nachos|chimichanga',
+    'burrito(?!.*tortillas)|taco(?!.*(shell|tortilla))|enchilada|quesadilla|tamale|taquito|nachos|chimichanga',
   ],
   'Sandwiches and burgers': [
     'meals',
@@ -83,7 +83,7 @@ export const SUBCATEGORIES = {
   ],
   'Pastries and muffins': [
     'bakery',
-    'pastry|pastrie|(?<!english )muffin(?!s?, english)|croissant|doughnut|donut|danish|scone|strudel|(cinnamon|sweet) roll|honey bun',
+    'pastry|pastrie|pop.tart|(?<!english )muffin(?!s?, english)|croissant|doughnut|donut|danish|scone|strudel|(cinnamon|sweet) roll|honey bun',
   ],
   'Tortillas and flatbreads': ['bakery', 'tortilla|wrap|pita|naan|flatbread|taco shell|tostada'],
   'Rolls and bagels': ['bakery', 'roll|bun|bagel|english muffin|muffins?, english|biscuit'],
@@ -124,7 +124,10 @@ export const SUBCATEGORIES = {
     '(peanut|almond|cashew|nut|seed|sesame|sunflower) butter(?! cup)|tahini',
   ],
   Chocolate: ['sweets', 'chocolate(?!.* milk$)|truffle(?! oil)|fudge'],
-  'Jam and sweet spreads': ['sweets', 'jam|jelly|jellie|preserves|marmalade|fruit (spread|butter)'],
+  'Jam and sweet spreads': [
+    'sweets',
+    'jam|jelly|jellie|preserves|conserve|marmalade|fruit (spread|butter)',
+  ],
   Salads: ['meals', 'salad(?! (shrimp|blend|mix))|coleslaw|slaw'],
   'Sausages and hot dogs': [
     'meat',
@@ -164,11 +167,11 @@ export const SUBCATEGORIES = {
   'Other grains': ['grainsAndPasta', 'quinoa|couscous|barley|bulgur|millet|farro|buckwheat'],
   'Baking ingredients': [
     'bakingAndSpices',
-    'extract|yeast|baking (powder|soda)|leavening|food color|pectin',
+    'extract|yeast|baking (powder|soda)|leavening|breading|batter|food color|pectin',
   ],
   Nuts: [
     'nutsAndSeeds',
-    'nut|almond|cashew|peanut|pecan|walnut|pistachio|hazelnut|macadamia|trail mix',
+    'nut|almond|cashew|chestnut|coconut|peanut|pecan|walnut|pistachio|hazelnut|macadamia|trail mix',
   ],
   Seeds: ['nutsAndSeeds', 'seed|flaxseed|sunflower kernel|pepita'],
   Potatoes: ['vegetables', 'potato|fries|hash brown|yam'],
@@ -196,7 +199,7 @@ export const SUBCATEGORIES = {
   ],
   'Other vegetables': [
     'vegetables',
-    'vegetable|broccoli|cauliflower|asparagus|squash|peppers|artichoke|sprout|okra|celery|cucumber',
+    'vegetable|broccoli|cauliflower|asparagus|squash|peppers|chile|chilie|jalapeno|artichoke|sprout|okra|celery|cucumber',
   ],
   Water: ['drinks', '(?<!in )water(?! (chestnut|pack))|seltzer'],
   'Alcoholic drinks': ['drinks', '(?<!non.)alcoholic|beer|wine|lager|vodka|whiske?y|liqueur'],
@@ -215,6 +218,10 @@ export const SUBCATEGORIES = {
     'fruit|apple|banana|\\w*berr(y|ie)|cherr(y|ie)|peach|pear|pineapple|mango|grape|orange|\\w*melon|cantaloupe|avocado',
   ],
   'Other snacks': ['snacks', 'snack'],
+  'Salt and pepper': [
+    'bakingAndSpices',
+    '(?<!no |with )salt(?!.free)|(black|white|lemon|cayenne) pepper',
+  ],
   Supplements: ['other', 'supplement'],
   'Other meats': ['meat', null],
   'Meat and fish dishes': ['meals', null],

@@ -1,17 +1,18 @@
 import { convertToOrdinaryCase, getComparisonKey, normalizeText } from './text';
 
 const PLACEHOLDER_PATTERN =
-  /^(not a branded item|no manufacturer|no brand|unbranded|unknown|none|null|n\/?a|[^\p{L}\d]*)$/iu;
+  /^(not a branded item|no manufacturer|no brand( owner .*)?|gs1 .*|unbranded|unknown|none|null|n\/?a|[^\p{L}\d]*)$/iu;
 
 const COMPANY_SUFFIX_PATTERN =
-  /(?<!&|\band|\bof)[ ,]+(inc|incorporated|l\.?l\.?c|l\.?[pc]|ltd|limited|corp|corporation|co|company|companies|co-?operative|plc|gmbh|pty|s\.?p\.?a|s\.?r\.?l|s\.?a|de c\.?v|sales|operations|holdings?|u\.?s\.?a?|north america)\.?$/i;
+  /(?<!&|\band|\bof)[ ,]+(gmbh.*|(inc|co|usa)\.?[/-].+|inc\. .+|inc|incorporated|l\.?l\.?c|l\.?[pc]|ltd|limited|corp|corporation|co|company|companies|co-?operative|plc|pty|s\.?p\.?a|s\.?r\.?l|s\.?a|de c\.?v|sales|operations|holdings?|u\.?s\.?a?|north america)\.?$/i;
 
-/** Companies whose registered name is not the one on the shop. */
+/** Companies whose name in the source is not the one on the shop. */
 const TRADING_NAMES = new Map([
   ['walmartstores', 'Walmart'],
   ['targetstores', 'Target'],
   ['hebuttgrocery', 'H-E-B'],
   ['aldibenner', 'Aldi'],
+  ['iga', 'IGA'],
 ]);
 
 function removeCompanySuffixes(name: string): string {

@@ -4,6 +4,18 @@ import type { NutrientKey, NutrientSet } from '@/domain/nutrients';
 import { KCAL_PER_GRAM } from '@/domain/units';
 
 import type { RecordOutcome } from '../buildReport';
+import {
+  ALCOHOL_PATTERN,
+  CHOLESTEROL_RICH_PATTERN,
+  ENERGY_TOLERANCE_FACTOR,
+  MAXIMUM_IN_FORTIFIED_FOOD,
+  MAX_GRAMS_PER_MILLILITER,
+  MAX_ORDINARY_CHOLESTEROL_MG,
+  MAX_SODIUM_PER_SERVING_MG,
+  ROUNDING_G,
+  ROUNDING_KCAL,
+  UNLIMITED_SODIUM_CATEGORIES,
+} from './labelLimits';
 
 /** Figures copied from a label or a menu, which, unlike USDA's own analyses, contain mistakes. */
 export interface Label extends Pick<Food, 'name' | 'category' | 'basis' | 'nutrients'> {
@@ -16,48 +28,16 @@ type NutrientCheck = (label: Label) => NutrientKey[];
 const MACRONUTRIENTS = ['fatG', 'carbG', 'proteinG'] as const;
 const FAT_COMPONENTS = ['satFatG', 'transFatG', 'polyFatG', 'monoFatG'] as const;
 
-/** Labels round grams to 1 and energy to 10 kcal at the coarsest. */
-const ROUNDING_G = 1;
-const ROUNDING_KCAL = 10;
-/** Honey is the densest food that is measured by volume. */
-const MAX_GRAMS_PER_MILLILITER = 1.45;
-
-/** Amounts per 100 g far above the most fortified foods, reached only by confusing g, mg and mcg. */
-const MAXIMUM_IN_FORTIFIED_FOOD: NutrientSet = {
-  vitaminAMcg: 40_000,
-  vitaminDMcg: 1000,
-  vitaminEMg: 1000,
-  vitaminKMcg: 5000,
-  thiaminMg: 100,
-  riboflavinMg: 100,
-  niacinMg: 1000,
-  pantothenicAcidMg: 500,
-  vitaminB6Mg: 200,
-  folateMcg: 20_000,
-  vitaminB12Mcg: 5000,
-  vitaminCMg: 15_000,
-  cholineMg: 5000,
-  calciumMg: 12_000,
-  ironMg: 200,
-  magnesiumMg: 5000,
-  phosphorusMg: 12_000,
-  zincMg: 200,
-  copperMg: 50,
-  manganeseMg: 200,
-  seleniumMcg: 3000,
-};
-
-/** Outside these foods, nothing in SR28 has more than 400 mg of cholesterol per 100 g. */
-const CHOLESTEROL_RICH_PATTERN =
-  /egg|yolk|omelet|brain|liver|p[aâ]t[eé]|kidney|giblet|gizzard|caviar|\broe\b|fish|shrimp|squid|anchov|salmon|huevo|[oœ]e?uf|foie/i;
-const MAX_ORDINARY_CHOLESTEROL_MG = 600;
-
 function getMaximum(key: NutrientKey, { basis }: Label): number {
   const isDenseLiquid = basis === '100ml' && ['carbG', 'sugarG', 'addedSugarG'].includes(key);
   return (
     MAXIMUM_IN_FORTIFIED_FOOD[key] ??
     getMaximumPer100g(key) * (isDenseLiquid ? MAX_GRAMS_PER_MILLILITER : 1)
   );
+}
+
+function calculateEnergy(nutrients: NutrientSet): number {
+  return MACRONUTRIENTS.reduce((sum, key) => sum + (nutrients[key] ?? 0) * KCAL_PER_GRAM[key], 0);
 }
 
 function findAboveMaximum(label: Label): NutrientKey[] {
@@ -72,6 +52,11 @@ function findUnlikelyCholesterol({ name, basis, nutrients }: Label): NutrientKey
   return isHigh && !CHOLESTEROL_RICH_PATTERN.test(name) ? ['cholesterolMg'] : [];
 }
 
+function findUnlikelySodium({ category, nutrients, servingsPerBasis }: Label): NutrientKey[] {
+  const isHigh = (nutrients.sodiumMg ?? 0) / servingsPerBasis > MAX_SODIUM_PER_SERVING_MG;
+  return isHigh && !UNLIMITED_SODIUM_CATEGORIES.has(category) ? ['sodiumMg'] : [];
+}
+
 /** A serving of cooking spray is so small that the label rounds pure oil to 0 g of fat. */
 function findRoundedZeros({ category, servingsPerBasis, nutrients }: Label): NutrientKey[] {
   const isSpray = category === 'fatsAndOils' && servingsPerBasis >= 100 && nutrients.fatG === 0;
@@ -83,14 +68,22 @@ function findRoundedZeros({ category, servingsPerBasis, nutrients }: Label): Nut
 /** Carbohydrate is left out of the minimum, since fibre and sweeteners can have no energy. */
 function findEnergyBelowMinimum({ nutrients, servingsPerBasis }: Label): NutrientKey[] {
   const { kcal = Infinity, fatG = 0, proteinG = 0 } = nutrients;
-  const allowedKcal = 1.5 * kcal + ROUNDING_KCAL * servingsPerBasis;
-  if (fatG * KCAL_PER_GRAM.fatG + proteinG * KCAL_PER_GRAM.proteinG <= allowedKcal) return [];
+  const allowedKcal = ENERGY_TOLERANCE_FACTOR * kcal + ROUNDING_KCAL * servingsPerBasis;
+  if (calculateEnergy({ fatG, proteinG }) <= allowedKcal) return [];
   if (kcal === 0) return ['kcal'];
   // Either side may be the mistake, so neither is kept.
-  return [
-    'kcal',
-    fatG * KCAL_PER_GRAM.fatG > proteinG * KCAL_PER_GRAM.proteinG ? 'fatG' : 'proteinG',
-  ];
+  return ['kcal', calculateEnergy({ fatG }) > calculateEnergy({ proteinG }) ? 'fatG' : 'proteinG'];
+}
+
+/** Alcohol and vinegar have energy but are not macronutrients. */
+function findEnergyAboveMaximum(label: Label): NutrientKey[] {
+  const { name, category, nutrients, servingsPerBasis } = label;
+  if (MACRONUTRIENTS.some((key) => nutrients[key] === undefined)) return [];
+  const isExcessive =
+    (nutrients.kcal ?? 0) > 2 * calculateEnergy(nutrients) + ROUNDING_KCAL * (servingsPerBasis + 2);
+  const mayHoldAlcohol =
+    category === 'drinks' || category === 'restaurants' || ALCOHOL_PATTERN.test(name);
+  return isExcessive && !mayHoldAlcohol ? ['kcal', ...MACRONUTRIENTS] : [];
 }
 
 function findComponentsAboveTotal({ nutrients, servingsPerBasis }: Label): NutrientKey[] {
@@ -102,17 +95,25 @@ function findComponentsAboveTotal({ nutrients, servingsPerBasis }: Label): Nutri
 const CHECKS: [reason: string, findInvalidKeys: NutrientCheck][] = [
   ['impossible amount made unknown', findAboveMaximum],
   ['cholesterol too high for the food made unknown', findUnlikelyCholesterol],
+  ['sodium too high for the serving made unknown', findUnlikelySodium],
   ['zeros from a tiny serving of oil made unknown', findRoundedZeros],
   ['part above its total made unknown', findComponentsAboveTotal],
   ['energy too low for the fat and protein made unknown', findEnergyBelowMinimum],
+  ['energy too high for the macronutrients made unknown', findEnergyAboveMaximum],
 ];
 
-/** Tests whether fat, carbohydrate and protein fit in the weight that they are stated for. */
-export function isWeightConsistent({ basis, nutrients, servingsPerBasis }: Label): boolean {
-  if (basis === 'serving') return true;
+/**
+ * Tests for macronutrients that outweigh the food and yet agree with its energy. That is no typing
+ * error in one figure but a wrong serving weight, which spoils every figure per 100 g.
+ */
+export function hasWrongServingWeight({ basis, nutrients, servingsPerBasis }: Label): boolean {
   const totalG = MACRONUTRIENTS.reduce((sum, key) => sum + (nutrients[key] ?? 0), 0);
   const toleranceG = Math.min(Math.max(1.5 * ROUNDING_G * servingsPerBasis, 10), 35);
-  return totalG <= (basis === '100ml' ? 100 * MAX_GRAMS_PER_MILLILITER : 100 + toleranceG);
+  const maximumG = basis === '100ml' ? 100 * MAX_GRAMS_PER_MILLILITER : 100 + toleranceG;
+  return (
+    totalG > maximumG &&
+    ENERGY_TOLERANCE_FACTOR * (nutrients.kcal ?? Infinity) > calculateEnergy(nutrients)
+  );
 }
 
 /** Returns the label's nutrients without those that cannot be right. */

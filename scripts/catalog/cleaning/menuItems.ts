@@ -6,7 +6,7 @@ import { getMaximumPer100g } from '@/domain/food/plausibility';
 import type { RecordOutcome } from '../buildReport';
 import { MAX_SERVING_SIZE, parseLabelServing, type LabelServing } from '../portions/labelServing';
 import type { SourceFood } from '../sourceFood';
-import { cleanLabelNutrients, isWeightConsistent, type Label } from './labelNutrients';
+import { cleanLabelNutrients, hasWrongServingWeight, type Label } from './labelNutrients';
 import {
   capitalizeFirstLetter,
   convertToOrdinaryCase,
@@ -55,7 +55,7 @@ function convertToMeasuredBasis(
     servingsPerBasis,
   };
   if (
-    isWeightConsistent(measuredLabel) &&
+    !hasWrongServingWeight(measuredLabel) &&
     (nutrients.kcal ?? 0) <= getMaximumPer100g('kcal') &&
     size <= MAX_SERVING_SIZE
   )
@@ -64,14 +64,8 @@ function convertToMeasuredBasis(
   return null;
 }
 
-/** Returns the cleaned item, or null after recording why it is unusable. */
-export function cleanMenuItem(item: RawMenuItem, record: RecordOutcome): SourceFood | null {
-  const { chain, serving, sourceName, popularity } = item;
-  const name = cleanItemName(item.name);
-  if (!name || !chain || item.nutrients.kcal === undefined) {
-    record('dropped', 'no name or no energy');
-    return null;
-  }
+function createMenuFood(item: RawMenuItem, record: RecordOutcome): SourceFood {
+  const { chain, name, serving, sourceName, popularity } = item;
   const servingLabel: Label = {
     name,
     category: 'restaurants',
@@ -100,4 +94,25 @@ export function cleanMenuItem(item: RawMenuItem, record: RecordOutcome): SourceF
     aliases: [],
     popularity,
   };
+}
+
+/**
+ * Cleans the items of one edition of a menu. Sources omit section headings, so one name can stand
+ * for different sizes or dishes; each after the first gets its energy added to the name.
+ */
+export function cleanMenuItems(items: readonly RawMenuItem[], record: RecordOutcome): SourceFood[] {
+  const firstKcalById = new Map<string, number>();
+  return items.flatMap((item) => {
+    const name = cleanItemName(item.name);
+    const { kcal } = item.nutrients;
+    if (!name || !item.chain || kcal === undefined) {
+      record('dropped', 'no name or no energy');
+      return [];
+    }
+    const id = getMenuItemId(item.chain, name);
+    const firstKcal = firstKcalById.get(id) ?? kcal;
+    firstKcalById.set(id, firstKcal);
+    const uniqueName = kcal === firstKcal ? name : `${name} (${Math.round(kcal)} kcal)`;
+    return createMenuFood({ ...item, name: uniqueName }, record);
+  });
 }

@@ -6,7 +6,7 @@ import { classifyProduct } from '../categories/productCategories';
 import { parseLabelServing, type LabelServing } from '../portions/labelServing';
 import type { SourceFood } from '../sourceFood';
 import { cleanBrand } from './brands';
-import { cleanLabelNutrients, isWeightConsistent, type Label } from './labelNutrients';
+import { cleanLabelNutrients, hasWrongServingWeight, type Label } from './labelNutrients';
 import { cleanProductName } from './productNames';
 
 /** A packaged product as its source gives it. `nutrients` is per 100 of `serving.unit`. */
@@ -47,8 +47,7 @@ function findDropReason(label: Label): string | null {
     CATEGORIES_WITH_ENERGY.has(category) && servingsPerBasis <= 100 / MIN_SUBSTANTIAL_SERVING;
   if (mustHaveEnergy && MAIN_NUTRIENTS.every((key) => !nutrients[key]))
     return 'zeros in place of figures';
-  // The serving weight is then wrong, and with it every figure per 100 g.
-  return isWeightConsistent(label) ? null : 'nutrients outweigh the food';
+  return hasWrongServingWeight(label) ? 'nutrients outweigh the food' : null;
 }
 
 /** Returns the cleaned product, or null after recording why it is unusable. */

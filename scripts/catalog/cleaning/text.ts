@@ -1,5 +1,5 @@
 const ACRONYMS = new Set(
-  'AA AHA ALA ARA DHA EAS EPA EVOO GMO HEB IBC IGA IHOP II III IPA IQF NY NYC RTE UHT UK US USA USDA XO'.split(
+  'AA AG AHA ALA ARA DHA EAS EPA EVOO EZ GMO HEB IBC IGA IHOP II III IPA IQF NY NYC RTE UHT UK US USA USDA XO'.split(
     ' ',
   ),
 );
@@ -12,31 +12,25 @@ const MINOR_WORDS = new Set(
 
 const WORD_PATTERN = /\p{L}+(?:'\p{L}+)*/gu;
 
-const HTML_ENTITIES: Record<string, string> = {
-  amp: '&',
-  quot: '"',
-  apos: "'",
-  '#39': "'",
-  lt: '<',
-  gt: '>',
-  nbsp: ' ',
-};
+const NAMED_ENTITIES: Record<string, string> = { amp: '&', quot: '"', apos: "'", nbsp: ' ' };
+
+function decodeHtmlEntity(_entity: string, name: string): string {
+  return NAMED_ENTITIES[name.toLowerCase()] ?? String.fromCodePoint(Number(name.slice(1)));
+}
 
 /** Straightens quotes, removes trademark signs and control characters, and regularises spacing. */
 export function normalizeText(text: string): string {
   return (
     text
-      .replace(
-        /&(amp|quot|apos|#39|lt|gt|nbsp);/gi,
-        (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity,
-      )
+      .replace(/&(amp|quot|apos|nbsp|#\d{1,5});/gi, decodeHtmlEntity)
       // U+0091 to U+0094 are the quotes of Windows-1252, read as Latin-1.
       .replace(/[‘’`´\u0091\u0092]/g, "'")
       .replace(/[“”\u0093\u0094]/g, '"')
-      .replace(/[®™©\ufffd]/g, '')
+      .replace(/[®™©*\ufffd]/g, '')
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .replace(/( ?,)+/g, ',')
-      .replace(/,(?=\p{L})/gu, ', ')
+      .replace(/,(?=\p{L})|(?<=\p{L}),(?=\d)/gu, ', ')
+      .replace(/(?<=\p{L}{2})-?\((?!s\))/giu, ' (')
       .replace(/^[ ,;:-]+|[ ,;:-]+$/g, '')
   );
 }
@@ -72,6 +66,7 @@ function capitalizeWord(word: string): string {
 }
 
 function recaseWord(word: string, textBefore: string, textAfter: string): string {
+  if (word === 'PH') return 'pH';
   if (UNITS.has(word) && /(\d ?|FL\.? )$/.test(textBefore)) return word.toLowerCase();
   if (/^(ST|ND|RD|TH|S)$/.test(word) && /\d'?$/.test(textBefore)) return word.toLowerCase();
   const isMidPhrase = /[^,:(][ '-]$/.test(textBefore) && /^['-]? ?[\p{L}\d]/u.test(textAfter);

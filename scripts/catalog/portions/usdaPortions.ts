@@ -26,6 +26,7 @@ const USEFUL_PARENTHESIS_PATTERN = /^\(([\d.-]+ (fl )?oz|no ice|with ice)\)$/;
 function cleanDescription(description: string): string {
   const text = normalizeText(standardizeUnits(description))
     .replace(/^1 NLEA serving.*/i, '1 serving')
+    .replace(/cup,? \(8 fl oz\)/, 'cup')
     .replace(REMARK_PATTERN, '')
     .replace(SERVING_PREFIX_PATTERN, '$1')
     .replace(/,? ?(\([^)]*\)*)/g, (_match, parenthesis: string) =>

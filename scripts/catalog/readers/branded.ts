@@ -52,6 +52,18 @@ function getId(getField: GetField): string {
     : `branded:${code.replace(/^0+/, '') || `fdc${getField('fdc_id')}`}`;
 }
 
+/**
+ * In April 2026 USDA added rows whose amounts are per serving rather than per 100 g, with serving
+ * sizes too unreliable to convert them. They have neither a label date nor a household serving.
+ */
+function hasPerServingAmounts(getField: GetField): boolean {
+  return (
+    !getField('modified_date') &&
+    !getField('household_serving_fulltext') &&
+    parseTime(getField('available_date')) >= parseTime('2026-04-01')
+  );
+}
+
 function compareRevisions(left: Revision, right: Revision): number {
   return (
     left.availableTime - right.availableTime ||
@@ -66,6 +78,10 @@ async function readLatestRevisions(
 ): Promise<Map<string, Revision>> {
   const revisionsById = new Map<string, Revision>();
   await readCsvTable(archive.getTable('branded_food.csv'), REQUIRED_COLUMNS, record, (getField) => {
+    if (hasPerServingAmounts(getField)) {
+      record('dropped', 'amounts per serving instead of per 100 g');
+      return;
+    }
     const id = getId(getField);
     const revision: Revision = {
       fdcId: Number(getField('fdc_id')),
@@ -148,7 +164,7 @@ export async function* readBrandedFoods(
     for (const [id, revision] of revisionsById) {
       // Frees the reader's memory at the rate at which the consumer's grows.
       revisionsById.delete(id);
-      if (revision.isDiscontinued) {
+      if (revision.isDiscontinued || /^discontinued/i.test(revision.name)) {
         record('dropped', 'discontinued');
         continue;
       }

@@ -5,7 +5,7 @@ import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '@/domain/units';
 
 import type { RecordOutcome } from '../buildReport';
 import { findKnownChain } from '../categories/chains';
-import { cleanMenuItem, type RawMenuItem } from '../cleaning/menuItems';
+import { cleanMenuItems, type RawMenuItem } from '../cleaning/menuItems';
 import { normalizeText } from '../cleaning/text';
 import { readCsvTable, type GetField, type Table } from '../files/csvTable';
 import { parseAmount } from '../files/parseAmount';
@@ -49,7 +49,10 @@ function readServing(getField: GetField): LabelServing {
 
 function readItem(getField: GetField): RawMenuItem {
   const chain = normalizeText(getField('restaurant'));
-  const isRegularItem = getField('limited_time_offer') !== '1' && getField('regional') !== '1';
+  const isRegularItem =
+    getField('limited_time_offer') !== '1' &&
+    getField('regional') !== '1' &&
+    getField('food_category') !== 'Toppings & Ingredients';
   return {
     chain: findKnownChain(chain) ?? chain,
     name: getField('item_name'),
@@ -82,15 +85,19 @@ export async function* readMenuStatFoods(
     }
   });
 
-  const yearsByItemId = new Map<string, number>();
-  for (const { itemId, year, item } of rows.sort((left, right) => right.year - left.year)) {
-    if (year < (yearsByItemId.get(itemId) ?? year)) {
-      record('dropped', 'superseded by a later year');
-      continue;
+  const laterItemIds = new Set<string>();
+  for (const year of [...new Set(rows.map((row) => row.year))].sort(
+    (left, right) => right - left,
+  )) {
+    const yearRows = rows.filter((row) => row.year === year);
+    const items: RawMenuItem[] = [];
+    for (const { itemId, item } of yearRows) {
+      if (laterItemIds.has(itemId)) record('dropped', 'superseded by a later year');
+      else items.push(item);
     }
-    const food = cleanMenuItem(item, record);
-    if (!food) continue;
-    if (itemId) yearsByItemId.set(itemId, year);
-    yield food;
+    yield* cleanMenuItems(items, record);
+    for (const { itemId, item } of yearRows) {
+      if (itemId && item.nutrients.kcal !== undefined) laterItemIds.add(itemId);
+    }
   }
 }

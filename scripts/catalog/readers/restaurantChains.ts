@@ -1,6 +1,8 @@
+import { MILLILITERS_PER_FLUID_OUNCE } from '@/domain/units';
+
 import type { RecordOutcome } from '../buildReport';
 import { getChainFromFileName } from '../categories/chains';
-import { cleanMenuItem } from '../cleaning/menuItems';
+import { cleanMenuItems, type RawMenuItem } from '../cleaning/menuItems';
 import { readCsvTable, type GetField, type Table } from '../files/csvTable';
 import { parseAmount } from '../files/parseAmount';
 import { openCsvArchive } from '../files/zipArchive';
@@ -38,30 +40,29 @@ const LATIN1_FILES = new Set(['dairy-queen.csv', 'dennys.csv']);
 function readServing(getField: GetField): LabelServing {
   const text = getField('serving size description').replace('amount per ', '');
   const grams = parseAmount(getField('serving size (g)'));
-  return grams
-    ? { text, size: grams, unit: 'g' }
-    : { text, size: parseAmount(getField('serving size (ml)')), unit: 'ml' };
+  if (grams) return { text, size: grams, unit: 'g' };
+  const fluidOunces = parseAmount(/^([\d.]+) fl oz/.exec(text)?.[1]);
+  const size =
+    parseAmount(getField('serving size (ml)')) ??
+    (fluidOunces && Math.round(fluidOunces * MILLILITERS_PER_FLUID_OUNCE));
+  return { text, size, unit: 'ml' };
 }
 
 async function readChain(table: Table, record: RecordOutcome): Promise<SourceFood[]> {
   const chain = getChainFromFileName(table.name.replace(/\.csv$/, ''));
   const encoding = LATIN1_FILES.has(table.name) ? 'latin1' : 'utf8';
-  const items: SourceFood[] = [];
+  const items: RawMenuItem[] = [];
   await readCsvTable({ ...table, encoding }, ['name', 'calories'], record, (getField) => {
-    const item = cleanMenuItem(
-      {
-        chain,
-        name: getField('name'),
-        serving: readServing(getField),
-        nutrients: readMenuNutrients(getField, NUTRIENT_COLUMNS),
-        sourceName: 'restaurantChains',
-        popularity: 1,
-      },
-      record,
-    );
-    if (item) items.push(item);
+    items.push({
+      chain,
+      name: getField('name'),
+      serving: readServing(getField),
+      nutrients: readMenuNutrients(getField, NUTRIENT_COLUMNS),
+      sourceName: 'restaurantChains',
+      popularity: 1,
+    });
   });
-  return items;
+  return cleanMenuItems(items, record);
 }
 
 /** Reads the restaurant-nutrition-data archive, which has a CSV file per chain. */
