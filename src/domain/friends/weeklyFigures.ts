@@ -43,8 +43,12 @@ export function calculateWeeklyFigures(records: WeeklyRecords, today: Day): Week
   const week = getSharedWeek(today);
   const entries = records.entries.filter((entry) => isInRange(entry.date, week));
   const { amount, dayCount, unknownCount } = averageNutrient(entries, 'cholesterolMg', today);
+  const isPartial = unknownCount + records.unreadableEntryCount > 0;
   return {
-    cholesterol: { amount, dayCount, isPartial: unknownCount + records.unreadableEntryCount > 0 },
+    // A malformed entry can overflow to Infinity, which JSON cannot represent.
+    cholesterol: Number.isFinite(amount)
+      ? { amount, dayCount, isPartial }
+      : { amount: null, dayCount: 0, isPartial },
     weightChange: calculateWeightChange(records.weighIns, today),
   };
 }
