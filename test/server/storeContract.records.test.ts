@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { describeEachStore, insertUsers } from '../support/serverStores';
+
+const updatedAt = '2027-01-10T12:00:00.000Z';
+
+function createRow(key, stamp, overrides = {}) {
+  return {
+    key,
+    stamp,
+    updatedAt,
+    byteCount: 10,
+    tableName: 'logEntries',
+    date: null,
+    json: key,
+    ...overrides,
+  };
+}
+
+function listStamps(sizes) {
+  return sizes.map(({ stamp }) => stamp);
+}
+
+describeEachStore((getStore) => {
+  let store, records, userId, otherUserId;
+
+  beforeEach(async () => {
+    store = getStore();
+    records = store.records;
+    [userId, otherUserId] = (await insertUsers(store, 2)).map(({ id }) => id);
+    // Has the key, stamp and date of rows in the tests, so it shows in any query that ignores the user.
+    await records.upsert(otherUserId, [createRow('a', 2, { date: '2027-01-05' })]);
+    await records.upsert(userId, [createRow('a', 3), createRow('b', 1), createRow('c', 2)]);
+  });
+
+  test('findHeaders returns the headers of the keys that exist', async () => {
+    const expected = [{ key: 'a', stamp: 3, updatedAt, byteCount: 10 }];
+    assert.deepEqual(await records.findHeaders(userId, ['a', 'missing']), expected);
+  });
+
+  test('empty key and stamp lists match nothing', async () => {
+    assert.deepEqual(await records.findHeaders(userId, []), []);
+    assert.deepEqual(await records.readJson(userId, []), []);
+  });
+
+  test('upsert replaces the row that has the same key', async () => {
+    const header = { key: 'a', stamp: 2 ** 45, updatedAt: 'later', byteCount: 20 };
+    await records.upsert(userId, [createRow('a', header.stamp, { ...header, json: 'new' })]);
+    assert.deepEqual(await records.findHeaders(userId, ['a']), [header]);
+    assert.deepEqual(await records.readJson(userId, [3, header.stamp]), ['new']);
+  });
+
+  test('listSizesAfter excludes the given stamp', async () => {
+    assert.deepEqual(await records.listSizesAfter(userId, 2, 10), [{ stamp: 3, byteCount: 10 }]);
+  });
+
+  test('listSizesAfter returns the lowest stamps up to the limit', async () => {
+    await records.upsert(userId, [createRow('d', 4)]);
+    assert.deepEqual(listStamps(await records.listSizesAfter(userId, 0, 3)), [1, 2, 3]);
+  });
+
+  test('countAfter excludes the given stamp', async () => {
+    assert.equal(await records.countAfter(userId, 1), 2);
+  });
+
+  test('readJson orders by stamp', async () => {
+    assert.deepEqual(await records.readJson(userId, [3, 2]), ['c', 'a']);
+  });
+
+  test('listSizesByDate selects one table and includes both ends of the range', async () => {
+    await records.upsert(userId, [
+      createRow('a', 4, { date: '2027-01-04' }),
+      createRow('b', 5, { date: '2027-01-10' }),
+      createRow('d', 6, { date: '2027-01-11' }),
+      createRow('e', 7, { date: '2027-01-05', tableName: 'weightEntries' }),
+    ]);
+    const range = { start: '2027-01-04', end: '2027-01-10' };
+    const sizes = await records.listSizesByDate(userId, {
+      tableName: 'logEntries',
+      range,
+      limit: 9,
+    });
+    assert.deepEqual(listStamps(sizes), [4, 5]);
+  });
+
+  test('deleting a user deletes only their records', async () => {
+    await store.deleteUser(userId);
+    assert.equal(await records.countAfter(userId, 0), 0);
+    assert.equal(await records.countAfter(otherUserId, 0), 1);
+  });
+
+  test('upserting a product replaces the one with the same barcode', async () => {
+    await store.products.upsert([{ barcode: '1', json: 'old' }]);
+    await store.products.upsert([{ barcode: '1', json: 'new' }]);
+    assert.deepEqual(await store.products.find('1'), { barcode: '1', json: 'new' });
+  });
+
+  test('an unknown barcode finds no product', async () => {
+    assert.equal(await store.products.find('2'), undefined);
+  });
+});
