@@ -8,6 +8,10 @@ import type { UnitSystem } from '../units';
 export const LIPID_KEYS = ['totalMgDl', 'ldlMgDl', 'hdlMgDl', 'trigMgDl'] as const;
 export type LipidKey = (typeof LIPID_KEYS)[number];
 
+/** The measured lipids and non-HDL, which is derived from them. */
+export const LIPID_FIGURE_KEYS = [...LIPID_KEYS, 'nonHdlMgDl'] as const;
+export type LipidFigureKey = (typeof LIPID_FIGURE_KEYS)[number];
+
 export const LIPID_UNITS = ['mgDl', 'mmolL'] as const;
 export type LipidUnit = (typeof LIPID_UNITS)[number];
 
@@ -31,7 +35,7 @@ export const lipidResultSchema = z.object({
 export type LipidResultData = z.infer<typeof lipidResultSchema>;
 export type LipidResult = Identified<LipidResultData>;
 
-function getMgDlPerUnit(key: LipidKey, unit: LipidUnit): number {
+function getMgDlPerUnit(key: LipidFigureKey, unit: LipidUnit): number {
   if (unit === 'mgDl') return 1;
   return key === 'trigMgDl' ? 88.57 : 38.67;
 }
@@ -40,10 +44,10 @@ export function getLipidUnit(unitSystem: UnitSystem): LipidUnit {
   return unitSystem === 'us' ? 'mgDl' : 'mmolL';
 }
 
-export function convertLipidToMgDl(key: LipidKey, value: number, unit: LipidUnit): number {
+export function convertLipidToMgDl(key: LipidFigureKey, value: number, unit: LipidUnit): number {
   return value * getMgDlPerUnit(key, unit);
 }
 
-export function convertLipidFromMgDl(key: LipidKey, mgDl: number, unit: LipidUnit): number {
+export function convertLipidFromMgDl(key: LipidFigureKey, mgDl: number, unit: LipidUnit): number {
   return mgDl / getMgDlPerUnit(key, unit);
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { daySchema, timestampSchema } from '../days';
+import { daySchema, timestampSchema, type Day } from '../days';
 import type { Identified } from '../records/identified';
 import type { NumberRange } from '../text/fieldSchemas';
 import { POUNDS_PER_KILOGRAM, type UnitSystem } from '../units';
+import { sortChronologically } from './chronology';
 
 export const WEIGHT_UNITS = ['lb', 'kg'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
@@ -30,4 +31,13 @@ export function convertWeightToKg(value: number, unit: WeightUnit): number {
 
 export function convertWeightFromKg(kg: number, unit: WeightUnit): number {
   return unit === 'lb' ? kg * POUNDS_PER_KILOGRAM : kg;
+}
+
+/** Returns the last weigh-in on or before `day`. The first weigh-in also covers all earlier days. */
+export function findWeightOnDay<Entry extends WeightEntryData>(
+  entries: readonly Entry[],
+  day: Day,
+): Entry | null {
+  const history = sortChronologically(entries);
+  return history.findLast(({ date }) => date <= day) ?? history[0] ?? null;
 }

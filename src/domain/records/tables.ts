@@ -3,8 +3,13 @@ import type { z } from 'zod';
 import { dayNoteSchema } from '../diary/dayNote';
 import { goalSchema } from '../diary/goals';
 import { logEntrySchema } from '../diary/logEntry';
+import { exerciseSchema } from '../exercise/exercise';
+import { exerciseEntrySchema } from '../exercise/exerciseEntry';
 import { favoriteSchema, foodDataSchema } from '../food/food';
 import { lipidResultSchema } from '../health/lipidResult';
+import { medicineSchema } from '../health/medicine';
+import { healthTargetSchema } from '../health/targets';
+import { vitalMeasurementSchema, vitalReadingSchema } from '../health/vitals';
 import { weightEntrySchema } from '../health/weightEntry';
 import { profileFieldSchema } from '../profile';
 import type { Identified } from './identified';
@@ -12,12 +17,18 @@ import type { Identified } from './identified';
 /** Everything that a user creates. A table listed here is stored, synced and backed up. */
 export const TABLE_SCHEMAS = {
   dayNotes: dayNoteSchema,
+  exerciseEntries: exerciseEntrySchema,
+  exercises: exerciseSchema,
   favorites: favoriteSchema,
   foods: foodDataSchema,
   goals: goalSchema,
+  healthTargets: healthTargetSchema,
   lipidResults: lipidResultSchema,
   logEntries: logEntrySchema,
+  medicines: medicineSchema,
   profileFields: profileFieldSchema,
+  vitalReadings: vitalReadingSchema,
+  vitalTargets: vitalMeasurementSchema,
   weightEntries: weightEntrySchema,
 };
 

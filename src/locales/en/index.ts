@@ -1,6 +1,7 @@
 import { common } from './common';
 import { food } from './food';
 import { goals } from './goals';
+import { measures } from './measures';
 import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
 import { quickEntry } from './quickEntry';
@@ -10,6 +11,7 @@ export const en = {
   common,
   food,
   goals,
+  measures,
   nutrients,
   onboarding,
   quickEntry,
