@@ -4,7 +4,7 @@ import type { z } from 'zod';
 
 import { formatFieldIssue } from '@/locales/formatFieldIssue';
 
-const translateIssue: z.core.$ZodErrorMap = (issue) =>
+export const translateIssue: z.core.$ZodErrorMap = (issue) =>
   issue.code === 'custom' && issue.params?.fieldIssue
     ? formatFieldIssue(issue.params.fieldIssue)
     : undefined;

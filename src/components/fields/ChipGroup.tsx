@@ -11,7 +11,8 @@ export function ChipGroup<Value>({
   choices,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  trailing,
+}: ChoiceProps<Value> & { trailing?: ReactNode }): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {choices.map((choice, index) => {
@@ -30,6 +31,7 @@ export function ChipGroup<Value>({
           </Touchable>
         );
       })}
+      {trailing}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useColorScheme, usePalette } from '@/theme/theme';
 import { Text } from '../Text';
 import { FieldFrame, getFieldBoxClasses, type FieldFrameProps } from './FieldFrame';
 
-const NUMERIC_INPUT_PROPS = {
+export const NUMERIC_INPUT_PROPS = {
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
   // Decimal keypads have no slash or space; these do.
   fraction: {

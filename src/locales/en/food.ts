@@ -28,6 +28,20 @@ const categories = {
 export const food = {
   categories,
   units: { g: 'g', oz: 'oz', ml: 'ml', flOz: 'fl oz' },
+  amount: {
+    quantity: 'Quantity',
+    unit: 'Unit',
+    decrease: 'Decrease amount',
+    increase: 'Increase amount',
+    otherUnits: '{{count}} more',
+    otherUnitsLabel: 'Show {{count}} more portions',
+  },
+  rowFigures: {
+    cholesterolMg: '{{amount}} chol',
+    satFatG: '{{amount}} sat fat',
+    kcal: '{{amount}} kcal',
+  },
+  unknownNutrient: 'unknown',
   quickEntry: 'Quick entry',
   addToLog: 'Add to log',
   added: 'Added {{name}} to {{meal}}',
