@@ -6,6 +6,7 @@ import { openCatalog } from '@/catalog/openCatalog';
 
 import { writeCatalog } from '../../scripts/catalog/writer/writeCatalog';
 import { openNodeConnection } from '../../scripts/sqlite/nodeConnection';
+import { createFood } from './foods';
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'lipidary-catalog-'));
 process.on('exit', () => rmSync(temporaryDirectory, { recursive: true, force: true }));
@@ -38,4 +39,23 @@ export async function writeTestCatalog(foods, outputPath = createCatalogPath()) 
 /** Writes and opens a real catalogue. Its foods have `source: 'bundled'`. */
 export async function openTestCatalog(foods) {
   return openCatalog(openNodeConnection(await writeTestCatalog(foods), { readonly: true }));
+}
+
+export function createGenericFood(name, overrides = {}) {
+  return createFood({
+    id: `sr28:${name}`,
+    source: 'bundled',
+    name,
+    nutrients: { cholesterolMg: 0 },
+    ...overrides,
+  });
+}
+
+export function createBrandedFood(name, brand, overrides = {}) {
+  return createGenericFood(name, {
+    id: `branded:${brand}:${name}`,
+    sourceName: 'branded',
+    brand,
+    ...overrides,
+  });
 }

@@ -3,12 +3,8 @@ import { FOODS_PER_BLOCK } from '../format/postingCodec';
 import { intersectPostings } from './intersectPostings';
 import { selectPostings, type Clause } from './postingQueries';
 
-/** Each step is one query. Reading stops after the first step that reaches its match count. */
-const READ_STEPS = [
-  { blockLimit: 1, sufficientMatchCount: 25 },
-  { blockLimit: 6, sufficientMatchCount: 25 },
-  { blockLimit: 1000, sufficientMatchCount: 0 },
-];
+/** The number of blocks that each successive query reads. The last covers any catalogue. */
+const BLOCK_LIMITS = [1, 4, 12, 1000];
 
 /** The matches in a run of consecutive blocks, which are ranked against each other. */
 export interface MatchWindow {
@@ -18,15 +14,19 @@ export interface MatchWindow {
   nextBlock: number | null;
 }
 
-/** Blocks are in descending static score order, so the first window has the likeliest foods. */
+/**
+ * Reads blocks from `firstBlock` on until they contain `minMatchCount` matches. Blocks are in
+ * descending static score order, so the first window has the likeliest foods.
+ */
 export async function readMatchWindow(
   file: CatalogFile,
   clauses: readonly Clause[],
   firstBlock: number,
+  minMatchCount: number,
 ): Promise<MatchWindow> {
   const matches: { foodNumber: number; score: number }[] = [];
   let nextBlock: number | null = firstBlock;
-  for (const { blockLimit, sufficientMatchCount } of READ_STEPS) {
+  for (const blockLimit of BLOCK_LIMITS) {
     const blocks = await selectPostings(file.reader, clauses, nextBlock, blockLimit);
     for (const { block, clausePostings } of blocks) {
       intersectPostings(clausePostings).forEach((score, offset) => {
@@ -36,7 +36,7 @@ export async function readMatchWindow(
       nextBlock = block + 1;
     }
     if (blocks.length < blockLimit) nextBlock = null;
-    if (nextBlock === null || matches.length >= sufficientMatchCount) break;
+    if (nextBlock === null || matches.length >= minMatchCount) break;
   }
   matches.sort((left, right) => right.score - left.score || left.foodNumber - right.foodNumber);
   return { foodNumbers: matches.map(({ foodNumber }) => foodNumber), nextBlock };

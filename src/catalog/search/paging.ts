@@ -4,15 +4,25 @@ import { findFoodsByNumbers } from '../foodQueries';
 import { readMatchWindow } from './matchWindow';
 import type { Clause } from './postingQueries';
 
-const PAGE_SIZE = 25;
+export const PAGE_SIZE = 25;
 
+/** `<first block of the window>:<index of the page's first match within the window>` */
+const CURSOR_PATTERN = /^(\d+):(\d+)$/;
+
+function parseCursor(cursor: string): { firstBlock: number; start: number } {
+  const match = CURSOR_PATTERN.exec(cursor);
+  if (!match) throw new Error(`Invalid cursor "${cursor}"; expected a page's nextCursor`);
+  return { firstBlock: Number(match[1]), start: Number(match[2]) };
+}
+
+/** Ranking is deterministic, so a cursor needs no state besides a position. */
 export async function readPage(
   file: CatalogFile,
   clauses: readonly Clause[],
   cursor = '0:0',
 ): Promise<FoodPage> {
-  const [firstBlock = 0, start = 0] = cursor.split(':').map(Number);
-  const { foodNumbers, nextBlock } = await readMatchWindow(file, clauses, firstBlock);
+  const { firstBlock, start } = parseCursor(cursor);
+  const { foodNumbers, nextBlock } = await readMatchWindow(file, clauses, firstBlock, PAGE_SIZE);
   const end = start + PAGE_SIZE;
   const foods = await findFoodsByNumbers(file, foodNumbers.slice(start, end));
   if (end < foodNumbers.length) return { foods, nextCursor: `${firstBlock}:${end}` };

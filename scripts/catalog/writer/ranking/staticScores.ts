@@ -4,13 +4,14 @@ import type { StagedFood } from '../stagedFood';
 import { SIGNIFICANCE } from './analyzeName';
 import { analyzeFoodName } from './foodTerms';
 import type { Vocabulary } from './vocabulary';
-import { SPECIALIST_PATTERN } from './wordClasses';
+import { COOKED_CATEGORIES, SPECIALIST_PATTERN, UNCOOKED_PATTERN } from './wordClasses';
 
 /** On the same scale as the match scores in `src/catalog/search/clauses.ts`. */
 const SCORES = {
   generic: 180,
   branded: 45,
   specialist: -30,
+  uncooked: -12,
   knownCholesterol: 30,
   /** A repeat of a name within one brand, such as another package size. */
   brandedDuplicate: -45,
@@ -45,6 +46,11 @@ interface Candidate extends ScoredFood {
   familyKey: string;
 }
 
+/** Whether the food is in a state in which people do not eat it, such as dry pasta. */
+function isUncooked({ name, category }: StagedFood): boolean {
+  return COOKED_CATEGORIES.has(category) && UNCOOKED_PATTERN.test(name);
+}
+
 function getBaseScore(food: StagedFood, brandSizes: Counter<string | null>): number {
   const popularityScore = POPULARITY_SCORES[food.sourceName] * Math.log2(1 + food.popularity);
   const score =
@@ -53,7 +59,12 @@ function getBaseScore(food: StagedFood, brandSizes: Counter<string | null>): num
   if (food.brand !== null) {
     return score + SCORES.branded + SCORES.brandSize * Math.log2(brandSizes.getCount(food.brand));
   }
-  return score + SCORES.generic + (SPECIALIST_PATTERN.test(food.name) ? SCORES.specialist : 0);
+  return (
+    score +
+    SCORES.generic +
+    (SPECIALIST_PATTERN.test(food.name) ? SCORES.specialist : 0) +
+    (isUncooked(food) ? SCORES.uncooked : 0)
+  );
 }
 
 function createCandidate(food: StagedFood, staticScore: number, vocabulary: Vocabulary): Candidate {

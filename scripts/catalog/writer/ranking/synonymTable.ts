@@ -16,6 +16,7 @@ export const SYNONYMS: Record<string, string[]> = {
   cilantro: ['coriander'],
   corn: ['sweetcorn'],
   eggplant: ['aubergine'],
+  kiwifruit: ['kiwi'],
   'onions green': ['spring onions', 'scallions'],
   'onions spring': ['green onions'],
   'peppers sweet': ['bell peppers', 'capsicum'],

@@ -21,7 +21,6 @@ export function buildSynonymRules({ compounds }: Vocabulary): SynonymRules {
       synonyms.map((synonym) => [source, synonym] as const),
     ),
     ...compounds,
-    ...compounds.map(([open, closed]) => [closed, open] as const),
   ];
   const rules: SynonymRules = new Map();
   for (const [source, synonym] of pairs) {
@@ -34,7 +33,7 @@ export function buildSynonymRules({ compounds }: Vocabulary): SynonymRules {
 
 /**
  * The added stems share the weight of the stems that they replace. When several are added, none is
- * a head, because each alone names something else: a cheesecake is not found by "cheese".
+ * a head, because each alone names something else: a frankfurter is a "hot dog", not a "dog".
  */
 function applyRule(
   { sourceStems, synonymStems }: SynonymRule,

@@ -1,3 +1,4 @@
+import type { FoodCategory } from '@/domain/food/categories';
 import { splitStems } from '@/domain/search/words';
 
 function createStemSet(words: string): ReadonlySet<string> {
@@ -45,6 +46,20 @@ export const ANIMAL_STEMS = createStemSet('beef pork lamb veal chicken turkey');
 /** Marks generic foods that few adults log. */
 export const SPECIALIST_PATTERN =
   /\b(baby ?food|baby toddler|infant|toddler|human|industrial|commodity|school|as ingredient|for use (in|on|with)|topping from|imported|imitation|substitute|meatless|unprepared|not reconstituted|undiluted|dry mix|dehydrated|separable fat|mechanically|giblets|(skin|fat) only|alaska native|navajo|apache|hopi|indians|shoshone|puerto rican)\b/i;
+
+/** Categories whose foods are normally cooked or made up before they are eaten. */
+export const COOKED_CATEGORIES: ReadonlySet<FoodCategory> = new Set([
+  'meat',
+  'poultry',
+  'seafood',
+  'legumes',
+  'grainsAndPasta',
+  'soups',
+  'drinks',
+]);
+
+export const UNCOOKED_PATTERN =
+  /(?<!juice), (raw|dry|uncooked|powder|condensed|frozen concentrate)(?=$|,| \()(?!.*\bprepared)/i;
 
 /** Parts of a company's name that people do not type. */
 export const CORPORATE_STEMS = createStemSet(`

@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  createBrandedFood,
+  createGenericFood,
+  openTestCatalog,
+} from '../../../test/support/catalog';
+
+/** Asserts that `query` returns `foods` in the given order. */
+async function assertRanking(query, foods) {
+  const catalog = await openTestCatalog([...foods].reverse());
+  const page = await catalog.searchFoods(query);
+  assert.deepEqual(
+    page.foods.map((food) => food.id),
+    foods.map((food) => food.id),
+  );
+}
+
+test('the food itself precedes a dish made from it', () =>
+  assertRanking('egg', [
+    createGenericFood('Egg, whole, raw, fresh'),
+    createGenericFood('Egg salad'),
+  ]));
+
+test('a whole word precedes a prefix', () =>
+  assertRanking('pea', [createGenericFood('Peas, green, raw'), createGenericFood('Pears, raw')]));
+
+test('the final query word selects the head noun', async () => {
+  const drink = createGenericFood('Milk, chocolate');
+  const candy = createGenericFood('Candies, milk chocolate');
+  await assertRanking('chocolate milk', [drink, candy]);
+  await assertRanking('milk chocolate', [candy, drink]);
+});
+
+test('a negated word ranks last', () =>
+  assertRanking('rice with gravy', [
+    createGenericFood('Rice, white, with gravy'),
+    createGenericFood('Rice, no gravy'),
+  ]));
+
+test('a cooked grain precedes the raw one', () =>
+  assertRanking('rice', [
+    createGenericFood('Rice, cooked', { category: 'grainsAndPasta' }),
+    createGenericFood('Rice, raw', { category: 'grainsAndPasta' }),
+  ]));
+
+test('a generic food precedes a product', () =>
+  assertRanking('cheddar', [
+    createGenericFood('Cheese, cheddar'),
+    createBrandedFood('Cheddar', 'Acme'),
+  ]));
+
+test('a product precedes a generic food when its brand is typed', () =>
+  assertRanking('acme cola', [
+    createBrandedFood('Cola', 'Acme'),
+    createGenericFood('Soft drink, cola', { aliases: ['Acme'] }),
+  ]));
+
+test('known cholesterol precedes unknown cholesterol', () =>
+  assertRanking('pesto', [
+    createBrandedFood('Basil Pesto', 'Zenith'),
+    createBrandedFood('Pesto', 'Acme', { nutrients: {} }),
+  ]));
+
+test('another package of the same product follows distinct products', () =>
+  assertRanking('acme salsa', [
+    createBrandedFood('Salsa', 'Acme'),
+    createBrandedFood('Mango Salsa', 'Acme'),
+    createBrandedFood('Salsa, Original', 'Acme'),
+  ]));
+
+test('another grade of the same cut follows distinct foods', () =>
+  assertRanking('brisket', [
+    createGenericFood('Beef, brisket, choice, cooked'),
+    createGenericFood('Beef, brisket, roasted'),
+    createGenericFood('Beef, brisket, select, cooked'),
+  ]));
