@@ -7,6 +7,9 @@ import { splitIntoBatches } from '@/sql/batches';
 import { createSpellingTableWriter } from './spellingTable';
 import type { StagedFood } from './stagedFood';
 
+/** A row of more than about 1,000 bytes would occupy a mostly empty overflow page. */
+const POSTINGS_PER_ROW = 260;
+
 const SUBCATEGORY_USAGE: TermUsage = { role: 'modifier', weight: 0 };
 
 function getSubcategoryKey({ category, subcategory }: StagedFood): string {
@@ -36,20 +39,26 @@ export function writeIndexTables(
   const subcategoryIds = writeSubcategories(database, foods);
   const spellingTable = createSpellingTableWriter(database);
   const insertBlock = database.prepare('INSERT INTO catalog_blocks VALUES (?)');
-  const insertTerm = database.prepare('INSERT INTO catalog_terms VALUES (?, ?, ?)');
+  const insertTerm = database.prepare('INSERT INTO catalog_terms VALUES (?, ?, ?, ?)');
 
   splitIntoBatches(foods, FOODS_PER_BLOCK).forEach((blockFoods, block) => {
-    const postingsByTerm = new Map<string, string>();
+    const postingsByTerm = new Map<string, string[]>();
     blockFoods.forEach((food, offset) => {
       const terms = getTerms(food);
       spellingTable.countTerms(food, terms);
       const subcategoryTerm = getSubcategoryTerm(subcategoryIds.get(getSubcategoryKey(food)) ?? 0);
       for (const [term, usage] of terms.set(subcategoryTerm, SUBCATEGORY_USAGE)) {
-        postingsByTerm.set(term, (postingsByTerm.get(term) ?? '') + encodePosting(offset, usage));
+        const postings = postingsByTerm.get(term) ?? [];
+        postings.push(encodePosting(offset, usage));
+        postingsByTerm.set(term, postings);
       }
     });
     insertBlock.run(block);
-    for (const [term, postings] of postingsByTerm) insertTerm.run(block, term, postings);
+    for (const [term, postings] of postingsByTerm) {
+      splitIntoBatches(postings, POSTINGS_PER_ROW).forEach((chunk, chunkIndex) => {
+        insertTerm.run(block, term, chunkIndex, chunk.join(''));
+      });
+    }
   });
   spellingTable.writeTable();
 }

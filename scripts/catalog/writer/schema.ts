@@ -28,8 +28,9 @@ export const CREATE_DATA_TABLES = `
   CREATE TABLE catalog_terms (
     block INTEGER NOT NULL,
     term TEXT NOT NULL,
+    chunk INTEGER NOT NULL,
     postings TEXT NOT NULL,
-    PRIMARY KEY (block, term)
+    PRIMARY KEY (block, term, chunk)
   ) WITHOUT ROWID;
   CREATE TABLE catalog_spellings (
     term TEXT PRIMARY KEY,

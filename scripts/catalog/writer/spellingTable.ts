@@ -1,13 +1,13 @@
 import type { Database } from 'better-sqlite3';
 
-import { getLetterMask } from '@/catalog/format/letterMask';
+import { getLetterMask, TRUSTED_FREQUENCY } from '@/catalog/format/spellings';
 import type { TermUsage } from '@/catalog/format/postingCodec';
 
 import { Counter } from './counter';
 import type { StagedFood } from './stagedFood';
 
-/** Product names contain misspellings, so they count for less than brands and USDA's names. */
-const FREQUENCY_WEIGHTS = { generic: 200, brand: 20, product: 1 };
+/** Product names and aliases contain misspellings, so USDA's own names count for more. */
+const GENERIC_NAME_WEIGHT = TRUSTED_FREQUENCY;
 const WORD_PATTERN = /^[a-z]{3,}$/;
 
 export interface SpellingTableWriter {
@@ -21,11 +21,8 @@ export function createSpellingTableWriter(database: Database): SpellingTableWrit
   return {
     countTerms(food, terms) {
       for (const [term, { role }] of terms) {
-        const brandedWeight = FREQUENCY_WEIGHTS[role === 'brand' ? 'brand' : 'product'];
-        frequencies.increment(
-          term,
-          food.brand === null ? FREQUENCY_WEIGHTS.generic : brandedWeight,
-        );
+        const isGenericName = food.isGeneric && (role === 'head' || role === 'modifier');
+        frequencies.increment(term, isGenericName ? GENERIC_NAME_WEIGHT : 1);
       }
     },
     writeTable() {

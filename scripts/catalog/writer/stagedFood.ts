@@ -5,6 +5,8 @@ import { NUTRIENT_KEYS, type NutrientKey } from '@/domain/nutrients';
 
 import type { SourceFood } from '../sourceFood';
 
+const MIN_MAIN_DISH_PROTEIN_G = 10;
+
 const LABEL_NUTRIENT_KEYS: NutrientKey[] = [
   'kcal',
   'proteinG',
@@ -30,6 +32,10 @@ export const STORED_NUTRIENT_KEYS = [...new Set([...LABEL_NUTRIENT_KEYS, ...NUTR
 /** The compact form in which every food is held in memory until its food number is known. */
 export interface StagedFood
   extends Omit<SourceFood, 'food'>, Omit<Food, 'source' | 'nutrients' | 'portions'> {
+  /** False for any product, including one whose brand is unknown. */
+  isGeneric: boolean;
+  /** Whether this is a restaurant's main dish, as opposed to a side dish, sauce or soft drink. */
+  isMainDish: boolean;
   hasCholesterol: boolean;
   encodedNutrients: string;
   encodedPortions: string;
@@ -53,6 +59,9 @@ export function stageFood({
     subcategory,
     aliases,
     popularity,
+    isGeneric: food.brand === null && food.barcode === null,
+    isMainDish:
+      food.category === 'restaurants' && (food.nutrients.proteinG ?? 0) >= MIN_MAIN_DISH_PROTEIN_G,
     hasCholesterol: food.nutrients.cholesterolMg !== undefined,
     encodedNutrients: encodeNutrients(food.nutrients, STORED_NUTRIENT_KEYS),
     encodedPortions: encodePortions(food.portions),

@@ -3,7 +3,7 @@ import type { NutrientKey } from '@/domain/nutrients';
 import type { CatalogInfo } from '../catalog';
 
 /** Increment on any change to the tables, the codecs or the stemmer. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** Stored as JSON in `catalog_metadata`. */
 export interface CatalogMetadata {

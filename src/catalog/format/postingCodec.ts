@@ -4,7 +4,7 @@
  * are TEXT, so SQLite can concatenate them and they need no hexadecimal expansion.
  */
 const RADIX = 127;
-export const POSTING_LENGTH = 3;
+const POSTING_LENGTH = 3;
 export const FOODS_PER_BLOCK = RADIX * RADIX;
 
 /**
@@ -43,11 +43,15 @@ export function encodePosting(foodOffset: number, { role, weight }: TermUsage): 
   );
 }
 
-/** `index` is the position of a posting's first character in `postings`. */
-export function readFoodOffset(postings: string, index: number): number {
-  return (postings.charCodeAt(index) - 1) * RADIX + postings.charCodeAt(index + 1) - 1;
-}
-
-export function readUsageCode(postings: string, index: number): number {
-  return postings.charCodeAt(index + 2) - 1;
+/** Calls `visit` for each posting, except those whose food offset has a 0 in `filter`. */
+export function visitPostings(
+  postings: string,
+  filter: ArrayLike<number> | undefined,
+  visit: (foodOffset: number, usageCode: number) => void,
+): void {
+  for (let index = 0; index < postings.length; index += POSTING_LENGTH) {
+    const foodOffset =
+      (postings.charCodeAt(index) - 1) * RADIX + postings.charCodeAt(index + 1) - 1;
+    if (!filter || filter[foodOffset] !== 0) visit(foodOffset, postings.charCodeAt(index + 2) - 1);
+  }
 }

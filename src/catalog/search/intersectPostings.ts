@@ -1,44 +1,62 @@
-import { POSTING_LENGTH, readFoodOffset, readUsageCode } from '../format/postingCodec';
+import { FOODS_PER_BLOCK, visitPostings } from '../format/postingCodec';
 import type { ClausePostings } from './postingQueries';
 
-type ScoresByOffset = Map<number, number>;
+/** Keeps every score positive, so that 0 can mean "no match". */
+const SCORE_BIAS = 2 ** 15;
 
-/** An optional clause excludes no food, so it cannot be the first to be applied. */
-function estimateMatchCount({ clause, postingsByRange }: ClausePostings): number {
+interface BlockMatches {
+  offsets: number[];
+  /** Indexed by food offset. */
+  biasedScores: Uint16Array;
+}
+
+/** An optional clause excludes no food, so it is applied after every required one. */
+function getEvaluationOrder({ clause, postingsByRange }: ClausePostings): number {
   if (clause.absentScore !== null) return Number.MAX_SAFE_INTEGER;
-  return postingsByRange.reduce((count, postings) => count + postings.length / POSTING_LENGTH, 0);
+  return postingsByRange.reduce((length, postings) => length + postings.length, 0);
 }
 
-/** Adds each food's best posting to its score in `previous`, which is null for the first clause. */
+/** Adds each food's best posting to its score in `previous`, which is absent for the first clause. */
 function applyClause(
-  previous: ScoresByOffset | null,
-  { clause: { ranges, absentScore }, postingsByRange }: ClausePostings,
-): ScoresByOffset {
-  const scores: ScoresByOffset = new Map();
-  if (absentScore !== null)
-    previous?.forEach((score, offset) => scores.set(offset, score + absentScore));
-  ranges.forEach(({ baseScore, usageScores }, rangeIndex) => {
-    const postings = postingsByRange[rangeIndex] ?? '';
-    for (let index = 0; index < postings.length; index += POSTING_LENGTH) {
-      const offset = readFoodOffset(postings, index);
-      const previousScore = previous ? previous.get(offset) : 0;
-      if (previousScore === undefined) continue;
-      const score = previousScore + baseScore + (usageScores[readUsageCode(postings, index)] ?? 0);
-      if (score > (scores.get(offset) ?? -Infinity)) scores.set(offset, score);
-    }
+  { clause, postingsByRange }: ClausePostings,
+  previous?: BlockMatches,
+): BlockMatches {
+  const offsets: number[] = [];
+  const biasedScores = new Uint16Array(FOODS_PER_BLOCK);
+  const previousScores = previous?.biasedScores;
+
+  function recordMatch(offset: number, clauseScore: number): void {
+    const score = (previousScores?.[offset] ?? SCORE_BIAS) + clauseScore;
+    const bestScore = biasedScores[offset] ?? 0;
+    if (bestScore === 0) offsets.push(offset);
+    if (score > bestScore) biasedScores[offset] = score;
+  }
+
+  if (clause.absentScore !== null) {
+    for (const offset of previous?.offsets ?? []) recordMatch(offset, clause.absentScore);
+  }
+  clause.ranges.forEach(({ baseScore, usageScores }, rangeIndex) => {
+    visitPostings(postingsByRange[rangeIndex] ?? '', previousScores, (offset, usageCode) => {
+      recordMatch(offset, baseScore + (usageScores[usageCode] ?? 0));
+    });
   });
-  return scores;
+  return { offsets, biasedScores };
 }
 
-/** Returns the summed score of each food of one block that satisfies every required clause. */
-export function intersectPostings(clausePostings: readonly ClausePostings[]): ScoresByOffset {
+/** Calls `visit` for each food of one block that satisfies every required clause. */
+export function intersectPostings(
+  clausePostings: readonly ClausePostings[],
+  visit: (offset: number, matchScore: number) => void,
+): void {
   const rarestFirst = [...clausePostings].sort(
-    (left, right) => estimateMatchCount(left) - estimateMatchCount(right),
+    (left, right) => getEvaluationOrder(left) - getEvaluationOrder(right),
   );
-  let scores: ScoresByOffset | null = null;
+  let matches: BlockMatches | undefined;
   for (const postings of rarestFirst) {
-    scores = applyClause(scores, postings);
-    if (scores.size === 0) break;
+    matches = applyClause(postings, matches);
+    if (matches.offsets.length === 0) break;
   }
-  return scores ?? new Map();
+  if (!matches) return;
+  for (const offset of matches.offsets)
+    visit(offset, (matches.biasedScores[offset] ?? 0) - SCORE_BIAS);
 }

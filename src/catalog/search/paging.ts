@@ -1,7 +1,7 @@
 import type { FoodPage } from '../catalog';
 import type { CatalogFile } from '../catalogFile';
 import { findFoodsByNumbers } from '../foodQueries';
-import { readMatchWindow } from './matchWindow';
+import { getFoodNumber, readMatchWindow } from './matchWindow';
 import type { Clause } from './postingQueries';
 
 export const PAGE_SIZE = 25;
@@ -22,9 +22,12 @@ export async function readPage(
   cursor = '0:0',
 ): Promise<FoodPage> {
   const { firstBlock, start } = parseCursor(cursor);
-  const { foodNumbers, nextBlock } = await readMatchWindow(file, clauses, firstBlock, PAGE_SIZE);
+  const { sortKeys, nextBlock } = await readMatchWindow(file, clauses, firstBlock, PAGE_SIZE);
   const end = start + PAGE_SIZE;
-  const foods = await findFoodsByNumbers(file, foodNumbers.slice(start, end));
-  if (end < foodNumbers.length) return { foods, nextCursor: `${firstBlock}:${end}` };
+  const foods = await findFoodsByNumbers(
+    file,
+    Array.from(sortKeys.subarray(start, end), getFoodNumber),
+  );
+  if (end < sortKeys.length) return { foods, nextCursor: `${firstBlock}:${end}` };
   return { foods, nextCursor: nextBlock === null ? null : `${nextBlock}:0` };
 }

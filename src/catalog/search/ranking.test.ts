@@ -73,6 +73,6 @@ test('another package of the same product follows distinct products', () =>
 test('another grade of the same cut follows distinct foods', () =>
   assertRanking('brisket', [
     createGenericFood('Beef, brisket, choice, cooked'),
-    createGenericFood('Beef, brisket, roasted'),
+    createGenericFood('Beef, brisket, lean, roasted'),
     createGenericFood('Beef, brisket, select, cooked'),
   ]));

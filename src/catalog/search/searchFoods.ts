@@ -4,7 +4,7 @@ import type { FoodPage } from '../catalog';
 import type { CatalogFile } from '../catalogFile';
 import { createClauses } from './clauses';
 import { readPage } from './paging';
-import { findCorrections } from './spelling';
+import { correctSpelling } from './spelling';
 
 export async function searchFoods(
   file: CatalogFile,
@@ -13,6 +13,6 @@ export async function searchFoods(
 ): Promise<FoodPage> {
   const words = parseQuery(query);
   if (words.length === 0) return { foods: [], nextCursor: null };
-  const corrections = await findCorrections(file.reader, words);
-  return readPage(file, createClauses(words, corrections), cursor);
+  const correctedQuery = await correctSpelling(file.reader, words);
+  return readPage(file, createClauses(correctedQuery), cursor);
 }

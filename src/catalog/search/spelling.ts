@@ -1,20 +1,20 @@
 import { listPrefixDistances } from '@/domain/search/editDistance';
-import type { QueryWord } from '@/domain/search/query';
+import { parseQuery, type QueryWord } from '@/domain/search/query';
 import { formatPlaceholderRows } from '@/sql/batches';
 import type { SqlReader } from '@/sql/connection';
 
-import { getLetterMask } from '../format/letterMask';
+import { getLetterMask, TRUSTED_FREQUENCY } from '../format/spellings';
 import { getPrefixUpperBound } from './postingQueries';
+import { splitJoinedWord } from './wordSplitting';
 
 const CORRECTABLE_PATTERN = /^[a-z]{4,20}$/;
 const MAX_CORRECTED_WORD_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 30;
 
-/** A word this frequent is spelled correctly. One use in a generic name is sufficient. */
-const TRUSTED_FREQUENCY = 200;
-/** A rarer word may be a misspelling on a label, but a short one is more often a product name. */
+/** A rare word may be a misspelling on a label, but a short one is more often a product name. */
 const MIN_RARE_WORD_LENGTH = 6;
 const MIN_FREQUENCY_RATIO = 30;
+const MIN_CANDIDATE_FREQUENCY = 10;
 
 /** In units of edit distance. */
 const INCOMPLETE_WORD_COST = 0.6;
@@ -22,6 +22,12 @@ const FREQUENCY_DISCOUNT_PER_DECADE = 0.2;
 
 /** Initial letters that are confused because they can sound alike. Others are assumed correct. */
 const SIMILAR_INITIALS: Record<string, string> = { k: 'c', s: 'c', j: 'g', e: 'a', a: 'o', h: 'j' };
+
+export interface CorrectedQuery {
+  words: readonly QueryWord[];
+  /** Index terms by misspelled stem. */
+  corrections: ReadonlyMap<string, string>;
+}
 
 interface SuspectWord extends QueryWord {
   /** The highest frequency among the terms that the word matches as typed. */
@@ -68,12 +74,12 @@ function selectCandidates(
   return reader.selectRows<Candidate>(
     `SELECT term, frequency FROM json_each(?) AS initial
      CROSS JOIN catalog_spellings ON term BETWEEN initial.value AND initial.value || '~'
-     WHERE ${missingLetters} & (${missingLetters} - 1) = 0 AND frequency > ? AND length(term) >= ?
+     WHERE ${missingLetters} & (${missingLetters} - 1) = 0 AND frequency >= ? AND length(term) >= ?
      ORDER BY (${missingLetters} > 0) + (${addedLetters} & (${addedLetters} - 1) > 0), frequency DESC
      LIMIT ${MAX_CANDIDATE_COUNT}`,
     [
       JSON.stringify([initial, ...(SIMILAR_INITIALS[initial] ?? '')]),
-      Math.max(frequency * MIN_FREQUENCY_RATIO, 9),
+      Math.max(frequency * MIN_FREQUENCY_RATIO, MIN_CANDIDATE_FREQUENCY),
       stem.length - 2,
     ],
   );
@@ -97,20 +103,33 @@ function getCorrectionCost(word: SuspectWord, { term, frequency }: Candidate): n
   return cost - FREQUENCY_DISCOUNT_PER_DECADE * Math.log10(frequency);
 }
 
-/** Returns the likeliest index term for each misspelled word, keyed by the word's stem. */
-export async function findCorrections(
+async function findClosestTerm(reader: SqlReader, word: SuspectWord): Promise<string | undefined> {
+  const [best] = (await selectCandidates(reader, word))
+    .map((candidate) => ({ term: candidate.term, cost: getCorrectionCost(word, candidate) }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((left, right) => left.cost - right.cost);
+  return best?.term;
+}
+
+/** Finds a correction for each misspelled word, and separates words that lack a space. */
+export async function correctSpelling(
   reader: SqlReader,
   words: readonly QueryWord[],
-): Promise<Map<string, string>> {
+): Promise<CorrectedQuery> {
   const correctableWords = words.filter(({ text }) => CORRECTABLE_PATTERN.test(text));
   const suspectWords = await findSuspectWords(reader, correctableWords);
   const corrections = new Map<string, string>();
+  const splitTexts = new Map<string, string>();
   for (const word of suspectWords.slice(0, MAX_CORRECTED_WORD_COUNT)) {
-    const [best] = (await selectCandidates(reader, word))
-      .map((candidate) => ({ term: candidate.term, cost: getCorrectionCost(word, candidate) }))
-      .filter(({ cost }) => cost < Infinity)
-      .sort((left, right) => left.cost - right.cost);
-    if (best) corrections.set(word.stem, best.term);
+    const term = await findClosestTerm(reader, word);
+    if (term) {
+      corrections.set(word.stem, term);
+    } else if (word.frequency < MIN_CANDIDATE_FREQUENCY) {
+      const splitText = await splitJoinedWord(reader, word.text);
+      if (splitText) splitTexts.set(word.text, splitText);
+    }
   }
-  return corrections;
+  if (splitTexts.size === 0) return { words, corrections };
+  const splitQuery = words.map(({ text }) => splitTexts.get(text) ?? text).join(' ');
+  return { words: parseQuery(splitQuery), corrections };
 }

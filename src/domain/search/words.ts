@@ -23,6 +23,7 @@ export function splitWords(text: string): string[] {
  * `berry` and `berries` give `berri`; `cookie` and `cookies` give `cooki`.
  */
 export function stemWord(word: string): string {
+  if (!/[esy]$/.test(word)) return word;
   const singular =
     word.length > MAX_UNSTEMMED_LENGTH
       ? word.replace(/(lea|loa|hal)ves$/, '$1f').replace(/([^s])s$/, '$1')

@@ -57,22 +57,24 @@ function analyzeSegment(segment: string, brandStems: ReadonlySet<string>): NameW
   });
 }
 
+function isNoun(word: NameWord): boolean {
+  return word.significance === SIGNIFICANCE.ordinary;
+}
+
 /** Returns the final noun of the segment's leading phrase, and the noun that it stands for. */
 function findHeadWords(segment: readonly NameWord[]): NameWord[] {
   const phraseEnd = segment.findIndex(
     ({ stem }, index) => index > 0 && (PREPOSITION_STEMS.has(stem) || NEGATION_STEMS.has(stem)),
   );
-  const nouns = segment
-    .slice(0, phraseEnd < 0 ? undefined : phraseEnd)
-    .filter((word) => word.significance === SIGNIFICANCE.ordinary);
+  const nouns = segment.slice(0, phraseEnd < 0 ? undefined : phraseEnd).filter(isNoun);
   const lastNoun = nouns.at(-1);
-  return nouns.slice(
-    lastNoun && (lastNoun.isAlternative || PART_STEMS.has(lastNoun.stem)) ? -2 : -1,
-  );
+  // "Vodka and lemonade" is neither vodka nor lemonade.
+  if (!lastNoun || segment[segment.indexOf(lastNoun) - 1]?.stem === 'and') return [];
+  return nouns.slice(lastNoun.isAlternative || PART_STEMS.has(lastNoun.stem) ? -2 : -1);
 }
 
 function markHeadWords(segments: readonly NameWord[][]): void {
-  const headWords = segments.map(findHeadWords).find((words) => words.length > 0) ?? [];
+  const headWords = findHeadWords(segments.find((segment) => segment.some(isNoun)) ?? []);
   for (const word of headWords) {
     word.role = 'head';
     if (!PART_STEMS.has(word.stem)) word.significance = SIGNIFICANCE.head;
@@ -92,10 +94,13 @@ function keepMostSignificant(words: readonly NameWord[]): NameWord[] {
   return [...wordsByStem.values()];
 }
 
+export function removeRemarks(name: string): string {
+  return name.replace(PARENTHESES_PATTERN, ' ');
+}
+
 /** Classifies the words of a USDA name ("Milk, chocolate") or a label name ("Chocolate Milk"). */
 export function analyzeName(name: string, brandStems: ReadonlySet<string>): NameAnalysis {
-  const texts = name
-    .replace(PARENTHESES_PATTERN, ' ')
+  const texts = removeRemarks(name)
     .split(/[,;]/)
     .map((text) => text.trim());
   const segments = texts.map((text) => analyzeSegment(text, brandStems));

@@ -1,38 +1,24 @@
-import type { SourceName } from '../../sourceFood';
 import { Counter, countValues } from '../counter';
 import type { StagedFood } from '../stagedFood';
-import { SIGNIFICANCE } from './analyzeName';
+import { SIGNIFICANCE, type NameWord } from './analyzeName';
+import { getBaseScore } from './baseScore';
 import { analyzeFoodName } from './foodTerms';
 import type { Vocabulary } from './vocabulary';
-import { COOKED_CATEGORIES, SPECIALIST_PATTERN, UNCOOKED_PATTERN } from './wordClasses';
 
-/** On the same scale as the match scores in `src/catalog/search/clauses.ts`. */
-const SCORES = {
-  generic: 180,
-  branded: 45,
-  specialist: -30,
-  uncooked: -12,
-  knownCholesterol: 30,
-  /** A repeat of a name within one brand, such as another package size. */
-  brandedDuplicate: -45,
-  /** The following apply per doubling of a count. */
-  brandSize: 1,
-  nameFrequency: 1.5,
-  genericDuplicate: -14,
-  genericVariant: -2,
+/** Scores that depend on the other foods, each per doubling of a count. */
+const SCORES_PER_DOUBLING = {
+  /** Foods that mention a generic food's family: far more mention cheddar cheese than gjetost. */
+  familyMentions: 1.2,
+  /** Better generic foods of the same family. */
+  familyRank: -2,
+  /** Better generic foods with the same name. */
+  genericNameRank: -11,
+  /** Products with the same name. Only the best of them receives the full score. */
+  productNameCount: 1.5,
 };
-const MAX_SCORE = 255;
-
-/** Score per doubling of `popularity`, whose scale differs by source. */
-const POPULARITY_SCORES: Record<SourceName, number> = {
-  sr28: 12,
-  fndds: 5,
-  restaurantChains: 6,
-  menuStat: 4,
-  branded: 2,
-  openFoodFacts: 1,
-};
-const MAX_POPULARITY_SCORE = 24;
+/** A repeat of a name within one brand, such as another package size. */
+const BRANDED_DUPLICATE_SCORE = -45;
+const MAX_STATIC_SCORE = 255;
 
 export interface ScoredFood {
   food: StagedFood;
@@ -42,41 +28,56 @@ export interface ScoredFood {
 interface Candidate extends ScoredFood {
   /** Equal for names that differ only in word order and insignificant words. */
   nameKey: string;
-  /** Equal for variants of one food, such as the preparations of chicken breast. */
-  familyKey: string;
+  /** Equal for variants of one generic food, such as the preparations of chicken breast. */
+  familyKey: string | null;
 }
 
-/** Whether the food is in a state in which people do not eat it, such as dry pasta. */
-function isUncooked({ name, category }: StagedFood): boolean {
-  return COOKED_CATEGORIES.has(category) && UNCOOKED_PATTERN.test(name);
+function getNameKey(words: readonly NameWord[]): string {
+  return words
+    .filter((word) => word.significance > SIGNIFICANCE.none)
+    .map(({ stem, role }) => (role === 'head' ? stem.toUpperCase() : stem))
+    .sort()
+    .join(' ');
 }
 
-function getBaseScore(food: StagedFood, brandSizes: Counter<string | null>): number {
-  const popularityScore = POPULARITY_SCORES[food.sourceName] * Math.log2(1 + food.popularity);
-  const score =
-    Math.min(popularityScore, MAX_POPULARITY_SCORE) +
-    (food.hasCholesterol ? SCORES.knownCholesterol : 0);
-  if (food.brand !== null) {
-    return score + SCORES.branded + SCORES.brandSize * Math.log2(brandSizes.getCount(food.brand));
-  }
-  return (
-    score +
-    SCORES.generic +
-    (SPECIALIST_PATTERN.test(food.name) ? SCORES.specialist : 0) +
-    (isUncooked(food) ? SCORES.uncooked : 0)
+function getFamilyKey(first = '', second = ''): string {
+  return first < second ? `${first} ${second}` : `${second} ${first}`;
+}
+
+/** Counts a mention of each family in `mentions` whose one or two stems are among `stems`. */
+function countFamilyMentions(mentions: Counter<string>, stems: readonly string[]): void {
+  stems.forEach((stem, index) => {
+    for (const otherStem of ['', ...stems.slice(index + 1)]) {
+      const familyKey = getFamilyKey(stem, otherStem);
+      if (mentions.has(familyKey)) mentions.increment(familyKey);
+    }
+  });
+}
+
+function createCandidates(foods: readonly StagedFood[], vocabulary: Vocabulary): Candidate[] {
+  const brandSizes = countValues(foods.flatMap((food) => food.brand ?? []));
+  const mentions = new Counter<string>();
+  // Generic foods come first, so that every family is known before products are counted.
+  const genericFirst = [...foods].sort(
+    (left, right) => Number(right.isGeneric) - Number(left.isGeneric),
   );
-}
-
-function createCandidate(food: StagedFood, staticScore: number, vocabulary: Vocabulary): Candidate {
-  const { words } = analyzeFoodName(food, vocabulary);
-  const listStems = (minSignificance: number): string[] =>
-    words.filter((word) => word.significance >= minSignificance).map((word) => word.stem);
-  return {
-    food,
-    staticScore,
-    nameKey: listStems(SIGNIFICANCE.state).sort().join(' '),
-    familyKey: listStems(SIGNIFICANCE.ordinary).slice(0, 2).sort().join(' '),
-  };
+  const candidates = genericFirst.map((food): Candidate => {
+    const { words } = analyzeFoodName(food, vocabulary);
+    const stems = words
+      .filter((word) => word.significance >= SIGNIFICANCE.ordinary)
+      .map((word) => word.stem);
+    const familyKey = food.isGeneric ? getFamilyKey(stems[0], stems[1]) : null;
+    if (familyKey !== null && !mentions.has(familyKey)) mentions.set(familyKey, 1);
+    if (!food.isGeneric) countFamilyMentions(mentions, stems);
+    const staticScore = getBaseScore(food, brandSizes.get(food.brand ?? '') ?? 1);
+    return { food, staticScore, nameKey: getNameKey(words), familyKey };
+  });
+  for (const candidate of candidates) {
+    if (candidate.familyKey === null) continue;
+    candidate.staticScore +=
+      SCORES_PER_DOUBLING.familyMentions * Math.log2(mentions.getCount(candidate.familyKey));
+  }
+  return candidates;
 }
 
 /** Ties are broken by name length and id, so the order does not depend on the input order. */
@@ -88,8 +89,8 @@ function compareScoredFoods(left: ScoredFood, right: ScoredFood): number {
   );
 }
 
-/** Lowers the score of each food that resembles a better one. `candidates` are sorted best first. */
-function demoteNearDuplicates(candidates: readonly Candidate[]): void {
+/** Separates the scores of foods that resemble each other. `candidates` are sorted best first. */
+function spreadNearDuplicates(candidates: readonly Candidate[]): void {
   const nameCounts = countValues(candidates.map(({ nameKey }) => nameKey));
   const nameRanks = new Counter<string>();
   const ranksWithinBrand = new Counter<string>();
@@ -97,29 +98,27 @@ function demoteNearDuplicates(candidates: readonly Candidate[]): void {
   for (const candidate of candidates) {
     const { food, nameKey, familyKey } = candidate;
     const nameRank = nameRanks.increment(nameKey);
-    if (food.brand === null) {
-      candidate.staticScore += SCORES.genericDuplicate * Math.log2(nameRank);
-      candidate.staticScore += SCORES.genericVariant * Math.log2(familyRanks.increment(familyKey));
+    if (familyKey !== null) {
+      candidate.staticScore += SCORES_PER_DOUBLING.genericNameRank * Math.log2(nameRank);
+      candidate.staticScore +=
+        SCORES_PER_DOUBLING.familyRank * Math.log2(familyRanks.increment(familyKey));
     } else if (ranksWithinBrand.increment(`${food.brand}\n${nameKey}`) > 1) {
-      candidate.staticScore += SCORES.brandedDuplicate;
+      candidate.staticScore += BRANDED_DUPLICATE_SCORE;
     } else {
       candidate.staticScore +=
-        SCORES.nameFrequency * Math.log2(nameCounts.getCount(nameKey) / nameRank);
+        SCORES_PER_DOUBLING.productNameCount * Math.log2(nameCounts.getCount(nameKey) / nameRank);
     }
   }
 }
 
 /** Returns `foods` with their query-independent scores, in food number order (best first). */
 export function rankFoods(foods: readonly StagedFood[], vocabulary: Vocabulary): ScoredFood[] {
-  const brandSizes = countValues(foods.map((food) => food.brand));
-  const candidates = foods
-    .map((food) => createCandidate(food, getBaseScore(food, brandSizes), vocabulary))
-    .sort(compareScoredFoods);
-  demoteNearDuplicates(candidates);
+  const candidates = createCandidates(foods, vocabulary).sort(compareScoredFoods);
+  spreadNearDuplicates(candidates);
   return candidates
     .map(({ food, staticScore }) => ({
       food,
-      staticScore: Math.min(Math.max(Math.round(staticScore), 0), MAX_SCORE),
+      staticScore: Math.min(Math.max(Math.round(staticScore), 0), MAX_STATIC_SCORE),
     }))
     .sort(compareScoredFoods);
 }

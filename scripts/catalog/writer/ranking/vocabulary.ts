@@ -2,6 +2,7 @@ import { splitStems, splitWords, stemWord } from '@/domain/search/words';
 
 import { Counter } from '../counter';
 import type { StagedFood } from '../stagedFood';
+import { removeRemarks } from './analyzeName';
 
 /** Generic foods are few, so one use in a generic name counts as this many uses by products. */
 const GENERIC_USE_WEIGHT = 20;
@@ -42,10 +43,10 @@ export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
   const nameUses = new Counter<string>();
   const brandUses = new Counter<string>();
   const pairUses = new Counter<string>();
-  for (const { name, brand } of foods) {
-    const useWeight = brand === null ? GENERIC_USE_WEIGHT : 1;
+  for (const { name, brand, isGeneric } of foods) {
+    const useWeight = isGeneric ? GENERIC_USE_WEIGHT : 1;
     const brandStems = splitStems(brand ?? '');
-    const words = splitWords(name);
+    const words = splitWords(removeRemarks(name));
     for (const stem of brandStems) brandUses.increment(stem);
     for (const stem of new Set(words.map(stemWord))) {
       if (!brandStems.includes(stem)) nameUses.increment(stem, useWeight);

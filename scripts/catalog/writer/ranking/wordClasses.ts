@@ -45,7 +45,7 @@ export const ANIMAL_STEMS = createStemSet('beef pork lamb veal chicken turkey');
 
 /** Marks generic foods that few adults log. */
 export const SPECIALIST_PATTERN =
-  /\b(baby ?food|baby toddler|infant|toddler|human|industrial|commodity|school|as ingredient|for use (in|on|with)|topping from|imported|imitation|substitute|meatless|unprepared|not reconstituted|undiluted|dry mix|dehydrated|separable fat|mechanically|giblets|(skin|fat) only|alaska native|navajo|apache|hopi|indians|shoshone|puerto rican)\b/i;
+  /\b(baby ?food|baby toddler|infant|toddler|human|industrial|commodity|school|as ingredient|for use (in|on|with)|topping from|imported|imitation|substitute|meatless|unprepared|not reconstituted|undiluted|dry mix|dehydrated|separable fat|mechanically|giblets|composite of|boiled,.* with salt|pickled|(skin|fat) only|alaska native|navajo|apache|hopi|indians|shoshone|puerto rican)\b/i;
 
 /** Categories whose foods are normally cooked or made up before they are eaten. */
 export const COOKED_CATEGORIES: ReadonlySet<FoodCategory> = new Set([

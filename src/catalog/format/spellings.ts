@@ -1,3 +1,6 @@
+/** A term with this `frequency` in `catalog_spellings` is known to be spelled correctly. */
+export const TRUSTED_FREQUENCY = 200;
+
 const FIRST_LETTER_CODE = 'a'.charCodeAt(0);
 
 /** Returns a bit set of the letters in `word`, which contains only `a` to `z`. */
