@@ -3,9 +3,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useServices } from '@/hooks/useServices';
 
 export function DevTools(): ReactNode {
-  const { database } = useServices();
+  const { database, session } = useServices();
   useEffect(() => {
     globalThis.lipidaryDatabase = database;
-  }, [database]);
+    globalThis.lipidarySession = session;
+  }, [database, session]);
   return null;
 }

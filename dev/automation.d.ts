@@ -1,5 +1,6 @@
 import type { CatalogInfo } from '@/catalog/catalog';
 import type { UserDatabase } from '@/db/userDatabase';
+import type { Session } from '@/workflows/account/session';
 
 /** What the dev entry exchanges with browser tests and benchmarks. */
 declare global {
@@ -7,4 +8,5 @@ declare global {
   var lipidaryCatalog: { info: CatalogInfo; url: string } | undefined;
   /** Set by the dev entry once the database is open. */
   var lipidaryDatabase: UserDatabase | undefined;
+  var lipidarySession: Session | undefined;
 }

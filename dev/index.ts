@@ -5,12 +5,14 @@ import { createCatalogAsset } from '@/services/catalog/catalogAsset';
 import { createDeviceServices, type Services } from '@/services/services';
 
 import { App } from '../App';
+import { devBilling } from './billing';
 import { DevTools } from './DevTools';
 
 const catalog = globalThis.lipidaryCatalog;
 
 const services: Services = {
   ...createDeviceServices(),
+  billing: devBilling,
   ...(catalog && { catalogAsset: createCatalogAsset(catalog.info, catalog.url) }),
 };
 

@@ -23,6 +23,11 @@ const MIGRATIONS: readonly string[] = [
     UNIQUE (table_name, record_id)
   );
 
+  CREATE TABLE device_state (
+    key TEXT PRIMARY KEY,
+    value TEXT NOT NULL -- JSON
+  );
+
   CREATE TABLE recent_views (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     food_id TEXT NOT NULL UNIQUE,

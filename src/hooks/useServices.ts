@@ -2,9 +2,11 @@ import { createContext, useContext } from 'react';
 
 import type { UserDatabase } from '@/db/userDatabase';
 import type { Services } from '@/services/services';
+import type { Session } from '@/workflows/account/session';
 
 export interface OpenServices extends Services {
   database: UserDatabase;
+  session: Session;
 }
 
 export const ServicesContext = createContext<OpenServices | null>(null);

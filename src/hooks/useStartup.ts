@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { NewerDatabaseError } from '@/db/migrations';
 import type { Services } from '@/services/services';
 import { loadFonts } from '@/theme/fonts';
+import { openSession } from '@/workflows/account/session';
 
 import type { OpenServices } from './useServices';
 import { useSettings } from './useSettings';
@@ -21,8 +22,9 @@ export function useStartup(services: Services): [state: StartupState, retry: () 
     const optionalLoads = Promise.allSettled([loadFonts(), useSettings.persist.rehydrate()]);
     try {
       const database = await services.openDatabase(() => setState({ status: 'otherTab' }));
+      const session = await openSession(database, services);
       await optionalLoads;
-      setState({ status: 'ready', services: { ...services, database } });
+      setState({ status: 'ready', services: { ...services, database, session } });
     } catch (error) {
       await optionalLoads;
       setState({ status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'failed' });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useCatalog } from '@/hooks/useCatalog';
 import { useTodayRefresh } from '@/hooks/useDays';
+import { useQueryLifecycle } from '@/hooks/useQueryLifecycle';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -9,6 +10,7 @@ import { RootNavigator } from './RootNavigator';
 function BackgroundTasks(): ReactNode {
   useTodayRefresh();
   useCatalog();
+  useQueryLifecycle();
   return null;
 }
 

@@ -1,9 +1,16 @@
+import { API_URL } from '@/config/apiUrl';
 import type { UserDatabase } from '@/db/userDatabase';
 
+import type { Api } from './api/api';
+import { createApi } from './api/createApi';
+import type { Billing } from './billing';
 import { BUNDLED_CATALOG } from './catalog/bundledCatalog';
 import type { CatalogAsset } from './catalog/catalogAsset';
+import { subscribeToConnectivity } from './connectivity';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
 import { deviceHaptics, type Haptics } from './haptics';
+import { deviceTokenStore } from './session/deviceTokenStore';
+import type { TokenStore } from './session/tokenStore';
 
 /** The app's access to the outside world. An entry point builds it and passes it to `App`. */
 export interface Services {
@@ -11,6 +18,11 @@ export interface Services {
   openDatabase(onBlocked: () => void): Promise<UserDatabase>;
   catalogAsset: CatalogAsset;
   haptics: Haptics;
+  api: Api;
+  tokenStore: TokenStore;
+  subscribeToConnectivity: typeof subscribeToConnectivity;
+  /** null if this build cannot sell Premium. */
+  billing: Billing | null;
 }
 
 export function createDeviceServices(): Services {
@@ -18,5 +30,9 @@ export function createDeviceServices(): Services {
     openDatabase: openDeviceDatabase,
     catalogAsset: BUNDLED_CATALOG,
     haptics: deviceHaptics,
+    api: createApi({ baseUrl: API_URL, tokenStore: deviceTokenStore }),
+    tokenStore: deviceTokenStore,
+    subscribeToConnectivity,
+    billing: null,
   };
 }

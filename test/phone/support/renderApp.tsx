@@ -1,6 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { writeDeviceState } from '@/db/deviceState';
 import { getLocalDay } from '@/domain/days';
 import { selectDay } from '@/hooks/useDays';
 import { updateSettings } from '@/hooks/useSettings';
@@ -18,10 +19,11 @@ afterEach(() => act(dismissToast));
 /** Renders the whole app, opened by a deep link to `path`, with `records` already stored. */
 export async function renderApp(
   path,
-  { records = [], foods = [EGG], settings, services: overrides } = {},
+  { records = [], foods = [EGG], settings, account = null, services: overrides } = {},
 ) {
   const database = await openTestDatabase();
   await commitChanges(database, records);
+  await database.runTransaction((transaction) => writeDeviceState(transaction, 'account', account));
   const services = { ...(await createTestServices(database, foods)), ...overrides };
 
   updateSettings({ isOnboarded: true, unitSystem: 'us', appearance: 'dark', ...settings });

@@ -1,4 +1,5 @@
 import { openCatalog } from '@/catalog/openCatalog';
+import { ApiError } from '@/services/api/api';
 
 import { openNodeConnection } from '../../../scripts/sqlite/nodeConnection';
 import { writeTestCatalog } from '../../support/catalog';
@@ -9,11 +10,26 @@ async function createInstalledCatalog(foods) {
   return { info, installedPath, install: jest.fn() };
 }
 
+/** Answers each endpoint with its function in `handlers`, and any other as if offline. */
+export function createTestApi(handlers = {}) {
+  return {
+    hasServer: true,
+    sendRequest: jest.fn(async (name, input) => {
+      if (!handlers[name]) throw new ApiError('offline', `No handler for ${name}`);
+      return handlers[name](input);
+    }),
+  };
+}
+
 /** Real SQLite and a real catalogue file, with mocks for the device's other services. */
 export async function createTestServices(database, foods) {
   return {
     openDatabase: async () => database,
     catalogAsset: await createInstalledCatalog(foods),
+    api: createTestApi(),
+    tokenStore: { getRequestHeaders: jest.fn(), saveToken: jest.fn() },
+    subscribeToConnectivity: jest.fn(() => jest.fn()),
+    billing: null,
     haptics: { playConfirmation: jest.fn(), playWarning: jest.fn() },
   };
 }

@@ -1,0 +1,27 @@
+export const premium = {
+  title: 'Lipidary Premium',
+  name: 'Premium',
+  summary: 'Recipes, meal plans, reports and more',
+  activeUntil: 'Active until {{date}}',
+  endedOn: 'Ended on {{date}}',
+  locked: {
+    title: 'This is part of Premium',
+    message: 'Anything you have already saved is kept, and can still be exported.',
+    action: 'See Premium',
+  },
+  features: {
+    recipes: 'Recipe Builder, from typed or pasted ingredients',
+    planner: 'Meal Planner and Shopping List',
+    goals: 'Goals for every nutrient, and vitals',
+    report: 'A PDF report for your doctor',
+    healthStore: "Exercise from your phone's health app",
+    web: 'Your diary in a web browser',
+  },
+  needsAccount: 'Premium belongs to your account, so it works on all your devices.',
+  purchase: 'Get Premium',
+  priceNote: 'Your app store shows the price before you pay.',
+  restore: 'Restore purchase',
+  purchased: 'Premium is active',
+  nothingToRestore: 'Your app store has no current Premium purchase to restore.',
+  unavailable: 'Purchases are not available in this version of the app.',
+} as const;
