@@ -49,7 +49,12 @@ const COLUMNS: [NutrientKey, string][] = [
 ];
 
 /** The export gives every weight in grams, cholesterol and vitamins included. */
-const UNITS_PER_SOURCE_UNIT: Record<NutrientUnit, number> = { kcal: 1, g: 1, mg: 1e3, mcg: 1e6 };
+export const UNITS_PER_SOURCE_UNIT: Record<NutrientUnit, number> = {
+  kcal: 1,
+  g: 1,
+  mg: 1e3,
+  mcg: 1e6,
+};
 const SALT_PER_SODIUM = 2.5;
 
 const SUBSTITUTES: Partial<Record<NutrientKey, [column: string, divisor: number]>> = {
