@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assembleProfile, getAgeYears } from './profile';
+import { assembleProfile, getAgeYears, restateAge } from './profile';
 
 test('an empty profile has default values', () => {
   const { sex, age, saturatedFatGuide } = assembleProfile([]);
@@ -11,4 +11,9 @@ test('an empty profile has default values', () => {
 test('age advances by the whole years since it was stated', () => {
   const profile = assembleProfile([{ id: 'age', value: { years: 50, statedOn: '2025-03-01' } }]);
   assert.equal(getAgeYears(profile, '2027-02-28'), 51);
+});
+
+test('saving an unchanged age keeps the date on which it was stated', () => {
+  const profile = assembleProfile([{ id: 'age', value: { years: 50, statedOn: '2025-03-01' } }]);
+  assert.deepEqual(restateAge(profile, 51, '2027-02-28'), profile.age);
 });

@@ -32,3 +32,9 @@ export function getAgeYears(profile: Profile, day: Day): number | null {
   if (!profile.age) return null;
   return profile.age.years + countWholeYearsBetween(profile.age.statedOn, day);
 }
+
+/** Returns the `age` field for `years`. An unchanged age keeps its date, so it advances on time. */
+export function restateAge(profile: Profile, years: number | null, today: Day): Profile['age'] {
+  if (years === null) return null;
+  return years === getAgeYears(profile, today) ? profile.age : { years, statedOn: today };
+}

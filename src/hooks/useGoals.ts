@@ -1,8 +1,28 @@
-import { saveGoals } from '@/db/goals';
-import { createBaseGoals, type BaseTargets } from '@/domain/diary/goals';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { saveGoals } from '@/db/goals';
+import { listRecords } from '@/db/recordQueries';
+import { createBaseGoals, getBaseTarget, type BaseTargets } from '@/domain/diary/goals';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDatabaseWrite, type DatabaseWrite } from './useDatabaseWrite';
 import { useToday } from './useDays';
+
+/** Today's cholesterol and calorie goals. */
+export function useBaseTargets(): UseQueryResult<BaseTargets> {
+  const today = useToday();
+  return useDatabaseQuery({
+    key: ['baseTargets', today],
+    tables: ['goals'],
+    async load(reader) {
+      const goals = await listRecords(reader, 'goals');
+      return {
+        cholesterolMg: getBaseTarget(goals, 'cholesterolMg', today),
+        kcal: getBaseTarget(goals, 'kcal', today),
+      };
+    },
+  });
+}
 
 /** Sets the cholesterol and calorie goals from today onwards. */
 export function useSaveBaseGoals(): DatabaseWrite<BaseTargets> {

@@ -1,3 +1,7 @@
+import { AboutScreen } from '@/screens/About/AboutScreen';
+import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
+import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { DayLogScreen } from '@/screens/DayLog/DayLogScreen';
 import { MoreScreen } from '@/screens/More/MoreScreen';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
@@ -10,9 +14,14 @@ export const TABS = {
   More: { screen: MoreScreen, linking: 'more' },
 };
 
-export const SCREENS = {};
+export const SCREENS = {
+  Settings: { screen: SettingsScreen, linking: 'settings' },
+  About: { screen: AboutScreen, linking: 'about' },
+};
 
 export const SHEETS = {
+  Goals: { screen: GoalsSheet, linking: 'settings/goals' },
+  Profile: { screen: ProfileSheet, linking: 'settings/profile' },
   QuickEntry: { screen: QuickEntrySheet, linking: 'quick-entry' },
   Upgrade: { screen: UpgradeSheet, linking: 'premium' },
 };

@@ -1,3 +1,4 @@
+import { about } from './about';
 import { apiErrors } from './apiErrors';
 import { common } from './common';
 import { food } from './food';
@@ -7,9 +8,11 @@ import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { quickEntry } from './quickEntry';
+import { settings } from './settings';
 import { shell } from './shell';
 
 export const en = {
+  about,
   apiErrors,
   common,
   food,
@@ -19,5 +22,6 @@ export const en = {
   onboarding,
   premium,
   quickEntry,
+  settings,
   shell,
 } as const;

@@ -1,0 +1,53 @@
+export const about = {
+  title: 'About',
+  summary: 'Data sources and privacy',
+  version: 'Version {{version}}',
+  foodCount: 'Foods on this device',
+  barcodeCount: 'Barcodes',
+  figures: {
+    title: 'Reading the figures',
+    text: 'A dash means that the source gives no figure, which is not the same as zero. A total that lacks some foods says “at least”. US labels may show under 2 mg of cholesterol or under 0.5 g of a fat as 0.',
+  },
+  privacy: {
+    title: 'Privacy',
+    text: 'Your log stays on this device unless you sign in or export it. A barcode that is not on the device is looked up on Lipidary’s own server. There are no adverts and no analytics.',
+  },
+  foodDataTitle: 'Food data',
+  foodSourceCount: '{{foodCount}} foods. {{credit}}',
+  foodSources: {
+    sr28: {
+      title: 'USDA National Nutrient Database, Release 28',
+      credit: 'US Department of Agriculture, Agricultural Research Service. Public domain (CC0).',
+    },
+    fndds: {
+      title: 'USDA Food and Nutrient Database for Dietary Studies 2021–2023',
+      credit: 'FoodData Central. Public domain (CC0).',
+    },
+    branded: {
+      title: 'USDA Branded Foods',
+      credit: 'Manufacturers’ labels, from FoodData Central. Public domain (CC0).',
+    },
+    menuStat: {
+      title: 'MenuStat 2018',
+      credit:
+        'Restaurant menus, from Harvard Dataverse (doi:10.7910/DVN/K4NYTR). Public domain (CC0).',
+    },
+    restaurantChains: {
+      title: 'Restaurant nutrition data 2023',
+      credit: 'Compiled by Ryan Ashcraft. MIT licence.',
+    },
+    openFoodFacts: {
+      title: 'Open Food Facts',
+      credit:
+        'By its contributors, at openfoodfacts.org. Open Database Licence (ODbL), under which this catalogue is also offered.',
+    },
+  },
+  referencesTitle: 'Reference figures',
+  references: {
+    dietGuides: {
+      title: 'Diet guides',
+      credit:
+        'Dietary Guidelines for Americans; the TLC diet of the National Cholesterol Education Program; the American Heart Association.',
+    },
+  },
+} as const;

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/layout/Columns';
+import { Screen } from '@/components/layout/Screen';
+
+import { DeviceSection } from './DeviceSection';
+import { PersonalSection } from './PersonalSection';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')} isWide>
+      <Columns
+        primary={
+          <>
+            <PersonalSection />
+            <DeviceSection />
+          </>
+        }
+        secondary={<></>}
+      />
+    </Screen>
+  );
+}

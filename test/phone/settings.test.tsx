@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from './support/renderApp';
+
+test('More opens Settings, which shows the current goals', async () => {
+  await renderApp('more');
+  fireEvent.press(await screen.findByText('Settings'));
+  expect(await screen.findByText('300 mg cholesterol · 2,000 kcal')).toBeOnTheScreen();
+});
+
+test('the goals sheet mentions the TLC limit', async () => {
+  await renderApp('settings/goals');
+  expect(await screen.findByText(/TLC diet .* 200 mg/)).toBeOnTheScreen();
+});
+
+test('Settings shows the saved sex and age', async () => {
+  await renderApp('settings');
+  fireEvent.press(await screen.findByText('About you'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Female' }));
+  fireEvent.changeText(screen.getByLabelText('Age (years)'), '58');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('Female · 58 years')).toBeOnTheScreen();
+});
+
+test('About credits only the sources in the catalogue', async () => {
+  await renderApp('about');
+  expect(await screen.findByText(/Release 28/)).toBeOnTheScreen();
+  expect(screen.queryByText('Open Food Facts')).toBeNull();
+});
