@@ -3,8 +3,6 @@ import path from 'node:path';
 
 import { chromium, type BrowserContext } from '@playwright/test';
 
-import type { Settings } from '@/hooks/useSettings';
-
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -32,18 +30,4 @@ export function launchChromium(
     locale: 'en-US',
     ...options,
   });
-}
-
-/** Stores the app's `settings` before its first launch in `context`. */
-export async function seedSettings(
-  context: BrowserContext,
-  settings: Partial<Settings>,
-): Promise<void> {
-  await context.addInitScript(
-    (json) => {
-      if (location.protocol === 'http:' && !localStorage.getItem('settings'))
-        localStorage.setItem('settings', json);
-    },
-    JSON.stringify({ state: settings, version: 0 }),
-  );
 }

@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
-import { launchChromium, seedSettings } from '../../../scripts/chromium';
+import { seedCatalog, seedRecords, seedSettings } from '../../../dev/seedBrowser';
+import { launchChromium } from '../../../scripts/chromium';
 
 const LOCAL_URL = /^(data:|about:|(blob:)?http:\/\/(localhost|127\.0\.0\.1)[:/])/;
 
@@ -49,10 +50,7 @@ export const test = base.extend({
         contexts.push(context);
         recordProblems(context, problems);
         await seedSettings(context, { isOnboarded: true, ...settings });
-        await context.addInitScript(
-          (catalog) => (globalThis.lipidaryCatalog = catalog),
-          server.catalog,
-        );
+        await seedCatalog(context, server.catalog);
 
         const [page] = context.pages();
         if (startPath) await page.goto(startPath);
@@ -70,14 +68,4 @@ export const test = base.extend({
   },
 });
 
-/** Writes `changes` (see `RecordChange`) to the open app's database. */
-export async function seedRecords(page, changes) {
-  await page.waitForFunction(() => Boolean(globalThis.lipidaryDatabase));
-  await page.evaluate(async (json) => {
-    await globalThis.lipidaryDatabase.runTransaction((transaction) =>
-      transaction.applyChanges(JSON.parse(json)),
-    );
-  }, JSON.stringify(changes));
-}
-
-export { expect };
+export { expect, seedRecords };
