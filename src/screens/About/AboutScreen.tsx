@@ -27,7 +27,7 @@ export function AboutScreen(): ReactNode {
           <View className="flex-1">
             <Text variant="heading">{t('common.appName')}</Text>
             <Text color="textMuted">
-              {t('about.version', { version: Constants.expoConfig?.version })}
+              {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
             </Text>
           </View>
         </View>
