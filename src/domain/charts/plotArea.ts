@@ -1,0 +1,60 @@
+import { scaleLinear } from 'd3-scale';
+
+import type { Day, DayRange } from '../days';
+import { formatNumber } from '../text/formatNumber';
+import type { ValueAxis } from './valueAxis';
+
+/** The average width of a character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.6;
+/** Keeps the first and last markers inside the gridlines. */
+const HORIZONTAL_INSET = 8;
+const MAX_TICK_DECIMALS = 4;
+
+export const LABEL_GAP = 6;
+
+export interface ChartSize {
+  width: number;
+  height: number;
+  fontSize: number;
+}
+
+/** The rectangle inside the axis labels, and the scales that map data into it. */
+export interface PlotArea {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+  fontSize: number;
+  getX(day: Day): number;
+  getY(value: number): number;
+}
+
+export function formatTick(value: number): string {
+  return formatNumber(value, MAX_TICK_DECIMALS);
+}
+
+export function estimateTextWidth(text: string, fontSize: number): number {
+  return text.length * fontSize * CHARACTER_WIDTH_RATIO;
+}
+
+export function createPlotArea(range: DayRange, axis: ValueAxis, size: ChartSize): PlotArea {
+  const { width, height, fontSize } = size;
+  const tickWidths = axis.ticks.map((tick) => estimateTextWidth(formatTick(tick), fontSize));
+  const left = Math.ceil(Math.max(...tickWidths)) + LABEL_GAP;
+  const top = 2 * fontSize + LABEL_GAP;
+  const bottom = height - fontSize - 2 * LABEL_GAP;
+
+  const scaleTime = scaleLinear(
+    [Date.parse(range.start), Date.parse(range.end)],
+    [left + HORIZONTAL_INSET, width - HORIZONTAL_INSET],
+  );
+  return {
+    left,
+    right: width,
+    top,
+    bottom,
+    fontSize,
+    getX: (day) => scaleTime(Date.parse(day)),
+    getY: scaleLinear([axis.min, axis.max], [bottom, top]).clamp(true),
+  };
+}
