@@ -11,14 +11,18 @@ interface Layout {
   hasTwoColumns: boolean;
   /** The text is large for the window, so side-by-side content should stack. */
   isCompact: boolean;
+  /** The user's text size as a multiple of the default. */
+  textScale: number;
 }
 
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
-  const scaledWidth = width / (fontScale * getBrowserFontScale());
+  const textScale = fontScale * getBrowserFontScale();
+  const scaledWidth = width / textScale;
   return {
     hasRail: width >= BREAKPOINTS.rail,
     hasTwoColumns: scaledWidth >= BREAKPOINTS.twoColumns,
     isCompact: scaledWidth < COMPACT_WIDTH,
+    textScale,
   };
 }

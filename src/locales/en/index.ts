@@ -1,6 +1,8 @@
 import { about } from './about';
 import { apiErrors } from './apiErrors';
+import { chart } from './chart';
 import { common } from './common';
+import { dateRange } from './dateRange';
 import { food } from './food';
 import { goals } from './goals';
 import { measures } from './measures';
@@ -14,7 +16,9 @@ import { shell } from './shell';
 export const en = {
   about,
   apiErrors,
+  chart,
   common,
+  dateRange,
   food,
   goals,
   measures,
