@@ -34,3 +34,23 @@ export function addLogEntries(
     })),
   );
 }
+
+export function saveLogEntry(
+  transaction: Transaction,
+  { id, ...data }: LogEntry,
+): Promise<RecordChange[]> {
+  return transaction.applyChanges([{ table: 'logEntries', id, data }]);
+}
+
+export interface CopyTarget {
+  date: Day;
+  /** If undefined, each entry keeps its meal. */
+  meal?: Meal;
+}
+
+export function createEntryCopy(
+  { id, createdAt, ...entry }: LogEntry,
+  target: CopyTarget,
+): NewLogEntry {
+  return { ...entry, date: target.date, meal: target.meal ?? entry.meal };
+}

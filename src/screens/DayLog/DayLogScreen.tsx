@@ -1,9 +1,70 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
+import { QueryView } from '@/components/QueryView';
+import type { DiaryWeek } from '@/db/diary';
+import { addDays, getMonthRange, type Day } from '@/domain/days';
+import { selectDay } from '@/hooks/useDays';
+import { useDiaryWeek } from '@/hooks/useDiary';
+import { useLayout } from '@/hooks/useLayout';
+
+import { MonthCalendar } from '../Calendar/MonthCalendar';
+import { DateSwitcher } from './DateSwitcher';
+import { MealList } from './MealList';
+import { NoteSection } from './NoteSection';
+import { SummaryCard } from './SummaryCard';
+import { WeekStrip } from './WeekStrip';
+
+const DayLogContent = memo(function DayLogContent({
+  day,
+  week,
+}: {
+  day: Day;
+  week: DiaryWeek;
+}): ReactNode {
+  const { hasTwoColumns } = useLayout();
+  const entries = week.entriesByDay[day] ?? [];
+  const previousDayEntries = week.entriesByDay[addDays(day, -1)] ?? [];
+
+  const summary = (
+    <SummaryCard day={day} entries={entries} goals={week.goals} profile={week.profile} />
+  );
+  const log = (
+    <>
+      <WeekStrip days={week.days} selectedDay={day} />
+      {!hasTwoColumns && summary}
+      <MealList day={day} entries={entries} previousDayEntries={previousDayEntries} />
+      <NoteSection note={week.notes.find((note) => note.date === day)} />
+    </>
+  );
+  if (!hasTwoColumns) return log;
+
+  return (
+    <Columns
+      primary={log}
+      secondary={
+        <>
+          {summary}
+          <MonthCalendar key={getMonthRange(day).start} selectedDay={day} onSelect={selectDay} />
+        </>
+      }
+    />
+  );
+});
 
 export function DayLogScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('shell.tabs.DayLog')}>{null}</Screen>;
+  const { hasTwoColumns } = useLayout();
+  const { day, query } = useDiaryWeek();
+  return (
+    <Screen
+      title={t('shell.tabs.DayLog')}
+      header={<DateSwitcher day={day} />}
+      isWide={hasTwoColumns}
+    >
+      <QueryView query={query}>{(week) => <DayLogContent day={day} week={week} />}</QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/layout/Screen';
+import type { Day } from '@/domain/days';
+import { useReturnToDayLog } from '@/hooks/useCloseScreen';
+import { selectDay, useSelectedDay, useToday } from '@/hooks/useDays';
+
+import { MonthCalendar } from './MonthCalendar';
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const selectedDay = useSelectedDay();
+  const returnToDayLog = useReturnToDayLog();
+
+  function openDay(day: Day): void {
+    selectDay(day);
+    returnToDayLog();
+  }
+
+  return (
+    <Screen
+      title={t('diary.calendar.title')}
+      actions={
+        <Button variant="tonal" label={t('common.days.today')} onPress={() => openDay(today)} />
+      }
+    >
+      <MonthCalendar selectedDay={selectedDay} onSelect={openDay} />
+    </Screen>
+  );
+}

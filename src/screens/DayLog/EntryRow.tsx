@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconDisc } from '@/components/Icon';
+import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { calculateEntryNutrients, type FoodEntry, type LogEntry } from '@/domain/diary/logEntry';
+import { useLayout } from '@/hooks/useLayout';
+import { useDeleteLogEntry } from '@/hooks/useLogEntries';
+import { formatFoodAmount, getEntryName } from '@/locales/formatAmount';
+import { formatNutrient } from '@/locales/formatNutrient';
+
+function formatPortionAndBrand(entry: FoodEntry): string {
+  return [formatFoodAmount(entry), entry.food.brand].filter(Boolean).join(' · ');
+}
+
+export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact } = useLayout();
+  const deleteLogEntry = useDeleteLogEntry();
+  const { cholesterolMg, satFatG } = calculateEntryNutrients(entry);
+  const isFood = entry.kind === 'food';
+
+  const content = (
+    <View
+      className={`min-h-16 border-t border-hairline bg-card px-4 py-2.5 ${isCompact ? '' : 'flex-row items-center gap-3'}`}
+    >
+      {!isCompact && <IconDisc name={isFood ? 'food-outline' : 'lightning-bolt-outline'} />}
+      <View className={isCompact ? '' : 'flex-1'}>
+        <Text variant="item" numberOfLines={isCompact ? 4 : 2}>
+          {getEntryName(entry)}
+        </Text>
+        {isFood && (
+          <Text color="textMuted" numberOfLines={2}>
+            {formatPortionAndBrand(entry)}
+          </Text>
+        )}
+      </View>
+      <View className={isCompact ? '' : 'min-w-20 items-end'}>
+        <Text variant="title">{formatNutrient('cholesterolMg', cholesterolMg)}</Text>
+        {isFood && (
+          <Text variant="caption" color="satFat">
+            {t('diary.saturatedFatAmount', { amount: formatNutrient('satFatG', satFatG) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <SwipeToDelete onDelete={() => deleteLogEntry(entry)}>
+      {(isSwiping) => (
+        <Touchable
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && deleteLogEntry(entry)
+          }
+          onPress={() => isSwiping || navigation.navigate('EntryEdit', { id: entry.id })}
+          className="web:-outline-offset-2"
+        >
+          {content}
+        </Touchable>
+      )}
+    </SwipeToDelete>
+  );
+});

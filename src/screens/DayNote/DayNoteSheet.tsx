@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/fields/FormFields';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/layout/Sheet';
+import { SheetQueryView } from '@/components/layout/SheetQueryView';
+import { Text } from '@/components/Text';
+import type { Day } from '@/domain/days';
+import { MAX_NOTE_LENGTH, type DayNote } from '@/domain/diary/dayNote';
+import { createOptionalTextField } from '@/domain/text/fieldSchemas';
+import { formatNumber } from '@/domain/text/formatNumber';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useSelectedDay, useToday } from '@/hooks/useDays';
+import { useDeleteRecord, useRecord, useSaveRecord } from '@/hooks/useRecords';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { formatRelativeDay } from '@/locales/formatDay';
+
+const formSchema = z.object({ text: createOptionalTextField(MAX_NOTE_LENGTH) });
+
+/** A long note scrolls inside the field, which keeps its error and length in view. */
+const FIELD_STYLE = { height: 176 };
+
+function NoteForm({ date, note }: { date: Day; note: DayNote | null }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const saveRecord = useSaveRecord('dayNotes');
+  const deleteRecord = useDeleteRecord('dayNotes');
+  const closeScreen = useCloseScreen();
+  const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
+    text: note?.text ?? '',
+  });
+  const { length } = useWatch({ control, name: 'text' }).trim();
+
+  async function deleteNote(): Promise<void> {
+    if (!note || (await deleteRecord(date, t('diary.note.deleted')))) closeScreen();
+  }
+
+  const submitNote = handleSubmit(async ({ text }) => {
+    if (text === null) return deleteNote();
+    if (await saveRecord({ id: date, data: { date, text } }, t('diary.note.saved'))) closeScreen();
+  });
+
+  return (
+    <Sheet
+      title={t('diary.note.title')}
+      subtitle={formatRelativeDay(date, today)}
+      hasUnsavedChanges={formState.isDirty}
+      actions={
+        note && (
+          <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={deleteNote} />
+        )
+      }
+      footer={<Button label={t('common.save')} onPress={submitNote} />}
+    >
+      {/* No `maxLength`: it would truncate pasted text without saying so. */}
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('diary.note.title')}
+        placeholder={t('diary.note.placeholder')}
+        multiline
+        autoFocus
+        style={FIELD_STYLE}
+      />
+      <Text
+        variant="caption"
+        color={length > MAX_NOTE_LENGTH ? 'error' : 'textMuted'}
+        className="-mt-2 text-right"
+      >
+        {t('diary.note.length', {
+          length: formatNumber(length),
+          maxLength: formatNumber(MAX_NOTE_LENGTH),
+        })}
+      </Text>
+    </Sheet>
+  );
+}
+
+export function DayNoteSheet(): ReactNode {
+  const { t } = useTranslation();
+  // Fixed when the sheet opens, so that a note typed across midnight keeps its text and its day.
+  const [date] = useState(useSelectedDay());
+  const query = useRecord('dayNotes', date);
+  return (
+    <SheetQueryView title={t('diary.note.title')} query={query}>
+      {(note) => <NoteForm date={date} note={note} />}
+    </SheetQueryView>
+  );
+}
