@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CATEGORY_ICONS } from '@/components/food/CategoryIcon';
 import { IconDisc } from '@/components/Icon';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Text } from '@/components/Text';
@@ -24,12 +25,13 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
   const deleteLogEntry = useDeleteLogEntry();
   const { cholesterolMg, satFatG } = calculateEntryNutrients(entry);
   const isFood = entry.kind === 'food';
+  const icon = isFood ? CATEGORY_ICONS[entry.food.category] : 'lightning-bolt';
 
   const content = (
     <View
       className={`min-h-16 border-t border-hairline bg-card px-4 py-2.5 ${isCompact ? '' : 'flex-row items-center gap-3'}`}
     >
-      {!isCompact && <IconDisc name={isFood ? 'food-outline' : 'lightning-bolt-outline'} />}
+      {!isCompact && <IconDisc name={icon} />}
       <View className={isCompact ? '' : 'flex-1'}>
         <Text variant="item" numberOfLines={isCompact ? 4 : 2}>
           {getEntryName(entry)}

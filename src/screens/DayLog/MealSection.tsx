@@ -10,11 +10,12 @@ import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
 import { sumNutrient } from '@/domain/diary/totals';
-import { useToday } from '@/hooks/useDays';
+import { useCurrentMeal, useToday } from '@/hooks/useDays';
 import { useCopyLogEntries } from '@/hooks/useLogEntries';
 import { formatNutrientTotal, formatUnknownFoods } from '@/locales/formatNutrient';
 
 import { EntryRow } from './EntryRow';
+import { UsualFoods } from './UsualFoods';
 
 function MealSubtotal({ entries }: { entries: readonly LogEntry[] }): ReactNode {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isToday = useToday() === day;
+  const isCurrentMeal = useCurrentMeal() === meal;
   const copyLogEntries = useCopyLogEntries();
   const mealName = t(`common.meals.${meal}`);
   const hasEntries = entries.length > 0;
@@ -93,6 +95,8 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
           onPress={() => navigation.navigate('AddFood', { meal })}
         />
       </View>
+      {/* Above the entries, so that a new entry does not move the chips. */}
+      {isToday && isCurrentMeal && <UsualFoods key={day} day={day} meal={meal} entries={entries} />}
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}

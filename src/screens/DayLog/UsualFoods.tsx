@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable, type PressHandler } from '@/components/Touchable';
+import type { Day } from '@/domain/days';
+import type { LogEntry } from '@/domain/diary/logEntry';
+import type { Meal } from '@/domain/diary/meals';
+import { isFoodLogged, listUsualFoods } from '@/domain/diary/usualFoods';
+import type { FoodAmount } from '@/domain/food/amounts';
+import { useFoodHistory } from '@/hooks/useFoodHistory';
+import { useLayout } from '@/hooks/useLayout';
+import { useAddLogEntries } from '@/hooks/useLogEntries';
+import { formatAmount } from '@/locales/formatAmount';
+
+interface UsualFoodChipProps {
+  item: FoodAmount;
+  isLogged: boolean;
+  onPress: PressHandler;
+}
+
+function UsualFoodChip({ item, isLogged, onPress }: UsualFoodChipProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const amount = formatAmount(item.amount);
+  return (
+    <View className={`p-1 ${isCompact ? 'w-full' : 'w-1/2'}`}>
+      <Touchable
+        aria-label={t('diary.usualFoods.log', { name: item.food.name, amount })}
+        onPress={onPress}
+        className="min-h-12 flex-row items-center gap-1.5 rounded-full border border-outline py-1 pl-2.5 pr-3"
+      >
+        <Icon name={isLogged ? 'check' : 'plus'} size={18} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={1}>
+            {item.food.name}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {amount}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+interface UsualFoodsProps {
+  day: Day;
+  meal: Meal;
+  entries: readonly LogEntry[];
+}
+
+/** Logs one of the meal's usual foods, in its last portion, with one tap. */
+export function UsualFoods({ day, meal, entries }: UsualFoodsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const addLogEntries = useAddLogEntries();
+  const { data: history = [] } = useFoodHistory();
+  // The first tap freezes the list until Day Log loses focus, so no chip moves between taps.
+  const [frozenItems, setFrozenItems] = useState<FoodAmount[] | null>(null);
+  useEffect(() => navigation.addListener('blur', () => setFrozenItems(null)), [navigation]);
+  const items = frozenItems ?? listUsualFoods(history, meal, entries);
+
+  function logFood({ food, amount }: FoodAmount): Promise<boolean> {
+    setFrozenItems(items);
+    return addLogEntries([{ kind: 'food', date: day, meal, food, amount }]);
+  }
+
+  if (items.length === 0) return null;
+  return (
+    <View
+      role="group"
+      aria-label={t('diary.usualFoods.title')}
+      className="flex-row flex-wrap px-2 pb-2"
+    >
+      {items.map((item) => (
+        <UsualFoodChip
+          key={item.food.id}
+          item={item}
+          isLogged={isFoodLogged(entries, item.food.id)}
+          onPress={() => logFood(item)}
+        />
+      ))}
+    </View>
+  );
+}

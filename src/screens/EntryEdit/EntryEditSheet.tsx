@@ -1,0 +1,90 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { AmountEditor } from '@/components/food/AmountEditor';
+import { NutrientTiles } from '@/components/food/NutrientTiles';
+import { Sheet } from '@/components/layout/Sheet';
+import { SheetQueryView } from '@/components/layout/SheetQueryView';
+import type { FoodEntry, QuickEntry } from '@/domain/diary/logEntry';
+import { calculateNutrients } from '@/domain/food/amounts';
+import { formatFieldNumber } from '@/domain/text/formatNumber';
+import { useAmountState } from '@/hooks/useAmountState';
+import { useRecord } from '@/hooks/useRecords';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+import { QuickEntryFields, quickEntryFormSchema } from '../QuickEntry/QuickEntryFields';
+import { EntryForm } from './EntryForm';
+
+function FoodEntryForm({ entry }: { entry: FoodEntry }): ReactNode {
+  const amountState = useAmountState(entry.amount);
+  const nutrients = calculateNutrients({ food: entry.food, amount: amountState.lastValidAmount });
+
+  function validateContent(): FoodEntry | null {
+    const amount = amountState.validateAmount();
+    return amount && { ...entry, amount };
+  }
+
+  return (
+    <EntryForm
+      entry={entry}
+      hasContentChanges={amountState.amount !== entry.amount}
+      validateContent={validateContent}
+    >
+      {(submitEntry) => (
+        <>
+          <AmountEditor food={entry.food} state={amountState} onSubmit={submitEntry} />
+          <NutrientTiles nutrients={nutrients} />
+        </>
+      )}
+    </EntryForm>
+  );
+}
+
+function QuickEntryForm({ entry }: { entry: QuickEntry }): ReactNode {
+  const { control, formState, trigger, getValues } = useSchemaForm(quickEntryFormSchema, {
+    quickCholesterolMg: formatFieldNumber(entry.quickCholesterolMg),
+    label: entry.label ?? '',
+  });
+
+  async function validateContent(): Promise<QuickEntry | null> {
+    return (await trigger()) ? { ...entry, ...quickEntryFormSchema.parse(getValues()) } : null;
+  }
+
+  return (
+    <EntryForm
+      entry={entry}
+      hasContentChanges={formState.isDirty}
+      validateContent={validateContent}
+    >
+      {(submitEntry) => <QuickEntryFields control={control} onSubmit={submitEntry} />}
+    </EntryForm>
+  );
+}
+
+function MissingEntrySheet(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('diary.entry.title')}>
+      <EmptyState icon="trash-can-outline" title={t('common.recordMissing')} />
+    </Sheet>
+  );
+}
+
+export function EntryEditSheet({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { t } = useTranslation();
+  const query = useRecord('logEntries', route.params.id);
+  return (
+    <SheetQueryView title={t('diary.entry.title')} query={query}>
+      {(entry) => {
+        if (!entry) return <MissingEntrySheet />;
+        return entry.kind === 'food' ? (
+          <FoodEntryForm key={entry.id} entry={entry} />
+        ) : (
+          <QuickEntryForm key={entry.id} entry={entry} />
+        );
+      }}
+    </SheetQueryView>
+  );
+}
