@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { usePalette } from '@/theme/theme';
+import { getTint, usePalette } from '@/theme/theme';
 import type { ColorName } from '@/theme/tokens';
 
 interface ProgressBarProps {
@@ -12,9 +12,6 @@ interface ProgressBarProps {
   color?: ColorName;
   height?: number;
 }
-
-/** Appended to a `#rrggbb` colour: 20% opacity. */
-const TRACK_ALPHA = '33';
 
 export function ProgressBar({
   fill,
@@ -34,7 +31,7 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
       className="overflow-hidden rounded-full"
-      style={{ height, backgroundColor: fillColor + TRACK_ALPHA }}
+      style={{ height, backgroundColor: getTint(fillColor) }}
     >
       <View
         className="h-full rounded-full"

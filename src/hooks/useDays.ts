@@ -3,20 +3,34 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { getLocalDay, type Day } from '@/domain/days';
+import { getMealAtTime, type Meal } from '@/domain/diary/meals';
 import { getLocaleFirstWeekday } from '@/services/deviceLocale';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
-interface DayState {
+interface ClockState {
   today: Day;
+  currentMeal: Meal;
+}
+
+interface DayState extends ClockState {
   /** null follows `today`, so the log moves to the new day at midnight. */
   selectedDay: Day | null;
 }
 
-const useDayStore = create<DayState>(() => ({ today: getLocalDay(new Date()), selectedDay: null }));
+function readClock(): ClockState {
+  const now = new Date();
+  return { today: getLocalDay(now), currentMeal: getMealAtTime(now) };
+}
+
+const useDayStore = create<DayState>(() => ({ ...readClock(), selectedDay: null }));
 
 export function useToday(): Day {
   return useDayStore((state) => state.today);
+}
+
+export function useCurrentMeal(): Meal {
+  return useDayStore((state) => state.currentMeal);
 }
 
 /** The day that Day Log shows, and that new entries are logged on. */
@@ -33,7 +47,7 @@ export function useFirstWeekday(): number {
 }
 
 function refreshToday(): void {
-  useDayStore.setState({ today: getLocalDay(new Date()) });
+  useDayStore.setState(readClock());
 }
 
 /** Keeps `useToday` current across midnight, time zone changes and time in the background. */

@@ -2,7 +2,12 @@ import { AboutScreen } from '@/screens/About/AboutScreen';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { CalendarScreen } from '@/screens/Calendar/CalendarScreen';
+import { CopyEntriesSheet } from '@/screens/CopyEntries/CopyEntriesSheet';
 import { DayLogScreen } from '@/screens/DayLog/DayLogScreen';
+import { DayNoteSheet } from '@/screens/DayNote/DayNoteSheet';
+import { DayNutrientsSheet } from '@/screens/DayNutrients/DayNutrientsSheet';
+import { EntryEditSheet } from '@/screens/EntryEdit/EntryEditSheet';
 import { MoreScreen } from '@/screens/More/MoreScreen';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
@@ -15,11 +20,16 @@ export const TABS = {
 };
 
 export const SCREENS = {
+  Calendar: { screen: CalendarScreen, linking: 'calendar' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
 };
 
 export const SHEETS = {
+  CopyEntries: { screen: CopyEntriesSheet, linking: 'copy' },
+  DayNote: { screen: DayNoteSheet, linking: 'note' },
+  DayNutrients: { screen: DayNutrientsSheet, linking: 'nutrients' },
+  EntryEdit: { screen: EntryEditSheet, linking: 'entry/:id' },
   Goals: { screen: GoalsSheet, linking: 'settings/goals' },
   Profile: { screen: ProfileSheet, linking: 'settings/profile' },
   QuickEntry: { screen: QuickEntrySheet, linking: 'quick-entry' },

@@ -12,3 +12,8 @@ export function useColorScheme(): ColorScheme {
 export function usePalette(): Palette {
   return PALETTES[useColorScheme()];
 }
+
+/** Returns a `#rrggbb` colour at 20% opacity. */
+export function getTint(color: string): string {
+  return `${color}33`;
+}

@@ -3,6 +3,7 @@ import { apiErrors } from './apiErrors';
 import { chart } from './chart';
 import { common } from './common';
 import { dateRange } from './dateRange';
+import { diary } from './diary';
 import { food } from './food';
 import { goals } from './goals';
 import { measures } from './measures';
@@ -19,6 +20,7 @@ export const en = {
   chart,
   common,
   dateRange,
+  diary,
   food,
   goals,
   measures,

@@ -1,29 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/fields/FormFields';
 import { MealControl } from '@/components/fields/MealControl';
 import { Sheet } from '@/components/layout/Sheet';
-import { QUICK_CHOLESTEROL_RANGE } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
-import { MAX_FOOD_NAME_LENGTH } from '@/domain/food/food';
-import { NUTRIENTS } from '@/domain/nutrients';
-import { createNumberField, createOptionalTextField } from '@/domain/text/fieldSchemas';
 import { useReturnToDayLog } from '@/hooks/useCloseScreen';
 import { useSelectedDay, useToday } from '@/hooks/useDays';
 import { useAddLogEntries } from '@/hooks/useLogEntries';
 import { useMealState } from '@/hooks/useMealState';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatRelativeDay } from '@/locales/formatDay';
-import { getNutrientName } from '@/locales/formatNutrient';
 
-const formSchema = z.object({
-  quickCholesterolMg: createNumberField(QUICK_CHOLESTEROL_RANGE),
-  label: createOptionalTextField(MAX_FOOD_NAME_LENGTH),
-});
+import { QuickEntryFields, quickEntryFormSchema } from './QuickEntryFields';
 
 export function QuickEntrySheet({
   route,
@@ -34,7 +24,7 @@ export function QuickEntrySheet({
   const [meal, setMeal] = useMealState(route.params?.meal);
   const addLogEntries = useAddLogEntries();
   const returnToDayLog = useReturnToDayLog();
-  const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
+  const { control, formState, handleSubmit } = useSchemaForm(quickEntryFormSchema, {
     quickCholesterolMg: '',
     label: '',
   });
@@ -50,22 +40,7 @@ export function QuickEntrySheet({
       hasUnsavedChanges={formState.isDirty}
       footer={<Button label={t('food.addToLog')} onPress={submitEntry} />}
     >
-      <FormTextField
-        control={control}
-        name="quickCholesterolMg"
-        label={getNutrientName('cholesterolMg')}
-        unit={NUTRIENTS.cholesterolMg.unit}
-        numeric="decimal"
-        autoFocus
-        onSubmitEditing={() => submitEntry()}
-      />
-      <FormTextField
-        control={control}
-        name="label"
-        label={t('quickEntry.label')}
-        placeholder={t('quickEntry.labelPlaceholder')}
-        onSubmitEditing={() => submitEntry()}
-      />
+      <QuickEntryFields control={control} autoFocus onSubmit={submitEntry} />
       <MealControl value={meal} onChange={setMeal} />
     </Sheet>
   );
