@@ -1,3 +1,4 @@
+import type { DayStatus } from '@/domain/diary/progress';
 import type { LipidKey } from '@/domain/health/lipidResult';
 import type { NutrientKey } from '@/domain/nutrients';
 
@@ -23,4 +24,13 @@ export const LIPID_COLORS: Record<LipidKey, ColorName> = {
   ldlMgDl: 'ldl',
   hdlMgDl: 'hdl',
   trigMgDl: 'triglycerides',
+};
+
+/** The colour of a day's cholesterol bar. */
+export const BAR_COLORS: Record<DayStatus, ColorName> = {
+  none: 'withinGoal',
+  under: 'withinGoal',
+  partial: 'withinGoal',
+  over: 'overGoal',
+  unknown: 'textSecondary',
 };

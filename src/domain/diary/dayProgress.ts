@@ -1,6 +1,6 @@
 import { groupByDay, listDays, type Day, type DayRange } from '../days';
 import { getBaseTarget, type Goal } from './goals';
-import type { LogEntry } from './logEntry';
+import type { EntryContent, LogEntry } from './logEntry';
 import { calculateProgress, getDayStatus, type DayStatus } from './progress';
 import { sumNutrient, type NutrientTotal } from './totals';
 
@@ -16,7 +16,7 @@ export interface DayProgress {
 
 export function calculateDayProgress(
   day: Day,
-  dayEntries: readonly LogEntry[],
+  dayEntries: readonly EntryContent[],
   goals: readonly Goal[],
 ): DayProgress {
   const total = sumNutrient(dayEntries, 'cholesterolMg');

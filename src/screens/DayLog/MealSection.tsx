@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -92,7 +92,7 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
           isFilled
           icon="plus"
           label={t('diary.addToMeal', { meal: mealName })}
-          onPress={() => navigation.navigate('AddFood', { meal })}
+          onPress={() => navigation.dispatch(CommonActions.navigate('AddFood', { meal }))}
         />
       </View>
       {/* Above the entries, so that a new entry does not move the chips. */}

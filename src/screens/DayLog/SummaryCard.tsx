@@ -12,7 +12,6 @@ import type { Day } from '@/domain/days';
 import { calculateDayProgress } from '@/domain/diary/dayProgress';
 import { getBaseTarget, type Goal } from '@/domain/diary/goals';
 import type { LogEntry } from '@/domain/diary/logEntry';
-import type { DayStatus } from '@/domain/diary/progress';
 import { calculateSaturatedFatLimitG } from '@/domain/diary/saturatedFatGuides';
 import type { Profile } from '@/domain/profile';
 import {
@@ -22,17 +21,9 @@ import {
   getNutrientName,
 } from '@/locales/formatNutrient';
 import { formatCholesterolBalance } from '@/locales/formatProgress';
-import type { ColorName } from '@/theme/tokens';
+import { BAR_COLORS } from '@/theme/seriesColors';
 
 import { SummaryTotal } from './SummaryTotal';
-
-const BAR_COLORS: Record<DayStatus, ColorName> = {
-  none: 'withinGoal',
-  under: 'withinGoal',
-  partial: 'withinGoal',
-  over: 'overGoal',
-  unknown: 'textSecondary',
-};
 
 interface SummaryCardProps {
   day: Day;
