@@ -67,7 +67,7 @@ const CANDIDATES_BY_GROUP: Record<string, SubcategoryCandidates> = {
     'Frosting and decorations',
   ],
   '2000': ['Other grains', 'Rice', 'Pasta and noodles', 'Flour and meal', 'Hot cereals'],
-  '2100': DISHES,
+  '2100': [...DISHES, 'Ice cream and frozen desserts', 'Yogurt', 'Chicken'],
   '2200': DISHES,
   '2500': [
     'Other snacks',

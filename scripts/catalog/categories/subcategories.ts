@@ -43,12 +43,12 @@ export const SUBCATEGORIES = {
   'Dressings and mayonnaise': ['saucesAndCondiments', 'dressing|vinaigrette|mayonnaise|mayo|aioli'],
   'Herbs and spices': [
     'bakingAndSpices',
-    'seasoning|^spice|rub|(garlic|onion|chili|curry) (powder|salt)|paprika|oregano|cumin|bay leave|turmeric$|peppercorn|ground (cinnamon|ginger|nutmeg|clove|black pepper)',
+    'seasoning|^spice|rub|(garlic|onion|chili|curry) (powder|salt)|paprika|oregano|cumin|bay leave|^(basil|chive|cilantro|parsley)(?=s?,)|turmeric$|peppercorn|ground (cinnamon|ginger|nutmeg|clove|black pepper)',
   ],
   'Dips and salsa': ['saucesAndCondiments', 'dip|salsa|hummus|houmous|guacamole'],
   'Table sauces': [
     'saucesAndCondiments',
-    'ketchup|catsup|mustard(?! green)|(bbq|barbecue|hot|soy|steak|tartar|cocktail|worcestershire) sauce|vinegar|horseradish|chutney',
+    'ketchup|catsup|mustard(?! green| spinach)|(bbq|barbecue|hot|soy|steak|tartar|cocktail|worcestershire) sauce|vinegar|horseradish|chutney',
   ],
   'Cooking sauces and gravy': [
     'saucesAndCondiments',
@@ -164,10 +164,13 @@ export const SUBCATEGORIES = {
     'pasta|noodle|spaghetti|macaroni|penne|linguine|fettuccine|rotini|rigatoni|fusilli|orzo|gnocchi',
   ],
   Rice: ['grainsAndPasta', 'rice'],
-  'Other grains': ['grainsAndPasta', 'quinoa|couscous|barley|bulgur|millet|farro|buckwheat'],
+  'Other grains': [
+    'grainsAndPasta',
+    'quinoa|couscous|barley|bulgur|millet|wheat (germ|bran)|farro|buckwheat',
+  ],
   'Baking ingredients': [
     'bakingAndSpices',
-    'extract|yeast|baking (powder|soda)|leavening|breading|batter|food color|pectin',
+    'extract|yeast|baking (powder|soda)|leavening|breading|cocoa powder|batter|food color|pectin',
   ],
   Nuts: [
     'nutsAndSeeds',
@@ -199,7 +202,7 @@ export const SUBCATEGORIES = {
   ],
   'Other vegetables': [
     'vegetables',
-    'vegetable|broccoli|cauliflower|asparagus|squash|peppers|chile|chilie|jalapeno|artichoke|sprout|okra|celery|cucumber',
+    'vegetable|broccoli|cauliflower|asparagus|squash|peppers|(green|red|bell) pepper|chile|chilie|jalapeno|artichoke|sprout|okra|celery|cucumber',
   ],
   Water: ['drinks', '(?<!in )water(?! (chestnut|pack))|seltzer'],
   'Alcoholic drinks': ['drinks', '(?<!non.)alcoholic|beer|wine|lager|vodka|whiske?y|liqueur'],

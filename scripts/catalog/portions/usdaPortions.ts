@@ -17,7 +17,7 @@ const SERVING_PREFIX_PATTERN = new RegExp(
 
 /** Amounts for analysts and survey coders, which nobody would choose at a meal. */
 const TECHNICAL_PATTERN =
-  /^guideline|^quantity not|from (1|one) lb|yields|recipe|surface inch|^[\d.]+ (lb|g|grams?|ml)\b/i;
+  /^guideline|^quantity not|from (1|one) lb|yields|recipe|surface inch|^[\d.]+ (lb|g|grams?|ml|milliliter)\b/i;
 const REMARK_PATTERN =
   /,? ?\((\d )?NLEA[^)]*\)|,? (\d )?NLEA serving.*|,? \(?NFS\)?|,? \(?NS as to.*|, any size|,? from \d{5}|, 1 serving/gi;
 /** A parenthesis is kept when it says how large a pack is or whether a drink has ice. */
@@ -32,7 +32,10 @@ function cleanDescription(description: string): string {
     .replace(/,? ?(\([^)]*\)*)/g, (_match, parenthesis: string) =>
       USEFUL_PARENTHESIS_PATTERN.test(parenthesis) ? ` ${parenthesis}` : '',
     );
-  return normalizeText(text);
+  return normalizeText(text)
+    .replace(/^1 serving, .*/, '1 serving')
+    .replace(/each, |,? 1 serving$|, serving$/, '')
+    .replace(/(?<=^[\d.]+ )\p{L}+$/u, (noun) => noun.toLowerCase());
 }
 
 /** Parses a USDA measure such as `.5 cup, chopped`; null if it is not one that people would use. */

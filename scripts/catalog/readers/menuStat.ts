@@ -50,8 +50,8 @@ function readServing(getField: GetField): LabelServing {
 function readItem(getField: GetField): RawMenuItem {
   const chain = normalizeText(getField('restaurant'));
   const isRegularItem =
-    getField('limited_time_offer') !== '1' &&
-    getField('regional') !== '1' &&
+    !parseAmount(getField('limited_time_offer')) &&
+    !parseAmount(getField('regional')) &&
     getField('food_category') !== 'Toppings & Ingredients';
   return {
     chain: findKnownChain(chain) ?? chain,

@@ -51,7 +51,7 @@ async function* readRecords(fileName: string): AsyncGenerator<string[]> {
 function findTrademark(name: string): string | undefined {
   return name
     .match(/\b(Mc)?[A-Z][A-Z'&.-]{2,}( [A-Z][A-Z'&.-]+)*(?![a-z])/g)
-    ?.find((text) => !isAcronym(text) && text !== 'U.S.');
+    ?.find((text) => findKnownChain(text) ?? !isAcronym(text.replaceAll('.', '')));
 }
 
 function identifyFood(usdaName: string, groupCode: string, maker: string): Identity {
