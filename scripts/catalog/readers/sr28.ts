@@ -98,6 +98,7 @@ function createFood(description: string[], figures: string[]): SourceFood {
   const portions = PORTION_FIELDS.flatMap(
     (index) => parseUsdaPortion(figures[index + 1] ?? '', parseAmount(figures[index])) ?? [],
   );
+  const nutrients = mapUsdaNutrients((number) => amounts.get(number));
   return {
     food: {
       id: `sr28:${foodNumber}`,
@@ -105,8 +106,8 @@ function createFood(description: string[], figures: string[]): SourceFood {
       ...identity,
       barcode: null,
       basis: '100g',
-      nutrients: mapUsdaNutrients((number) => amounts.get(number)),
-      portions: listSr28Portions(foodNumber, portions),
+      nutrients,
+      portions: listSr28Portions(foodNumber, { ...identity, nutrients, portions }),
     },
     sourceName: 'sr28',
     subcategory,
