@@ -24,6 +24,7 @@ module.exports = {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: resolveImage('mark.png'), backgroundColor },
     blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -34,5 +35,13 @@ module.exports = {
     ['expo-splash-screen', { image: resolveImage('mark.png'), imageWidth: 200, backgroundColor }],
     ['expo-sqlite', { enableFTS: false }],
     'expo-localization',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Lipidary uses the camera to read the barcodes on food packages.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
   ],
 };

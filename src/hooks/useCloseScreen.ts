@@ -6,7 +6,9 @@ import {
 } from '@react-navigation/native';
 
 /** Marks a navigation that follows a save, and so needs no "Discard your changes?" prompt. */
-const AFTER_SAVE = { isAfterSave: true };
+export function markAfterSave<Action extends NavigationAction>(action: Action): Action {
+  return { ...action, isAfterSave: true };
+}
 
 export function isAfterSave(action: NavigationAction): boolean {
   return 'isAfterSave' in action;
@@ -16,13 +18,12 @@ export function isAfterSave(action: NavigationAction): boolean {
 export function useCloseScreen(): () => void {
   const navigation = useNavigation();
   return () => {
-    if (navigation.isFocused()) navigation.dispatch({ ...CommonActions.goBack(), ...AFTER_SAVE });
+    if (navigation.isFocused()) navigation.dispatch(markAfterSave(CommonActions.goBack()));
   };
 }
 
 /** Returns a function that closes every screen and sheet and shows Day Log. */
 export function useReturnToDayLog(): () => void {
   const navigation = useNavigation();
-  return () =>
-    navigation.dispatch({ ...StackActions.popTo('Tabs', { screen: 'DayLog' }), ...AFTER_SAVE });
+  return () => navigation.dispatch(markAfterSave(StackActions.popTo('Tabs', { screen: 'DayLog' })));
 }

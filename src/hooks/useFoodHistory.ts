@@ -3,16 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { FoodHistoryItem } from '@/domain/food/history';
 import { readFoodHistory } from '@/workflows/foods/foodHistory';
 
-import { useCatalog } from './useCatalog';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useFoodQuery } from './useFoodQuery';
 
-/** The recently logged foods, most often logged first. It does not wait for the catalogue. */
+/** The recently logged foods, most often logged first. */
 export function useFoodHistory(): UseQueryResult<FoodHistoryItem[]> {
-  const { data: catalog } = useCatalog();
-  return useDatabaseQuery({
-    key: ['foodHistory', catalog?.info.version],
-    tables: ['logEntries', 'foods'],
-    load: (reader) => readFoodHistory({ reader, catalog }),
-    keepsPreviousData: true,
-  });
+  return useFoodQuery(['foodHistory'], ['logEntries', 'foods'], readFoodHistory);
 }

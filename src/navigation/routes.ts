@@ -1,15 +1,19 @@
 import { AboutScreen } from '@/screens/About/AboutScreen';
-import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
-import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
-import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { AddFoodSheet } from '@/screens/AddFood/AddFoodSheet';
 import { CalendarScreen } from '@/screens/Calendar/CalendarScreen';
 import { CopyEntriesSheet } from '@/screens/CopyEntries/CopyEntriesSheet';
+import { CustomFoodScreen } from '@/screens/CustomFood/CustomFoodScreen';
 import { DayLogScreen } from '@/screens/DayLog/DayLogScreen';
 import { DayNoteSheet } from '@/screens/DayNote/DayNoteSheet';
 import { DayNutrientsSheet } from '@/screens/DayNutrients/DayNutrientsSheet';
 import { EntryEditSheet } from '@/screens/EntryEdit/EntryEditSheet';
+import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
+import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { MoreScreen } from '@/screens/More/MoreScreen';
+import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
+import { ScanScreen } from '@/screens/Scan/ScanScreen';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
 
 // `linking` is the route's path on the web. Its parameter types come from the component's props.
@@ -20,12 +24,16 @@ export const TABS = {
 };
 
 export const SCREENS = {
+  CustomFood: { screen: CustomFoodScreen, linking: 'custom-food' },
+  Scan: { screen: ScanScreen, linking: 'scan' },
   Calendar: { screen: CalendarScreen, linking: 'calendar' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
 };
 
 export const SHEETS = {
+  AddFood: { screen: AddFoodSheet, linking: 'add-food' },
+  FoodDetail: { screen: FoodDetailSheet, linking: 'food/:foodId' },
   CopyEntries: { screen: CopyEntriesSheet, linking: 'copy' },
   DayNote: { screen: DayNoteSheet, linking: 'note' },
   DayNutrients: { screen: DayNutrientsSheet, linking: 'nutrients' },

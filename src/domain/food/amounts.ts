@@ -5,7 +5,7 @@ import type { NumberRange } from '../text/fieldSchemas';
 import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '../units';
 import { portionSchema, type Food, type FoodBasis, type Portion } from './food';
 
-const measureUnitSchema = z.enum(['g', 'oz', 'ml', 'flOz']);
+export const measureUnitSchema = z.enum(['g', 'oz', 'ml', 'flOz']);
 
 /** An amount as the user chose it, such as 3 slices or 150 ml. */
 export const amountSchema = z.object({

@@ -33,10 +33,17 @@ export const foodDataSchema = z.object({
 /** A catalogue food's id is `<source>:<source key>`; a user's food has its record id. */
 export const foodSchema = foodDataSchema.extend({ id: z.string().min(1) });
 
+/** A record of the `foods` table. */
+export const ownFoodSchema = foodDataSchema.extend({
+  /** The Custom Food Form's fields as typed, so that it reopens without conversion artifacts. */
+  labelText: z.record(z.string(), z.string()).optional(),
+});
+
 /** The record id is the food id. `food` is the fallback if the catalogue drops that id. */
 export const favoriteSchema = z.object({ food: foodSchema, addedAt: timestampSchema });
 
 export type Portion = z.infer<typeof portionSchema>;
 export type FoodData = z.infer<typeof foodDataSchema>;
 export type Food = z.infer<typeof foodSchema>;
+export type OwnFood = Food & z.infer<typeof ownFoodSchema>;
 export type FoodBasis = Food['basis'];

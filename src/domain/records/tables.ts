@@ -5,7 +5,7 @@ import { goalSchema } from '../diary/goals';
 import { logEntrySchema } from '../diary/logEntry';
 import { exerciseSchema } from '../exercise/exercise';
 import { exerciseEntrySchema } from '../exercise/exerciseEntry';
-import { favoriteSchema, foodDataSchema } from '../food/food';
+import { favoriteSchema, ownFoodSchema } from '../food/food';
 import { lipidResultSchema } from '../health/lipidResult';
 import { medicineSchema } from '../health/medicine';
 import { healthTargetSchema } from '../health/targets';
@@ -20,7 +20,7 @@ export const TABLE_SCHEMAS = {
   exerciseEntries: exerciseEntrySchema,
   exercises: exerciseSchema,
   favorites: favoriteSchema,
-  foods: foodDataSchema,
+  foods: ownFoodSchema,
   goals: goalSchema,
   healthTargets: healthTargetSchema,
   lipidResults: lipidResultSchema,

@@ -1,33 +1,41 @@
 import { about } from './about';
+import { addFood } from './addFood';
 import { apiErrors } from './apiErrors';
 import { chart } from './chart';
 import { common } from './common';
+import { customFood } from './customFood';
 import { dateRange } from './dateRange';
 import { diary } from './diary';
 import { food } from './food';
+import { foodDetail } from './foodDetail';
 import { goals } from './goals';
 import { measures } from './measures';
 import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { quickEntry } from './quickEntry';
+import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
 
 export const en = {
   about,
+  addFood,
   apiErrors,
   chart,
   common,
+  customFood,
   dateRange,
   diary,
   food,
+  foodDetail,
   goals,
   measures,
   nutrients,
   onboarding,
   premium,
   quickEntry,
+  scan,
   settings,
   shell,
 } as const;

@@ -26,3 +26,12 @@ export async function findCurrentFoods(
   ];
   return new Map(foodsByAscendingPriority.map((food) => [food.id, food]));
 }
+
+/** Like `findCurrentFoods`, as a list in the order of `copies`. */
+export async function listCurrentFoods(
+  sources: FoodSources,
+  copies: readonly Food[],
+): Promise<Food[]> {
+  const currentFoods = await findCurrentFoods(sources, copies);
+  return copies.flatMap((copy) => currentFoods.get(copy.id) ?? []);
+}

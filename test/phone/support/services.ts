@@ -7,7 +7,7 @@ import { writeTestCatalog } from '../../support/catalog';
 async function createInstalledCatalog(foods) {
   const installedPath = await writeTestCatalog(foods);
   const { info } = await openCatalog(openNodeConnection(installedPath));
-  return { info, installedPath, install: jest.fn() };
+  return { info, installedPath, installFile: jest.fn(), deleteFile: jest.fn() };
 }
 
 /** Answers each endpoint with its function in `handlers`, and any other as if offline. */

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Food } from '@/domain/food/food';
+import { useFood } from '@/hooks/useFoods';
+
+import { EmptyState } from '../EmptyState';
+import { QueryView } from '../QueryView';
+import { CatalogStatus } from './CatalogStatus';
+
+interface FoodLoaderProps {
+  foodId: string;
+  /** Puts the reason why the food is unavailable in the route's `Sheet` or `Screen`. */
+  renderUnavailable(reason: ReactNode): ReactNode;
+  children(food: Food): ReactNode;
+}
+
+/** Renders a route once its food has loaded. */
+export function FoodLoader({ foodId, renderUnavailable, children }: FoodLoaderProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useFood(foodId);
+  if (query.isPending) return null;
+  if (query.data?.food) return children(query.data.food);
+
+  return renderUnavailable(
+    <QueryView query={query}>
+      {({ hasSearchedCatalog }) =>
+        hasSearchedCatalog ? (
+          <EmptyState icon="food-off-outline" title={t('foodDetail.missing')} />
+        ) : (
+          <CatalogStatus />
+        )
+      }
+    </QueryView>,
+  );
+}

@@ -1,0 +1,23 @@
+export const scan = {
+  title: 'Scan',
+  instruction: 'Hold the barcode inside the frame',
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  digits: 'Or type the barcode',
+  digitsPlaceholder: 'The digits under the bars',
+  lookUp: 'Look up',
+  lookingUp: 'Looking it up…',
+  barcode: 'Barcode {{digits}}',
+  notFound: 'Product not found – create custom food?',
+  camera: {
+    requesting: 'Allow the camera to scan barcodes',
+    purpose: 'Lipidary uses the camera only to read barcodes. No picture is kept or sent.',
+    denied: 'Camera access is off',
+    allowInSettings: 'To scan, allow it in Settings.',
+    allowInBrowser: 'To scan, allow it in your browser’s settings for this site.',
+    openSettings: 'Open settings',
+    askAgain: 'Allow camera',
+    failed: 'The camera could not be started',
+    failedMessage: 'Another app may be using it.',
+  },
+} as const;

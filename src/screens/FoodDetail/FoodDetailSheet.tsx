@@ -1,0 +1,98 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { MealControl } from '@/components/fields/MealControl';
+import { AmountEditor } from '@/components/food/AmountEditor';
+import { FoodLoader } from '@/components/food/FoodLoader';
+import { NutrientList } from '@/components/food/NutrientList';
+import { NutrientTiles } from '@/components/food/NutrientTiles';
+import { Sheet } from '@/components/layout/Sheet';
+import { Notice } from '@/components/Notice';
+import type { Meal } from '@/domain/diary/meals';
+import { calculateNutrients, listAmountUnits, type Amount } from '@/domain/food/amounts';
+import { isRestrictedBarcode } from '@/domain/food/barcodes';
+import type { Food } from '@/domain/food/food';
+import { getUsualAmount } from '@/domain/food/history';
+import { useAmountState } from '@/hooks/useAmountState';
+import { useReturnToDayLog } from '@/hooks/useCloseScreen';
+import { useSelectedDay } from '@/hooks/useDays';
+import { useFoodHistory } from '@/hooks/useFoodHistory';
+import { useAddLogEntries } from '@/hooks/useLogEntries';
+import { useMealState } from '@/hooks/useMealState';
+import { useRecordFoodView } from '@/hooks/useRecentFoods';
+
+import { DayPreview } from './DayPreview';
+import { FoodDetailActions } from './FoodDetailActions';
+import { MissingFiguresNotice } from './MissingFiguresNotice';
+
+type FoodDetailParams = { foodId: string; meal?: Meal; origin?: 'scan' };
+
+interface FoodDetailProps {
+  food: Food;
+  initialAmount: Amount;
+  params: FoodDetailParams;
+}
+
+function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode {
+  const { t } = useTranslation();
+  const date = useSelectedDay();
+  const [meal, setMeal] = useMealState(params.meal);
+  const amountState = useAmountState(initialAmount);
+  const addLogEntries = useAddLogEntries();
+  const returnToDayLog = useReturnToDayLog();
+  useRecordFoodView(food);
+
+  async function logFood(): Promise<void> {
+    const amount = amountState.validateAmount();
+    if (!amount) return;
+    if (await addLogEntries([{ kind: 'food', date, meal, food, amount }])) returnToDayLog();
+  }
+
+  const entry = { kind: 'food', food, amount: amountState.lastValidAmount } as const;
+  const isScanned = params.origin === 'scan';
+  const isUncertainMatch =
+    isScanned && food.source !== 'custom' && isRestrictedBarcode(food.barcode ?? '');
+
+  return (
+    <Sheet
+      isTall
+      title={food.name}
+      subtitle={food.brand ?? undefined}
+      actions={<FoodDetailActions food={food} />}
+      footer={<Button label={t('food.addToLog')} onPress={logFood} />}
+    >
+      {isUncertainMatch && <Notice message={t('foodDetail.restrictedBarcode')} />}
+      <NutrientTiles nutrients={calculateNutrients(entry)} />
+      <MissingFiguresNotice food={food} meal={meal} />
+      <AmountEditor food={food} state={amountState} autoFocus={isScanned} onSubmit={logFood} />
+      <MealControl value={meal} onChange={setMeal} />
+      <DayPreview entry={entry} />
+      <NutrientList entries={[entry]} />
+    </Sheet>
+  );
+}
+
+export function FoodDetailSheet({ route }: StaticScreenProps<FoodDetailParams>): ReactNode {
+  const { t } = useTranslation();
+  const history = useFoodHistory();
+  return (
+    <FoodLoader
+      foodId={route.params.foodId}
+      renderUnavailable={(reason) => <Sheet title={t('foodDetail.title')}>{reason}</Sheet>}
+    >
+      {(food) =>
+        !history.isPending && (
+          <FoodDetail
+            // An edit that changes the food's units makes the chosen amount meaningless.
+            key={JSON.stringify([food.id, listAmountUnits(food)])}
+            food={food}
+            initialAmount={getUsualAmount(food, history.data ?? [])}
+            params={route.params}
+          />
+        )
+      }
+    </FoodLoader>
+  );
+}
