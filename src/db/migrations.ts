@@ -8,10 +8,13 @@ const MIGRATIONS: readonly string[] = [
     id TEXT NOT NULL,
     updated_at TEXT NOT NULL,
     date TEXT, -- copy of data.date, for range queries
-    data TEXT, -- JSON; NULL marks a tombstone
+    data TEXT, -- JSON; NULL for a tombstone or an unreadable record
+    unreadable_data TEXT, -- JSON from the server that fails this release's schema
+    is_remote INTEGER NOT NULL DEFAULT 0, -- whether another device wrote this version
     PRIMARY KEY (table_name, id)
   );
   CREATE INDEX records_by_date ON records (table_name, date) WHERE data IS NOT NULL;
+  CREATE INDEX records_unreadable ON records (table_name, id) WHERE unreadable_data IS NOT NULL;
 
   -- Each change replaces the record's row and takes a new id, so an id identifies one version.
   CREATE TABLE sync_queue (
@@ -20,7 +23,17 @@ const MIGRATIONS: readonly string[] = [
     record_id TEXT NOT NULL,
     op TEXT NOT NULL CHECK (op IN ('upsert', 'delete')),
     queued_at TEXT NOT NULL,
+    needs_correction INTEGER NOT NULL DEFAULT 0, -- updated_at is still by this device's clock
+    replaced_updated_at TEXT, -- the corrected updated_at must be later than this
+    refusal TEXT, -- why the server refused this version
     UNIQUE (table_name, record_id)
+  );
+
+  CREATE TABLE replaced_notes (
+    id INTEGER PRIMARY KEY,
+    date TEXT NOT NULL,
+    text TEXT NOT NULL,
+    UNIQUE (date, text)
   );
 
   CREATE TABLE device_state (

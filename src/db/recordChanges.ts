@@ -5,7 +5,7 @@ import { pickUnknownFields } from '@/domain/records/unknownFields';
 import type { SqlConnection } from '@/sql/connection';
 
 import { readRecordVersions, writeRecordVersions } from './recordVersions';
-import { enqueueVersions } from './syncQueue';
+import { enqueueEdits } from './syncQueue';
 
 function createVersion(
   { table, id, data }: RecordChange,
@@ -32,8 +32,8 @@ export async function writeRecordChanges(
   const versions = changes.map((change) =>
     createVersion(change, replacedVersions.get(formatRecordKey(change)), now),
   );
+  await enqueueEdits(connection, versions, now);
   await writeRecordVersions(connection, versions);
-  await enqueueVersions(connection, versions, now);
 
   return changes.map((change) => {
     const data = replacedVersions.get(formatRecordKey(change))?.data ?? null;

@@ -12,7 +12,8 @@ export async function readRecordVersions(
   keys: readonly RecordKey[],
 ): Promise<Map<string, RecordVersion>> {
   const rows = await reader.selectRows<RecordKey & { updatedAt: string; data: string | null }>(
-    `SELECT table_name AS "table", records.id, updated_at AS updatedAt, data
+    `SELECT table_name AS "table", records.id, updated_at AS updatedAt,
+       coalesce(data, unreadable_data) AS data
      FROM json_each(?) AS requested
      CROSS JOIN records ON table_name = requested.value ->> 0 AND records.id = requested.value ->> 1`,
     [JSON.stringify(keys.map(({ table, id }) => [table, id]))],
@@ -25,21 +26,37 @@ export async function readRecordVersions(
   );
 }
 
+export async function hasLiveRecords(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.selectRows(
+    'SELECT 1 FROM records WHERE coalesce(data, unreadable_data) IS NOT NULL LIMIT 1',
+  );
+  return rows.length > 0;
+}
+
+interface WriteOptions {
+  /** Whether another device wrote the versions. */
+  isRemote?: boolean;
+  /** A version that fails this check is kept for sync, but hidden from every query. */
+  isReadable?(version: RecordVersion): boolean;
+}
+
 /** Stores `versions` as given, without validating, timestamping or queueing them. */
 export async function writeRecordVersions(
   connection: SqlConnection,
   versions: readonly RecordVersion[],
+  { isRemote = false, isReadable = () => true }: WriteOptions = {},
 ): Promise<void> {
   for (const batch of splitIntoBatches(versions)) {
-    const rows = batch.map(({ table, id, updatedAt, data }) => [
-      table,
-      id,
-      updatedAt,
-      typeof data?.date === 'string' ? data.date : null,
-      data === null ? null : JSON.stringify(data),
-    ]);
+    const rows = batch.map((version) => {
+      const { table, id, updatedAt, data } = version;
+      const date = typeof data?.date === 'string' ? data.date : null;
+      const json = data === null ? null : JSON.stringify(data);
+      const dataColumns = isReadable(version) ? [json, null] : [null, json];
+      return [table, id, updatedAt, date, ...dataColumns, Number(isRemote)];
+    });
     await connection.runStatement(
-      `INSERT OR REPLACE INTO records (table_name, id, updated_at, date, data)
+      `INSERT OR REPLACE INTO records
+         (table_name, id, updated_at, date, data, unreadable_data, is_remote)
        VALUES ${formatPlaceholderRows(rows)}`,
       rows.flat(),
     );

@@ -1,25 +1,177 @@
-import type { RecordVersion } from '@/domain/records/recordVersion';
-import { formatPlaceholderRows, splitIntoBatches } from '@/sql/batches';
-import type { SqlConnection } from '@/sql/connection';
+import type { Refusal } from '@/domain/api/sync';
+import type { RecordKey, RecordVersion } from '@/domain/records/recordVersion';
+import type { SqlConnection, SqlReader } from '@/sql/connection';
 
-/** Queues `versions` for the next push, replacing any queue row of the same record. */
+/** SQLite's equivalent of `Date.toISOString`. */
+const ISO_FORMAT = "'%Y-%m-%dT%H:%M:%fZ'";
+
+export interface QueueRow extends RecordKey {
+  queueId: number;
+  byteCount: number;
+}
+
+export interface QueueCounts {
+  waitingCount: number;
+  refusedCount: number;
+}
+
+function serializeOperations(versions: readonly RecordVersion[]): string {
+  return JSON.stringify(
+    versions.map(({ table, id, data }) => [table, id, data === null ? 'delete' : 'upsert']),
+  );
+}
+
+/** Queues `versions` to be pushed with their `updatedAt` unchanged. */
 export async function enqueueVersions(
   connection: SqlConnection,
   versions: readonly RecordVersion[],
   now: Date,
 ): Promise<void> {
-  const queuedAt = now.toISOString();
-  for (const batch of splitIntoBatches(versions)) {
-    const rows = batch.map(({ table, id, data }) => [
-      table,
-      id,
-      data === null ? 'delete' : 'upsert',
-      queuedAt,
-    ]);
-    await connection.runStatement(
-      `INSERT OR REPLACE INTO sync_queue (table_name, record_id, op, queued_at)
-       VALUES ${formatPlaceholderRows(rows)}`,
-      rows.flat(),
-    );
-  }
+  await connection.runStatement(
+    `INSERT OR REPLACE INTO sync_queue (table_name, record_id, op, queued_at)
+     SELECT value ->> 0, value ->> 1, value ->> 2, ? FROM json_each(?)`,
+    [now.toISOString(), serializeOperations(versions)],
+  );
+}
+
+/**
+ * Queues `versions` that were stamped by this device's clock, for `correctEditTimestamps`.
+ * Call it before storing them: it reads the `updatedAt` of the versions that they replace.
+ */
+export async function enqueueEdits(
+  connection: SqlConnection,
+  versions: readonly RecordVersion[],
+  now: Date,
+): Promise<void> {
+  await connection.runStatement(
+    `INSERT OR REPLACE INTO sync_queue
+       (table_name, record_id, op, queued_at, needs_correction, replaced_updated_at)
+     SELECT value ->> 0, value ->> 1, value ->> 2, ?, 1,
+       iif(queue.needs_correction, queue.replaced_updated_at, records.updated_at)
+     FROM json_each(?)
+     LEFT JOIN records ON records.table_name = value ->> 0 AND records.id = value ->> 1
+     LEFT JOIN sync_queue AS queue ON queue.table_name = value ->> 0 AND record_id = value ->> 1`,
+    [now.toISOString(), serializeOperations(versions)],
+  );
+}
+
+/**
+ * Restamps each new edit, once, in server time. The result is later than the version that the edit
+ * replaced, and otherwise never later than `serverNow`, in case the clock was set right meanwhile.
+ */
+export async function correctEditTimestamps(
+  connection: SqlConnection,
+  clockOffsetMs: number,
+  serverNow: Date,
+): Promise<void> {
+  await connection.runStatement(
+    `UPDATE records SET updated_at = (
+       SELECT max(
+         min(strftime(${ISO_FORMAT}, queued_at, ?), ?),
+         coalesce(strftime(${ISO_FORMAT}, replaced_updated_at, '0.001 seconds'), '')
+       )
+       FROM sync_queue WHERE table_name = records.table_name AND record_id = records.id
+     )
+     WHERE (table_name, id) IN (SELECT table_name, record_id FROM sync_queue WHERE needs_correction)`,
+    [`${clockOffsetMs / 1000} seconds`, serverNow.toISOString()],
+  );
+  await connection.runStatement(
+    'UPDATE sync_queue SET needs_correction = 0 WHERE needs_correction',
+  );
+}
+
+/** Queues every stored version, tombstones included. Existing queue rows keep their ids. */
+export async function enqueueAllRecords(connection: SqlConnection, now: Date): Promise<void> {
+  await connection.runStatement(
+    `INSERT OR IGNORE INTO sync_queue (table_name, record_id, op, queued_at)
+     SELECT table_name, id, iif(coalesce(data, unreadable_data) IS NULL, 'delete', 'upsert'), ?
+     FROM records`,
+    [now.toISOString()],
+  );
+  await clearRefusals(connection);
+}
+
+/** Returns the oldest `limit` rows that the server has not refused. */
+export function listWaitingRows(reader: SqlReader, limit: number): Promise<QueueRow[]> {
+  return reader.selectRows(
+    `SELECT queue.id AS queueId, queue.table_name AS "table", record_id AS id,
+       length(CAST(record_id || coalesce(data, unreadable_data, '') AS BLOB)) AS byteCount
+     FROM sync_queue AS queue
+     CROSS JOIN records ON records.table_name = queue.table_name AND records.id = record_id
+     WHERE refusal IS NULL ORDER BY queue.id LIMIT ?`,
+    [limit],
+  );
+}
+
+/** A record that has changed since it was sent has a new queue id, and so stays queued. */
+export async function deleteQueueRows(
+  connection: SqlConnection,
+  queueIds: readonly number[],
+): Promise<void> {
+  await connection.runStatement(
+    'DELETE FROM sync_queue WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(queueIds)],
+  );
+}
+
+export async function dequeueRecords(
+  connection: SqlConnection,
+  keys: readonly RecordKey[],
+): Promise<void> {
+  await connection.runStatement(
+    `DELETE FROM sync_queue WHERE id IN (
+       SELECT sync_queue.id FROM json_each(?)
+       CROSS JOIN sync_queue ON table_name = value ->> 0 AND record_id = value ->> 1
+     )`,
+    [JSON.stringify(keys.map(({ table, id }) => [table, id]))],
+  );
+}
+
+export async function markRefused(
+  connection: SqlConnection,
+  queueId: number,
+  reason: Refusal['reason'],
+): Promise<void> {
+  await connection.runStatement('UPDATE sync_queue SET refusal = ? WHERE id = ?', [
+    reason,
+    queueId,
+  ]);
+}
+
+/** Makes the next push retry the records that the server refused. */
+export async function clearRefusals(connection: SqlConnection): Promise<void> {
+  await connection.runStatement('UPDATE sync_queue SET refusal = NULL WHERE refusal IS NOT NULL');
+}
+
+export interface RefusedRecord extends Refusal {
+  name: string | null;
+  date: string | null;
+}
+
+export function listRefusedRecords(reader: SqlReader, limit: number): Promise<RefusedRecord[]> {
+  return reader.selectRows(
+    `SELECT queue.table_name AS "table", record_id AS id, refusal AS reason, date,
+       coalesce(data ->> '$.name', data ->> '$.food.name', data ->> '$.label') AS name
+     FROM sync_queue AS queue
+     CROSS JOIN records ON records.table_name = queue.table_name AND records.id = record_id
+     WHERE refusal IS NOT NULL ORDER BY queue.id LIMIT ?`,
+    [limit],
+  );
+}
+
+/** Counts the rows with an id greater than `afterQueueId`. */
+export async function countQueueRows(reader: SqlReader, afterQueueId = 0): Promise<QueueCounts> {
+  const [counts] = await reader.selectRows<QueueCounts>(
+    `SELECT count(*) - count(refusal) AS waitingCount, count(refusal) AS refusedCount
+     FROM sync_queue WHERE id > ?`,
+    [afterQueueId],
+  );
+  return counts ?? { waitingCount: 0, refusedCount: 0 };
+}
+
+export async function getLastQueueId(reader: SqlReader): Promise<number> {
+  const [row] = await reader.selectRows<{ id: number | null }>(
+    'SELECT max(id) AS id FROM sync_queue',
+  );
+  return row?.id ?? 0;
 }

@@ -3,10 +3,12 @@ import { createContext, useContext } from 'react';
 import type { UserDatabase } from '@/db/userDatabase';
 import type { Services } from '@/services/services';
 import type { Session } from '@/workflows/account/session';
+import type { SyncEngine } from '@/workflows/sync/syncEngine';
 
 export interface OpenServices extends Services {
   database: UserDatabase;
   session: Session;
+  sync: SyncEngine;
 }
 
 export const ServicesContext = createContext<OpenServices | null>(null);

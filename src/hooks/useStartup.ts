@@ -4,6 +4,7 @@ import { NewerDatabaseError } from '@/db/migrations';
 import type { Services } from '@/services/services';
 import { loadFonts } from '@/theme/fonts';
 import { openSession } from '@/workflows/account/session';
+import { createSyncEngine } from '@/workflows/sync/syncEngine';
 
 import type { OpenServices } from './useServices';
 import { useSettings } from './useSettings';
@@ -23,8 +24,9 @@ export function useStartup(services: Services): [state: StartupState, retry: () 
     try {
       const database = await services.openDatabase(() => setState({ status: 'otherTab' }));
       const session = await openSession(database, services);
+      const sync = createSyncEngine(database, session);
       await optionalLoads;
-      setState({ status: 'ready', services: { ...services, database, session } });
+      setState({ status: 'ready', services: { ...services, database, session, sync } });
     } catch (error) {
       await optionalLoads;
       setState({ status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'failed' });

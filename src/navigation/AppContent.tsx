@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useTodayRefresh } from '@/hooks/useDays';
 import { useQueryLifecycle } from '@/hooks/useQueryLifecycle';
+import { useAutomaticSync } from '@/hooks/useSync';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -11,6 +12,7 @@ function BackgroundTasks(): ReactNode {
   useTodayRefresh();
   useCatalog();
   useQueryLifecycle();
+  useAutomaticSync();
   return null;
 }
 

@@ -1,0 +1,53 @@
+import {
+  compareVersions,
+  formatRecordKey,
+  type RecordKey,
+  type RecordVersion,
+} from '@/domain/records/recordVersion';
+import { TABLE_SCHEMAS, type TableName } from '@/domain/records/tables';
+
+import { readRecordVersions, writeRecordVersions } from './recordVersions';
+import { keepReplacedNote } from './replacedNotes';
+import { dequeueRecords } from './syncQueue';
+import type { Transaction } from './userDatabase';
+
+/** A table that this release does not know counts as readable, because no screen queries it. */
+function isReadable({ table, data }: RecordVersion): boolean {
+  if (data === null || !Object.hasOwn(TABLE_SCHEMAS, table)) return true;
+  return TABLE_SCHEMAS[table as TableName].safeParse(data).success;
+}
+
+/**
+ * Stores each of the server's `versions` that is newer than this device's, and dequeues the records
+ * that no longer need a push. Returns the stored versions; the caller reports their tables.
+ */
+export async function mergeRemoteVersions(
+  transaction: Transaction,
+  versions: readonly RecordVersion[],
+): Promise<RecordVersion[]> {
+  const localVersions = await readRecordVersions(transaction, versions);
+  const winners: RecordVersion[] = [];
+  const settledKeys: RecordKey[] = [];
+
+  for (const remote of versions) {
+    const local = localVersions.get(formatRecordKey(remote));
+    const order = local ? compareVersions(remote, local) : 1;
+    if (order > 0) winners.push(remote);
+    if (local && order >= 0) settledKeys.push(local);
+    if (local?.table === 'dayNotes' && order > 0) await keepReplacedNote(transaction, remote);
+  }
+
+  await writeRecordVersions(transaction, winners, { isRemote: true, isReadable });
+  await dequeueRecords(transaction, settledKeys);
+  return winners;
+}
+
+/** Reveals the records that an earlier release stored as unreadable and that this one can read. */
+export async function revalidateUnreadableRecords(transaction: Transaction): Promise<void> {
+  const keys = await transaction.selectRows<RecordKey>(
+    'SELECT table_name AS "table", id FROM records WHERE unreadable_data IS NOT NULL',
+  );
+  const versions = [...(await readRecordVersions(transaction, keys)).values()].filter(isReadable);
+  await writeRecordVersions(transaction, versions, { isRemote: true });
+  for (const { table } of versions) transaction.markChanged(table);
+}
