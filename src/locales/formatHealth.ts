@@ -24,12 +24,14 @@ import { i18n } from './i18n';
 const LIPID_DECIMALS: Record<UnitSystem, number> = { us: 0, metric: 2 };
 const WEIGHT_DECIMALS = 1;
 
-export function getHealthUnitName(unit: keyof typeof measures.units): string {
+export type HealthUnit = keyof typeof measures.units;
+
+export function getHealthUnitName(unit: HealthUnit): string {
   return i18n.t(`measures.units.${unit}`);
 }
 
 /** Subtracts the rounded values, so that the result agrees with the two figures on show. */
-function formatDifference(before: number, after: number, decimals: number): string {
+export function formatDifference(before: number, after: number, decimals: number): string {
   const difference = roundToDecimals(after, decimals) - roundToDecimals(before, decimals);
   const magnitude = formatFixed(Math.abs(difference), decimals);
   if (difference === 0) return magnitude;

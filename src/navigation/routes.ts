@@ -9,17 +9,25 @@ import { DayNutrientsSheet } from '@/screens/DayNutrients/DayNutrientsSheet';
 import { EntryEditSheet } from '@/screens/EntryEdit/EntryEditSheet';
 import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
+import { HealthScreen } from '@/screens/Health/HealthScreen';
+import { LipidPanelFormScreen } from '@/screens/LipidPanel/LipidPanelFormScreen';
+import { LipidPanelSheet } from '@/screens/LipidPanel/LipidPanelSheet';
+import { MedicineFormScreen } from '@/screens/Medicine/MedicineFormScreen';
 import { MoreScreen } from '@/screens/More/MoreScreen';
+import { PanelComparisonScreen } from '@/screens/PanelComparison/PanelComparisonScreen';
 import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
+import { WeighInSheet } from '@/screens/WeighIn/WeighInSheet';
+import { WeighInsScreen } from '@/screens/WeighIn/WeighInsScreen';
 
 // `linking` is the route's path on the web. Its parameter types come from the component's props.
 
 export const TABS = {
   DayLog: { screen: DayLogScreen, linking: '' },
+  Health: { screen: HealthScreen, linking: 'health' },
   More: { screen: MoreScreen, linking: 'more' },
 };
 
@@ -29,6 +37,10 @@ export const SCREENS = {
   Calendar: { screen: CalendarScreen, linking: 'calendar' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
+  LipidPanelForm: { screen: LipidPanelFormScreen, linking: 'lipid-panel' },
+  MedicineForm: { screen: MedicineFormScreen, linking: 'medicine' },
+  PanelComparison: { screen: PanelComparisonScreen, linking: 'between-panels' },
+  WeighIns: { screen: WeighInsScreen, linking: 'weigh-ins' },
 };
 
 export const SHEETS = {
@@ -42,4 +54,6 @@ export const SHEETS = {
   Profile: { screen: ProfileSheet, linking: 'settings/profile' },
   QuickEntry: { screen: QuickEntrySheet, linking: 'quick-entry' },
   Upgrade: { screen: UpgradeSheet, linking: 'premium' },
+  LipidPanel: { screen: LipidPanelSheet, linking: 'lipid-panels/:id' },
+  WeighIn: { screen: WeighInSheet, linking: 'weigh-in' },
 };

@@ -1,5 +1,5 @@
 import type { DayStatus } from '@/domain/diary/progress';
-import type { LipidKey } from '@/domain/health/lipidResult';
+import type { LipidFigureKey } from '@/domain/health/lipidResult';
 import type { NutrientKey } from '@/domain/nutrients';
 
 import type { ColorName } from './tokens';
@@ -19,11 +19,12 @@ export function getNutrientColor(key: NutrientKey): ColorName {
   return NUTRIENT_COLORS[key] ?? 'text';
 }
 
-export const LIPID_COLORS: Record<LipidKey, ColorName> = {
+export const LIPID_COLORS: Record<LipidFigureKey, ColorName> = {
   totalMgDl: 'totalCholesterol',
   ldlMgDl: 'ldl',
   hdlMgDl: 'hdl',
   trigMgDl: 'triglycerides',
+  nonHdlMgDl: 'textSecondary',
 };
 
 /** The colour of a day's cholesterol bar. */

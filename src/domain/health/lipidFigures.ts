@@ -43,3 +43,8 @@ export function calculateLipidFigures(lipids: MeasuredLipids): LipidFigures {
     totalToHdlRatio: totalMgDl && hdlMgDl && nonHdlMgDl ? totalMgDl / hdlMgDl : null,
   };
 }
+
+/** LDL and HDL are parts of total cholesterol, so a part that exceeds it was mistyped. */
+export function hasPartAboveTotal({ totalMgDl, ldlMgDl, hdlMgDl }: MeasuredLipids): boolean {
+  return totalMgDl !== null && Math.max(ldlMgDl ?? 0, hdlMgDl ?? 0) > totalMgDl;
+}

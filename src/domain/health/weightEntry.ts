@@ -41,3 +41,11 @@ export function findWeightOnDay<Entry extends WeightEntryData>(
   const history = sortChronologically(entries);
   return history.findLast(({ date }) => date <= day) ?? history[0] ?? null;
 }
+
+/** Returns the accepted range in `unit`, rounded inwards to whole numbers. */
+export function getWeightRange(unit: WeightUnit): NumberRange {
+  return {
+    min: Math.ceil(convertWeightFromKg(WEIGHT_RANGE_KG.min, unit)),
+    max: Math.floor(convertWeightFromKg(WEIGHT_RANGE_KG.max, unit)),
+  };
+}

@@ -9,6 +9,7 @@ import { diary } from './diary';
 import { food } from './food';
 import { foodDetail } from './foodDetail';
 import { goals } from './goals';
+import { health } from './health';
 import { measures } from './measures';
 import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
@@ -30,6 +31,7 @@ export const en = {
   food,
   foodDetail,
   goals,
+  health,
   measures,
   nutrients,
   onboarding,

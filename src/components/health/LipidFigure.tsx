@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { LipidFigures } from '@/domain/health/lipidFigures';
+import { rateLipid } from '@/domain/health/lipidRating';
+import type { LipidFigureKey } from '@/domain/health/lipidResult';
+import type { HealthTargets } from '@/domain/health/targets';
+import { useLayout } from '@/hooks/useLayout';
+import { useUnitSystem } from '@/hooks/useSettings';
+import {
+  formatLipid,
+  formatLipidRating,
+  formatLipidTarget,
+  getLipidName,
+} from '@/locales/formatHealth';
+import { LIPID_COLORS } from '@/theme/seriesColors';
+
+import { Text } from '../Text';
+import { TargetStatusLabel } from './TargetStatusLabel';
+
+interface LipidFigureProps {
+  lipidKey: LipidFigureKey;
+  figures: LipidFigures;
+  targets: HealthTargets;
+  isHero?: boolean;
+}
+
+/** One lipid with its band or target, for use inside `StatisticGrid`. */
+export function LipidFigure({ lipidKey, figures, targets, isHero }: LipidFigureProps): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const unitSystem = useUnitSystem();
+  const mgDl = figures[lipidKey];
+  if (mgDl === null) return null;
+
+  const rating = rateLipid(lipidKey, mgDl, targets);
+  return (
+    <View accessible className={`gap-0.5 pr-2 ${isCompact || isHero ? 'w-full' : 'w-1/2'}`}>
+      <Text variant={isHero ? 'strong' : 'label'} color={LIPID_COLORS[lipidKey]}>
+        {getLipidName(lipidKey, figures.isLdlCalculated)}
+      </Text>
+      <Text variant={isHero ? 'hero' : 'figure'}>{formatLipid(lipidKey, mgDl, unitSystem)}</Text>
+      {rating.kind === 'band' ? (
+        <Text color="textSecondary">{formatLipidRating(rating)}</Text>
+      ) : (
+        <View className="flex-row flex-wrap gap-x-2">
+          <TargetStatusLabel status={rating.status} />
+          <Text color="textMuted">
+            {t('health.target', {
+              amount: formatLipidTarget(lipidKey, rating.targetMgDl, unitSystem),
+            })}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { WeightEntry } from '@/domain/health/weightEntry';
+import { useToday } from '@/hooks/useDays';
+import { useUnitSystem } from '@/hooks/useSettings';
+import { formatRelativeDay } from '@/locales/formatDay';
+import { formatWeight, formatWeightChange } from '@/locales/formatHealth';
+
+import { ListRow } from '../ListRow';
+
+interface WeighInRowProps {
+  entry: WeightEntry;
+  /** The weigh-in before `entry`, from which the change is shown. */
+  previous: WeightEntry | undefined;
+}
+
+export function WeighInRow({ entry, previous }: WeighInRowProps): ReactNode {
+  const navigation = useNavigation();
+  const unitSystem = useUnitSystem();
+  const day = formatRelativeDay(entry.date, useToday());
+  return (
+    <ListRow
+      title={formatWeight(entry.kg, unitSystem)}
+      subtitle={
+        previous ? `${day} · ${formatWeightChange(previous.kg, entry.kg, unitSystem)}` : day
+      }
+      onPress={() => navigation.navigate('WeighIn', { id: entry.id })}
+    />
+  );
+}
