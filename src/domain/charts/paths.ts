@@ -12,6 +12,7 @@ const MARKER_POLYGONS: Position[][] = [
   [[-0.9, -0.9], [0.9, -0.9], [0.9, 0.9], [-0.9, 0.9]],
   [[0, -1.3], [1.25, 0.9], [-1.25, 0.9]],
   [[0, -1.3], [1.3, 0], [0, 1.3], [-1.3, 0]],
+  [[0, 1.3], [1.25, -0.9], [-1.25, -0.9]],
 ]; // prettier-ignore
 
 const drawLine = line().digits(COORDINATE_DECIMALS);

@@ -1,0 +1,25 @@
+/** The vocabulary of averages, shares and goals that Charts, Day Log and the report share. */
+export const intake = {
+  percent: '{{value}}%',
+  dailyTotal: 'Daily total',
+  partialDay: 'Some foods have no figure',
+  coveredDays_one: 'Over {{count}} logged day',
+  coveredDays_other: 'Over {{count}} logged days',
+  complete: 'Every food has a figure',
+  incomplete_one: '{{unknown}} of {{total}} foods has no figure',
+  incomplete_other: '{{unknown}} of {{total}} foods have no figure',
+  noFigures: 'No food has a figure',
+  goal: 'Goal',
+  goalLine: { limit: 'Goal {{amount}}', minimum: 'Goal {{amount}} or more' },
+  goalAmount: { limit: 'Up to {{amount}}', minimum: '{{amount}} or more' },
+  target: 'Target {{amount}}',
+  lipidTarget: '{{name}} target {{amount}}',
+  calculated: '{{amount}} (calculated)',
+  referenceKinds: { RDA: 'RDA', AI: 'AI', limit: 'Limit' },
+  reference: '{{kind}} {{amount}}',
+  guides: {
+    dietaryGuidelines: 'US Dietary Guidelines',
+    tlc: 'TLC diet for raised LDL',
+    aha: 'American Heart Association',
+  },
+} as const;

@@ -1,0 +1,81 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '@/components/layout/Columns';
+import { Screen } from '@/components/layout/Screen';
+import { QueryView } from '@/components/QueryView';
+import type { Period } from '@/domain/periods';
+import { useIntakeHistory } from '@/hooks/useCharts';
+import { useLayout } from '@/hooks/useLayout';
+import type { IntakeHistory } from '@/workflows/charts/histories';
+
+import { LipidCard } from './LipidCard';
+import { MacroCard } from './MacroCard';
+import { NutrientCard } from './NutrientCard';
+import { PeriodControl } from './PeriodControl';
+import { ReferenceIntakeCard } from './ReferenceIntakeCard';
+import { SaturatedFatCard } from './SaturatedFatCard';
+import { TopSourcesCard } from './TopSourcesCard';
+import { WeightCard } from './WeightCard';
+
+const PERIODS: Period[] = ['week', 'month', 'quarter'];
+
+function ChartCards({ history, period }: { history: IntakeHistory; period: Period }): ReactNode {
+  const { hasTwoColumns } = useLayout();
+  // The first two cards fill a phone's screen. The rest are memoised, and render after they paint.
+  const deferredHistory = useDeferredValue<IntakeHistory | null>(history, null);
+  const deferredPeriod = useDeferredValue(period);
+
+  const energyCards = deferredHistory && (
+    <>
+      <SaturatedFatCard history={deferredHistory} />
+      <MacroCard history={deferredHistory} />
+    </>
+  );
+  const bodyCards = deferredHistory && (
+    <>
+      <LipidCard screenPeriod={deferredPeriod} />
+      <WeightCard screenPeriod={deferredPeriod} />
+    </>
+  );
+
+  return (
+    <>
+      <Columns
+        primary={
+          <>
+            <NutrientCard history={history} />
+            {hasTwoColumns && bodyCards}
+          </>
+        }
+        secondary={
+          <>
+            <TopSourcesCard history={history} />
+            {energyCards}
+            {!hasTwoColumns && bodyCards}
+          </>
+        }
+      />
+      {deferredHistory && <ReferenceIntakeCard history={deferredHistory} />}
+    </>
+  );
+}
+
+export function ChartsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<Period>('week');
+  const query = useIntakeHistory(period);
+  return (
+    <Screen isWide title={t('shell.tabs.Charts')}>
+      <PeriodControl
+        label={t('dateRange.label')}
+        periods={PERIODS}
+        value={period}
+        onChange={setPeriod}
+      />
+      <QueryView query={query}>
+        {(history) => <ChartCards history={history} period={period} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { Heading, Text } from '@/components/Text';
+import { groupByDay } from '@/domain/days';
+import { isReferenceEstimated } from '@/domain/intake/referenceIntakes';
+import { listNutrientKeys, type NutrientGroup } from '@/domain/nutrients';
+import { useLayout } from '@/hooks/useLayout';
+import type { IntakeHistory } from '@/workflows/charts/histories';
+
+import { ReferenceIntakeRow } from './ReferenceIntakeRow';
+
+const GROUPS: NutrientGroup[] = ['vitamins', 'minerals'];
+
+export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
+  history,
+}: {
+  history: IntakeHistory;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasTwoColumns } = useLayout();
+  const title = t('trends.references.title');
+  const dayCount = groupByDay(history.entries.filter(({ kind }) => kind === 'food')).size;
+  if (dayCount === 0) {
+    return (
+      <Card title={title}>
+        <EmptyState icon="food-apple-outline" title={t('trends.references.empty')} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card title={title}>
+      <Text color="textMuted" className="-mt-2">
+        {t('trends.references.subtitle', { count: dayCount })}
+      </Text>
+      {isReferenceEstimated(history.profile) && (
+        <Notice message={t('trends.references.estimatedNotice')}>
+          <Button
+            variant="text"
+            label={t('trends.references.setProfile')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </Notice>
+      )}
+      <View className={hasTwoColumns ? 'flex-row gap-10' : 'gap-6'}>
+        {GROUPS.map((group) => (
+          <View key={group} className={`gap-2 ${hasTwoColumns ? 'flex-1' : ''}`}>
+            <Heading aria-level={3} variant="overline" color="textMuted">
+              {t(`nutrients.groups.${group}`)}
+            </Heading>
+            <View role="list" className="gap-4">
+              {listNutrientKeys(group).map((key) => (
+                <ReferenceIntakeRow
+                  key={key}
+                  history={history}
+                  nutrientKey={key}
+                  loggedDayCount={dayCount}
+                />
+              ))}
+            </View>
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" color="textMuted" className="mt-2">
+        {t('trends.references.footnote')}
+      </Text>
+    </Card>
+  );
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarRow } from '@/components/charts/BarRow';
+import { getDayStatus, type DayStatus } from '@/domain/diary/progress';
+import { averageNutrient } from '@/domain/diary/totals';
+import { calculateReferencePercent, findReferenceIntake } from '@/domain/intake/referenceIntakes';
+import type { NutrientKey } from '@/domain/nutrients';
+import { formatCompleteness, formatPercent, formatReferenceIntake } from '@/locales/formatIntake';
+import { formatNutrientTotal, getNutrientName } from '@/locales/formatNutrient';
+import type { ColorName } from '@/theme/tokens';
+import type { IntakeHistory } from '@/workflows/charts/histories';
+
+const LIMIT_COLORS: Partial<Record<DayStatus, ColorName>> = {
+  under: 'withinGoal',
+  over: 'overGoal',
+};
+
+interface ReferenceIntakeRowProps {
+  history: IntakeHistory;
+  nutrientKey: NutrientKey;
+  /** The days that the card says it covers. The row states its own count if that is lower. */
+  loggedDayCount: number;
+}
+
+export function ReferenceIntakeRow({
+  history,
+  nutrientKey,
+  loggedDayCount,
+}: ReferenceIntakeRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { entries, profile, range } = history;
+  const reference = findReferenceIntake(nutrientKey, profile, range.end);
+  if (!reference) return null;
+
+  const average = averageNutrient(entries, nutrientKey, range.end);
+  const isKnown = average.amount !== null;
+  const isPartial = average.unknownCount > 0;
+  const noteParts = [
+    isKnown && formatNutrientTotal(nutrientKey, average),
+    formatReferenceIntake(nutrientKey, reference),
+    isPartial && formatCompleteness(average),
+    isKnown &&
+      average.dayCount < loggedDayCount &&
+      t('intake.coveredDays', { count: average.dayCount }),
+  ];
+  const row = {
+    title: getNutrientName(nutrientKey),
+    note: noteParts.filter(Boolean).join(' · '),
+    color: 'textSecondary',
+  } as const;
+
+  const percent = calculateReferencePercent(average, reference);
+  if (percent === null) {
+    return (
+      <BarRow
+        {...row}
+        fill={null}
+        value={t(isKnown ? 'trends.references.sparseData' : 'trends.references.noData')}
+      />
+    );
+  }
+
+  const percentText = isPartial
+    ? t('nutrients.atLeast', { amount: formatPercent(percent) })
+    : formatPercent(percent);
+  if (reference.kind !== 'limit')
+    return <BarRow {...row} fill={percent / 100} value={percentText} />;
+
+  const status = getDayStatus(average, reference.amount);
+  return (
+    <BarRow
+      {...row}
+      fill={percent / 100}
+      color={LIMIT_COLORS[status] ?? row.color}
+      value={t(
+        status === 'over' ? 'trends.references.overLimit' : 'trends.references.withinLimit',
+        { percent: percentText },
+      )}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  listGoalSteps,
+  type ChartPoint,
+  type GoalLine,
+  type TimeSeries,
+} from '@/domain/charts/timeSeries';
+import type { DayRange } from '@/domain/days';
+import type { Goal } from '@/domain/diary/goals';
+import type { DailyTotal } from '@/domain/diary/totals';
+import { resolveGoal } from '@/domain/intake/nutrientGoals';
+import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
+import {
+  formatNutrient,
+  formatNutrientTotal,
+  formatUnknownFoods,
+  getNutrientName,
+} from '@/locales/formatNutrient';
+import { i18n } from '@/locales/i18n';
+import { getNutrientColor } from '@/theme/seriesColors';
+import type { ColorName } from '@/theme/tokens';
+
+function listPoints(key: NutrientKey, totals: readonly DailyTotal[]): ChartPoint[] {
+  return totals.flatMap((total): ChartPoint[] => {
+    const { date, amount: value, unknownCount } = total;
+    if (value === null) return [];
+    if (unknownCount === 0) return [{ date, value }];
+    const text = `${formatNutrientTotal(key, total)} (${formatUnknownFoods(total)})`;
+    return [{ date, value, text, isInexact: true }];
+  });
+}
+
+function listGoalLines(
+  key: NutrientKey,
+  goals: readonly Goal[],
+  range: DayRange,
+): GoalLine<ColorName>[] {
+  const steps = listGoalSteps(range, (day) => resolveGoal(goals, key, day)?.dailyTarget ?? null);
+  if (steps.length === 0) return [];
+
+  const constantGoal = steps.length === 1 ? resolveGoal(goals, key, range.end) : null;
+  const label = constantGoal
+    ? i18n.t(`intake.goalLine.${constantGoal.direction}`, {
+        amount: formatNutrient(key, constantGoal.dailyTarget),
+      })
+    : i18n.t('intake.goal');
+  return [{ label, color: 'textSecondary', steps }];
+}
+
+/** A nutrient's daily totals against the goal of each day. */
+export function createNutrientChart(
+  key: NutrientKey,
+  totals: readonly DailyTotal[],
+  goals: readonly Goal[],
+  range: DayRange,
+): TimeSeries<ColorName> {
+  return {
+    title: getNutrientName(key),
+    unit: NUTRIENTS[key].unit,
+    range,
+    isDaily: true,
+    series: [
+      {
+        label: i18n.t('intake.dailyTotal'),
+        color: getNutrientColor(key),
+        points: listPoints(key, totals),
+      },
+    ],
+    goals: listGoalLines(key, goals, range),
+    inexactLabel: i18n.t('intake.partialDay'),
+    formatValue: (value) => formatNutrient(key, value),
+  };
+}
