@@ -49,7 +49,10 @@ function GuideOption({ guide, share, goalKcal, isSelected, onPress }: GuideOptio
           <Text variant="strong" className="shrink">
             {t('trends.saturatedFat.guideLimit', {
               percent: formatPercent(guidePercent),
-              amount: formatNutrient('satFatG', calculateSaturatedFatLimitG(guide, goalKcal)),
+              amount: formatNutrient(
+                'satFatG',
+                Math.round(calculateSaturatedFatLimitG(guide, goalKcal)),
+              ),
             })}
           </Text>
           {share && (
