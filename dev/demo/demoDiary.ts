@@ -26,7 +26,7 @@ const NOTES = [
   { daysAgo: 0, text: 'Walked to the market and back.' },
 ];
 
-const WALKING = { exerciseId: '17200', name: 'Walking, brisk', met: 4.8 };
+const WALKING = { exerciseId: 'compendium:17200', name: 'Walking, brisk', met: 4.8 };
 
 function createRecords<Table extends TableName>(
   table: Table,

@@ -1,6 +1,8 @@
 import { AboutScreen } from '@/screens/About/AboutScreen';
 import { AddFoodSheet } from '@/screens/AddFood/AddFoodSheet';
 import { CalendarScreen } from '@/screens/Calendar/CalendarScreen';
+import { ChartNutrientSheet } from '@/screens/Charts/ChartNutrientSheet';
+import { ChartsScreen } from '@/screens/Charts/ChartsScreen';
 import { CopyEntriesSheet } from '@/screens/CopyEntries/CopyEntriesSheet';
 import { CustomFoodScreen } from '@/screens/CustomFood/CustomFoodScreen';
 import { DayLogScreen } from '@/screens/DayLog/DayLogScreen';
@@ -16,6 +18,8 @@ import { MedicineFormScreen } from '@/screens/Medicine/MedicineFormScreen';
 import { MoreScreen } from '@/screens/More/MoreScreen';
 import { PanelComparisonScreen } from '@/screens/PanelComparison/PanelComparisonScreen';
 import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
+import { NutrientGoalSheet } from '@/screens/NutrientGoals/NutrientGoalSheet';
+import { NutrientGoalsScreen } from '@/screens/NutrientGoals/NutrientGoalsScreen';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
@@ -27,6 +31,7 @@ import { WeighInsScreen } from '@/screens/WeighIn/WeighInsScreen';
 
 export const TABS = {
   DayLog: { screen: DayLogScreen, linking: '' },
+  Charts: { screen: ChartsScreen, linking: 'charts' },
   Health: { screen: HealthScreen, linking: 'health' },
   More: { screen: MoreScreen, linking: 'more' },
 };
@@ -35,6 +40,7 @@ export const SCREENS = {
   CustomFood: { screen: CustomFoodScreen, linking: 'custom-food' },
   Scan: { screen: ScanScreen, linking: 'scan' },
   Calendar: { screen: CalendarScreen, linking: 'calendar' },
+  NutrientGoals: { screen: NutrientGoalsScreen, linking: 'nutrient-goals' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
   LipidPanelForm: { screen: LipidPanelFormScreen, linking: 'lipid-panel' },
@@ -46,11 +52,13 @@ export const SCREENS = {
 export const SHEETS = {
   AddFood: { screen: AddFoodSheet, linking: 'add-food' },
   FoodDetail: { screen: FoodDetailSheet, linking: 'food/:foodId' },
+  ChartNutrient: { screen: ChartNutrientSheet, linking: 'charts/nutrient' },
   CopyEntries: { screen: CopyEntriesSheet, linking: 'copy' },
   DayNote: { screen: DayNoteSheet, linking: 'note' },
   DayNutrients: { screen: DayNutrientsSheet, linking: 'nutrients' },
   EntryEdit: { screen: EntryEditSheet, linking: 'entry/:id' },
   Goals: { screen: GoalsSheet, linking: 'settings/goals' },
+  NutrientGoal: { screen: NutrientGoalSheet, linking: 'nutrient-goals/:nutrientKey' },
   Profile: { screen: ProfileSheet, linking: 'settings/profile' },
   QuickEntry: { screen: QuickEntrySheet, linking: 'quick-entry' },
   Upgrade: { screen: UpgradeSheet, linking: 'premium' },

@@ -24,6 +24,7 @@ export const LIPID_COLORS: Record<LipidFigureKey, ColorName> = {
   ldlMgDl: 'ldl',
   hdlMgDl: 'hdl',
   trigMgDl: 'triglycerides',
+  nonHdlMgDl: 'text',
   nonHdlMgDl: 'textSecondary',
 };
 

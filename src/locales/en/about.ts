@@ -44,6 +44,11 @@ export const about = {
   },
   referencesTitle: 'Reference figures',
   references: {
+    referenceIntakes: {
+      title: 'Dietary Reference Intakes',
+      credit:
+        'National Academies of Sciences, Engineering, and Medicine, 2019 (doi:10.17226/25353). They do not cover pregnancy or breastfeeding here.',
+    },
     dietGuides: {
       title: 'Diet guides',
       credit:

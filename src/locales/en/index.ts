@@ -10,7 +10,9 @@ import { food } from './food';
 import { foodDetail } from './foodDetail';
 import { goals } from './goals';
 import { health } from './health';
+import { intake } from './intake';
 import { measures } from './measures';
+import { nutrientGoals } from './nutrientGoals';
 import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
@@ -18,6 +20,7 @@ import { quickEntry } from './quickEntry';
 import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
+import { trends } from './trends';
 
 export const en = {
   about,
@@ -32,7 +35,9 @@ export const en = {
   foodDetail,
   goals,
   health,
+  intake,
   measures,
+  nutrientGoals,
   nutrients,
   onboarding,
   premium,
@@ -40,4 +45,5 @@ export const en = {
   scan,
   settings,
   shell,
+  trends,
 } as const;

@@ -14,6 +14,7 @@ import { MonthCalendar } from '../Calendar/MonthCalendar';
 import { DateSwitcher } from './DateSwitcher';
 import { MealList } from './MealList';
 import { NoteSection } from './NoteSection';
+import { NutrientGoalsSection } from './NutrientGoalsSection';
 import { SummaryCard } from './SummaryCard';
 import { WeekStrip } from './WeekStrip';
 
@@ -36,6 +37,7 @@ const DayLogContent = memo(function DayLogContent({
       <WeekStrip days={week.days} selectedDay={day} />
       {!hasTwoColumns && summary}
       <MealList day={day} entries={entries} previousDayEntries={previousDayEntries} />
+      <NutrientGoalsSection day={day} entries={entries} goals={week.goals} />
       <NoteSection note={week.notes.find((note) => note.date === day)} />
     </>
   );

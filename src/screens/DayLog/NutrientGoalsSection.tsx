@@ -17,13 +17,13 @@ import {
   type NutrientGoal,
 } from '@/domain/intake/nutrientGoals';
 import { useIsPremium } from '@/hooks/usePremium';
-import { formatGoalBalance } from '@/locales/formatIntake';
 import {
   formatNutrient,
   formatNutrientValue,
   formatUnknownFoods,
   getNutrientName,
 } from '@/locales/formatNutrient';
+import { formatGoalBalance } from '@/locales/formatProgress';
 import { BAR_COLORS } from '@/theme/seriesColors';
 import type { ColorName } from '@/theme/tokens';
 
@@ -45,6 +45,7 @@ function GoalProgressRow({
   const { nutrientKey, dailyTarget } = goal;
   const total = entries.length > 0 ? sumNutrient(entries, nutrientKey) : EMPTY_DAY_TOTAL;
   const unknownFoods = total.amount === null ? null : formatUnknownFoods(total);
+  const balance = total.amount === null ? t('intake.noFigures') : formatGoalBalance(total, goal);
   const fraction = `${formatNutrientValue(nutrientKey, total.amount)} / ${formatNutrient(nutrientKey, dailyTarget)}`;
   return (
     <BarRow
@@ -52,7 +53,7 @@ function GoalProgressRow({
       value={unknownFoods ? t('nutrients.atLeast', { amount: fraction }) : fraction}
       fill={total.amount === null ? null : calculateProgress(total.amount, dailyTarget).fill}
       color={getBarColor(total, goal)}
-      note={[formatGoalBalance(total, goal), unknownFoods].filter(Boolean).join(' · ')}
+      note={[balance, unknownFoods].filter(Boolean).join(' · ')}
     />
   );
 }

@@ -11,6 +11,8 @@ import { useProfile } from '@/hooks/useProfile';
 import { formatNutrient } from '@/locales/formatNutrient';
 import { formatProfile } from '@/locales/formatProfile';
 
+import { NutrientGoalsRow } from '../NutrientGoals/NutrientGoalsRow';
+
 export function PersonalSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +35,7 @@ export function PersonalSection(): ReactNode {
         subtitle={targets && formatTargets(targets)}
         onPress={() => navigation.navigate('Goals')}
       />
+      <NutrientGoalsRow />
       <ListRow
         icon="account-outline"
         title={t('settings.profile.title')}
