@@ -1,4 +1,4 @@
-import { useCatalog } from '@/hooks/useCatalog';
+import { useWaitForCatalog } from '@/hooks/useCatalog';
 import { useDatabaseWrite } from '@/hooks/useDatabaseWrite';
 import { useToday } from '@/hooks/useDays';
 import { updateSettings } from '@/hooks/useSettings';
@@ -12,13 +12,13 @@ export const LOAD_DEMO_LABEL = 'Load demo diary';
 /** Returns a function that waits for the catalogue, stores the demo diary and ends onboarding. */
 export function useLoadDemoDiary(): () => Promise<void> {
   const today = useToday();
-  const { data: loadedCatalog, refetch } = useCatalog();
+  const waitForCatalog = useWaitForCatalog();
   const writeDiary = useDatabaseWrite((transaction, foods: Food[]) =>
     transaction.applyChanges(createDemoDiary(today, foods)),
   );
 
   return async () => {
-    const catalog = loadedCatalog ?? (await refetch({ cancelRefetch: false })).data;
+    const catalog = await waitForCatalog();
     const foods = (await catalog?.findFoodsByIds(DEMO_FOOD_IDS)) ?? [];
     if (await writeDiary(foods, 'Loaded the demo diary')) updateSettings({ isOnboarded: true });
   };

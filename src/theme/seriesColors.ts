@@ -24,7 +24,6 @@ export const LIPID_COLORS: Record<LipidFigureKey, ColorName> = {
   ldlMgDl: 'ldl',
   hdlMgDl: 'hdl',
   trigMgDl: 'triglycerides',
-  nonHdlMgDl: 'text',
   nonHdlMgDl: 'textSecondary',
 };
 

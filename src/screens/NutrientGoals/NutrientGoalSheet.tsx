@@ -7,9 +7,9 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FormChoiceField, FormTextField } from '@/components/fields/FormFields';
 import { Sheet } from '@/components/layout/Sheet';
+import { SheetQueryView } from '@/components/layout/SheetQueryView';
 import { Notice } from '@/components/Notice';
 import { PremiumRequired } from '@/components/PremiumRequired';
-import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { PREMIUM_GOAL_KEYS, PREMIUM_GOAL_RANGE } from '@/domain/intake/nutrientGoals';
 import { GOAL_DIRECTIONS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
@@ -101,9 +101,9 @@ function GoalForm({
 
 function GoalEditor({ nutrientKey }: { nutrientKey: NutrientKey }): ReactNode {
   return (
-    <QueryView query={useNutrientGoal(nutrientKey)}>
+    <SheetQueryView title={getNutrientName(nutrientKey)} query={useNutrientGoal(nutrientKey)}>
       {(details) => <GoalForm nutrientKey={nutrientKey} {...details} />}
-    </QueryView>
+    </SheetQueryView>
   );
 }
 
