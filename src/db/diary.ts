@@ -3,6 +3,7 @@ import type { DayNote } from '@/domain/diary/dayNote';
 import { listDayProgress, type DayProgress } from '@/domain/diary/dayProgress';
 import type { Goal } from '@/domain/diary/goals';
 import type { LogEntry } from '@/domain/diary/logEntry';
+import type { ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import type { Profile } from '@/domain/profile';
 import type { SqlReader } from '@/sql/connection';
 
@@ -14,6 +15,7 @@ export interface DiaryWeek {
   days: DayProgress[];
   /** Includes the day before the week, from which the first day can copy meals. */
   entriesByDay: Record<Day, LogEntry[]>;
+  exerciseEntries: ExerciseEntry[];
   notes: DayNote[];
   goals: Goal[];
   profile: Profile;
@@ -25,14 +27,22 @@ export interface DiaryMonth {
 }
 
 export async function readDiaryWeek(reader: SqlReader, range: DayRange): Promise<DiaryWeek> {
-  const [entries, notes, goals, profile] = await Promise.all([
+  const [entries, exerciseEntries, notes, goals, profile] = await Promise.all([
     listLogEntries(reader, { ...range, start: addDays(range.start, -1) }),
+    listRecordsInRange(reader, 'exerciseEntries', range),
     listRecordsInRange(reader, 'dayNotes', range),
     listRecords(reader, 'goals'),
     readProfile(reader),
   ]);
   const entriesByDay = Object.fromEntries(groupByDay(entries));
-  return { days: listDayProgress(range, entries, goals), entriesByDay, notes, goals, profile };
+  return {
+    days: listDayProgress(range, entries, goals),
+    entriesByDay,
+    exerciseEntries,
+    notes,
+    goals,
+    profile,
+  };
 }
 
 export async function readDiaryMonth(reader: SqlReader, range: DayRange): Promise<DiaryMonth> {

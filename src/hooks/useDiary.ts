@@ -16,7 +16,7 @@ export function useDiaryWeek(): { day: Day; query: UseQueryResult<DiaryWeek> } {
   const range = getWeekRange(selectedDay, useFirstWeekday());
   const query = useDatabaseQuery({
     key: ['diaryWeek', range],
-    tables: ['logEntries', 'dayNotes', 'goals', 'profileFields'],
+    tables: ['logEntries', 'exerciseEntries', 'dayNotes', 'goals', 'profileFields'],
     load: (reader) => readDiaryWeek(reader, range),
     keepsPreviousData: true,
   });

@@ -9,6 +9,10 @@ import { DayLogScreen } from '@/screens/DayLog/DayLogScreen';
 import { DayNoteSheet } from '@/screens/DayNote/DayNoteSheet';
 import { DayNutrientsSheet } from '@/screens/DayNutrients/DayNutrientsSheet';
 import { EntryEditSheet } from '@/screens/EntryEdit/EntryEditSheet';
+import { CustomExerciseSheet } from '@/screens/Exercise/CustomExerciseSheet';
+import { ExerciseEntrySheet } from '@/screens/Exercise/ExerciseEntrySheet';
+import { ExercisePickerSheet } from '@/screens/Exercise/ExercisePickerSheet';
+import { LogExerciseSheet } from '@/screens/Exercise/LogExerciseSheet';
 import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { HealthScreen } from '@/screens/Health/HealthScreen';
@@ -64,4 +68,8 @@ export const SHEETS = {
   Upgrade: { screen: UpgradeSheet, linking: 'premium' },
   LipidPanel: { screen: LipidPanelSheet, linking: 'lipid-panels/:id' },
   WeighIn: { screen: WeighInSheet, linking: 'weigh-in' },
+  CustomExercise: { screen: CustomExerciseSheet, linking: 'custom-exercise' },
+  ExerciseEntry: { screen: ExerciseEntrySheet, linking: 'exercise-entry/:id' },
+  ExercisePicker: { screen: ExercisePickerSheet, linking: 'add-exercise' },
+  LogExercise: { screen: LogExerciseSheet, linking: 'exercise/:exerciseId' },
 };

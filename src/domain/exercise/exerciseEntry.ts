@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { daySchema, timestampSchema, type Day } from '../days';
 import type { Identified } from '../records/identified';
-import { exerciseSchema } from './exercise';
+import { calculateExerciseKcal, exerciseSchema } from './exercise';
 
 const HEALTH_STORE_NAMES = ['appleHealth', 'healthConnect'] as const;
 export type HealthStoreName = (typeof HEALTH_STORE_NAMES)[number];
@@ -39,4 +39,19 @@ export type ExerciseEntry = ManualExerciseEntry | HealthStoreEntry;
 
 export function getHealthStoreEntryId(store: HealthStoreName, date: Day): string {
   return `${store}:${date}`;
+}
+
+/** Returns the body weight from which `entry.kcal` was calculated. */
+export function deriveEntryWeightKg({ kcal, met, minutes }: ManualExerciseEntry): number {
+  return kcal / calculateExerciseKcal(met, 1, minutes);
+}
+
+export function sumManualEntries(entries: readonly ManualExerciseEntry[]): {
+  minutes: number;
+  kcal: number;
+} {
+  return {
+    minutes: entries.reduce((sum, { minutes }) => sum + minutes, 0),
+    kcal: entries.reduce((sum, { kcal }) => sum + kcal, 0),
+  };
 }

@@ -44,6 +44,16 @@ export const about = {
   },
   referencesTitle: 'Reference figures',
   references: {
+    lipids: {
+      title: 'Blood lipids',
+      credit:
+        'Bands: National Cholesterol Education Program, Adult Treatment Panel III (NIH Publication 02-5215). Calculated LDL: the Sampson-NIH equation (2020), as documented by the CDC for NHANES.',
+    },
+    exercises: {
+      title: '2024 Adult Compendium of Physical Activities',
+      credit:
+        'Herrmann SD, Willis EA, Ainsworth BE, et al. J Sport Health Sci 2024;13(1):6–12. doi:10.1016/j.jshs.2023.10.010, pacompendium.com. MET values are unchanged and are for ages 19 to 59; the short names are Lipidary’s.',
+    },
     referenceIntakes: {
       title: 'Dietary Reference Intakes',
       credit:

@@ -6,6 +6,7 @@ import { common } from './common';
 import { customFood } from './customFood';
 import { dateRange } from './dateRange';
 import { diary } from './diary';
+import { exercise } from './exercise';
 import { food } from './food';
 import { foodDetail } from './foodDetail';
 import { goals } from './goals';
@@ -31,6 +32,7 @@ export const en = {
   customFood,
   dateRange,
   diary,
+  exercise,
   food,
   foodDetail,
   goals,

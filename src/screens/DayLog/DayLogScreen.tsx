@@ -12,6 +12,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { MonthCalendar } from '../Calendar/MonthCalendar';
 import { DateSwitcher } from './DateSwitcher';
+import { ExerciseSection } from './ExerciseSection';
 import { MealList } from './MealList';
 import { NoteSection } from './NoteSection';
 import { NutrientGoalsSection } from './NutrientGoalsSection';
@@ -38,6 +39,7 @@ const DayLogContent = memo(function DayLogContent({
       {!hasTwoColumns && summary}
       <MealList day={day} entries={entries} previousDayEntries={previousDayEntries} />
       <NutrientGoalsSection day={day} entries={entries} goals={week.goals} />
+      <ExerciseSection entries={week.exerciseEntries.filter((entry) => entry.date === day)} />
       <NoteSection note={week.notes.find((note) => note.date === day)} />
     </>
   );

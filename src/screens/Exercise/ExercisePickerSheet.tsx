@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SearchField } from '@/components/fields/SearchField';
+import { Sheet } from '@/components/layout/Sheet';
+import { QueryView } from '@/components/QueryView';
+import { useSelectedDay, useToday } from '@/hooks/useDays';
+import { useOwnExercises } from '@/hooks/useExercises';
+import { useWeightOnDay } from '@/hooks/useWeightOnDay';
+import { formatRelativeDay } from '@/locales/formatDay';
+
+import { ExerciseList } from './ExerciseList';
+
+export function ExercisePickerSheet(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const day = useSelectedDay();
+  const today = useToday();
+  const weightKg = useWeightOnDay(day).data?.kg;
+  const query = useOwnExercises();
+  const [text, setText] = useState('');
+  const searchText = useDeferredValue(text.trim());
+
+  return (
+    <Sheet
+      isTall
+      isScrollable={false}
+      title={t('exercise.add')}
+      subtitle={formatRelativeDay(day, today)}
+      footer={
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('exercise.custom.create')}
+          onPress={() => navigation.navigate('CustomExercise', { name: searchText })}
+        />
+      }
+    >
+      <View className="px-5 pb-2">
+        <SearchField label={t('exercise.search')} value={text} onChangeText={setText} />
+      </View>
+      <QueryView query={query}>
+        {(own) => <ExerciseList own={own} searchText={searchText} weightKg={weightKg} />}
+      </QueryView>
+    </Sheet>
+  );
+}
