@@ -25,6 +25,8 @@ export interface TermUsage {
   weight: number;
 }
 
+export type Term = [stem: string, usage: TermUsage];
+
 /** Every representable usage, indexed by usage code. */
 export const TERM_USAGES: readonly TermUsage[] = TERM_ROLES.flatMap((role) =>
   Array.from({ length: WEIGHT_LEVEL_COUNT }, (_, level) => ({

@@ -5,13 +5,13 @@ export const MATCH_SCORES = {
   /** Shared among the words of a name by their weights. */
   wholeName: 70,
   /** Shared among the words of a brand. It outweighs the static advantage of generic foods. */
-  wholeBrand: 210,
+  wholeBrand: 240,
   matchingHead: 20,
   alias: -35,
   incidental: -130,
   /** The final word is often incomplete; an earlier one seldom is. */
   finalPrefix: -45,
-  earlierPrefix: -60,
+  earlierPrefix: -110,
   correction: -30,
   absentDescriptor: -40,
 };

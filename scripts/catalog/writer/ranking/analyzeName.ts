@@ -5,6 +5,7 @@ import {
   ANIMAL_STEMS,
   CLASSIFIER_PATTERN,
   DEFAULT_FORM_PATTERN,
+  KIND_STEMS,
   MINOR_STEMS,
   NEGATION_STEMS,
   NEUTRAL_STEMS,
@@ -14,7 +15,20 @@ import {
 } from './wordClasses';
 
 /** How much a word narrows what the food is. A query should account for most of a name's total. */
-export const SIGNIFICANCE = { none: 0, state: 0.05, minor: 0.25, ordinary: 1, head: 1.5 };
+export const SIGNIFICANCE = {
+  none: 0,
+  state: 0.05,
+  minor: 0.25,
+  /** A noun in the third or a later segment. */
+  detail: 0.6,
+  noun: 0.9,
+  /** A noun in the same segment as the head. */
+  headSegment: 1.2,
+  head: 1.5,
+};
+
+/** A query needs only one of "chicken or turkey", so the second adds little to the total. */
+const ALTERNATIVE_FACTOR = 0.25;
 
 const PARENTHESES_PATTERN = /\(([^)]*)\)/g;
 
@@ -38,16 +52,16 @@ function getSignificance(stem: string, isNegated: boolean): number {
   if (NEUTRAL_STEMS.has(stem)) return SIGNIFICANCE.none;
   if (STATE_STEMS.has(stem)) return SIGNIFICANCE.state;
   const isMinor = isNegated || MINOR_STEMS.has(stem) || /^\d/.test(stem);
-  return isMinor ? SIGNIFICANCE.minor : SIGNIFICANCE.ordinary;
+  return isMinor ? SIGNIFICANCE.minor : SIGNIFICANCE.noun;
 }
 
-function analyzeSegment(segment: string, brandStems: ReadonlySet<string>): NameWord[] {
+function analyzeSegment(segment: string, ignoredStems: ReadonlySet<string>): NameWord[] {
   const defaultFormStems = splitStems(DEFAULT_FORM_PATTERN.exec(segment)?.[0] ?? '');
   const stems = splitStems(segment.replaceAll(' / ', ' or '));
   const negationIndex = stems.findIndex((stem) => NEGATION_STEMS.has(stem) || stem === 'ns');
   return stems.map((stem, index) => {
     const isNegated = negationIndex >= 0 && index >= negationIndex;
-    const isIgnored = defaultFormStems.includes(stem) || brandStems.has(stem);
+    const isIgnored = defaultFormStems.includes(stem) || ignoredStems.has(stem);
     return {
       stem,
       role: isNegated && index > negationIndex ? 'incidental' : 'modifier',
@@ -58,7 +72,7 @@ function analyzeSegment(segment: string, brandStems: ReadonlySet<string>): NameW
 }
 
 function isNoun(word: NameWord): boolean {
-  return word.significance === SIGNIFICANCE.ordinary;
+  return word.significance === SIGNIFICANCE.noun;
 }
 
 /** Returns the final noun of the segment's leading phrase, and the noun that it stands for. */
@@ -73,16 +87,35 @@ function findHeadWords(segment: readonly NameWord[]): NameWord[] {
   return nouns.slice(lastNoun.isAlternative || PART_STEMS.has(lastNoun.stem) ? -2 : -1);
 }
 
-function markHeadWords(segments: readonly NameWord[][]): void {
-  const headWords = findHeadWords(segments.find((segment) => segment.some(isNoun)) ?? []);
-  for (const word of headWords) {
+/** Returns the words of later segments that also say what the food is. */
+function findSecondaryHeadWords(
+  headWords: readonly NameWord[],
+  laterSegments: readonly NameWord[][],
+): NameWord[] {
+  if (headWords.some(({ stem }) => ANIMAL_STEMS.has(stem))) {
+    return laterSegments.flat().filter((word) => isNoun(word) && PART_STEMS.has(word.stem));
+  }
+  const [nextSegment = []] = laterSegments;
+  const isKind = nextSegment.length === 1 && headWords.some(({ stem }) => KIND_STEMS.has(stem));
+  return isKind ? nextSegment.filter(isNoun) : [];
+}
+
+/** Sets the role and the significance of each noun from its position. */
+function weighNouns(segments: readonly NameWord[][]): void {
+  const [headSegment = [], ...laterSegments] = segments.filter((segment) => segment.some(isNoun));
+  const headWords = findHeadWords(headSegment);
+  for (const word of [...headWords, ...findSecondaryHeadWords(headWords, laterSegments)])
     word.role = 'head';
-    if (!PART_STEMS.has(word.stem)) word.significance = SIGNIFICANCE.head;
+
+  for (const word of headSegment.filter(isNoun)) {
+    const isMainHead = word.role === 'head' && !PART_STEMS.has(word.stem);
+    word.significance = isMainHead ? SIGNIFICANCE.head : SIGNIFICANCE.headSegment;
   }
-  if (!headWords.some(({ stem }) => ANIMAL_STEMS.has(stem))) return;
-  for (const word of segments.flat()) {
-    if (word.role === 'modifier' && PART_STEMS.has(word.stem)) word.role = 'head';
-  }
+  laterSegments.forEach((segment, index) => {
+    for (const word of segment.filter(isNoun)) {
+      word.significance = index === 0 ? SIGNIFICANCE.noun : SIGNIFICANCE.detail;
+    }
+  });
 }
 
 function keepMostSignificant(words: readonly NameWord[]): NameWord[] {
@@ -99,24 +132,24 @@ export function removeRemarks(name: string): string {
 }
 
 /** Classifies the words of a USDA name ("Milk, chocolate") or a label name ("Chocolate Milk"). */
-export function analyzeName(name: string, brandStems: ReadonlySet<string>): NameAnalysis {
+export function analyzeName(name: string, ignoredStems: ReadonlySet<string>): NameAnalysis {
   const texts = removeRemarks(name)
     .split(/[,;]/)
     .map((text) => text.trim());
-  const segments = texts.map((text) => analyzeSegment(text, brandStems));
+  const segments = texts.map((text) => analyzeSegment(text, ignoredStems));
   if (segments.length > 1 && CLASSIFIER_PATTERN.test(texts[0] ?? '')) {
     for (const word of segments[0] ?? []) {
       word.role = 'head';
       word.significance = Math.min(word.significance, SIGNIFICANCE.state);
     }
   }
-  markHeadWords(segments);
+  weighNouns(segments);
 
   const words = keepMostSignificant(segments.flat());
   return {
     words,
     totalSignificance: words.reduce(
-      (sum, word) => sum + (word.isAlternative ? 0 : word.significance),
+      (sum, word) => sum + word.significance * (word.isAlternative ? ALTERNATIVE_FACTOR : 1),
       0,
     ),
     remarks: [...name.matchAll(PARENTHESES_PATTERN)].map(([, remark = '']) => remark),

@@ -2,6 +2,7 @@ import { Counter, countValues } from '../counter';
 import type { StagedFood } from '../stagedFood';
 import { SIGNIFICANCE, type NameWord } from './analyzeName';
 import { getBaseScore } from './baseScore';
+import { listTrademarkTerms } from './brandTerms';
 import { analyzeFoodName } from './foodTerms';
 import type { Vocabulary } from './vocabulary';
 
@@ -62,14 +63,19 @@ function createCandidates(foods: readonly StagedFood[], vocabulary: Vocabulary):
     (left, right) => Number(right.isGeneric) - Number(left.isGeneric),
   );
   const candidates = genericFirst.map((food): Candidate => {
-    const { words } = analyzeFoodName(food, vocabulary);
+    const analysis = analyzeFoodName(food, vocabulary);
+    const { words } = analysis;
     const stems = words
-      .filter((word) => word.significance >= SIGNIFICANCE.ordinary)
+      .filter((word) => word.significance > SIGNIFICANCE.minor)
       .map((word) => word.stem);
     const familyKey = food.isGeneric ? getFamilyKey(stems[0], stems[1]) : null;
     if (familyKey !== null && !mentions.has(familyKey)) mentions.set(familyKey, 1);
     if (!food.isGeneric) countFamilyMentions(mentions, stems);
-    const staticScore = getBaseScore(food, brandSizes.get(food.brand ?? '') ?? 1);
+    const staticScore = getBaseScore(food, {
+      nameSignificance: analysis.totalSignificance,
+      brandSize: brandSizes.get(food.brand ?? '') ?? 1,
+      hasTrademark: listTrademarkTerms(food, analysis, vocabulary).length > 0,
+    });
     return { food, staticScore, nameKey: getNameKey(words), familyKey };
   });
   for (const candidate of candidates) {

@@ -28,6 +28,9 @@ export const SYNONYMS: Record<string, string[]> = {
   snowpeas: ['mangetout'],
   'peas podded': ['mangetout', 'snow peas', 'snap peas'],
   tangerine: ['satsuma', 'mandarin'],
+  'tomatoes raw': ['cherry tomatoes', 'plum tomatoes'],
+  'onions raw': ['red onions', 'white onions', 'yellow onions'],
+  'salad greens': ['garden salad', 'side salad'],
   zucchini: ['courgette'],
 
   // Dairy
@@ -46,12 +49,14 @@ export const SYNONYMS: Record<string, string[]> = {
   'bacon canadian': ['back bacon'],
   'bacon lettuce tomato': ['blt'],
   'blood sausage': ['black pudding'],
+  'beef tenderloin': ['filet mignon'],
   deer: ['venison'],
   'fish stick': ['fish fingers'],
   frankfurter: ['hot dog'],
   ground: ['minced', 'mince'],
   ham: ['gammon'],
   hamburger: ['burger', 'beefburger'],
+  kabob: ['kebab'],
   shrimp: ['prawns'],
 
   // Grains and baking
@@ -62,9 +67,13 @@ export const SYNONYMS: Record<string, string[]> = {
   donut: ['doughnut'],
   'flour all purpose': ['plain flour'],
   oatmeal: ['porridge'],
-  oats: ['porridge oats', 'rolled oats'],
+  oats: ['porridge oats', 'rolled oats', 'steel cut oats'],
   'pasta cooked': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],
   'pasta dry': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],
+  'pasta tomato sauce meat': ['bolognese'],
+  'spaghetti meat sauce': ['spaghetti bolognese'],
+  'rice long grain': ['basmati rice', 'jasmine rice'],
+  'rolls hamburger': ['hamburger bun', 'burger bun'],
   pita: ['pitta'],
   phyllo: ['filo'],
   'self rising': ['self raising'],
@@ -109,6 +118,12 @@ export const SYNONYMS: Record<string, string[]> = {
 
   // Preparation
   canned: ['tinned'],
+  broiled: ['grilled'],
+  'baked broiled': ['cooked'],
+  'cooked roasted': ['baked'],
+  'dry heat': ['grilled', 'baked'],
+  'moist heat': ['boiled', 'steamed'],
+  'rice cooked': ['boiled rice'],
   mashed: ['mash'],
   roasted: ['roast'],
   vegetable: ['veggie', 'veg'],

@@ -1,4 +1,4 @@
-import type { TermUsage } from '@/catalog/format/postingCodec';
+import type { Term, TermRole, TermUsage } from '@/catalog/format/postingCodec';
 import { splitStems } from '@/domain/search/words';
 
 import { SYNONYMS } from './synonymTable';
@@ -6,6 +6,9 @@ import type { Vocabulary } from './vocabulary';
 
 /** A food that is named by the typed word precedes one that has it as a synonym. */
 const SYNONYM_WEIGHT_FACTOR = 0.8;
+
+/** A synonym that replaces less of the name than this names a variety, so it is only an alias. */
+const MIN_REPLACED_WEIGHT = 0.05;
 
 interface SynonymRule {
   sourceStems: string[];
@@ -31,24 +34,27 @@ export function buildSynonymRules({ compounds }: Vocabulary): SynonymRules {
   return rules;
 }
 
-/**
- * The added stems share the weight of the stems that they replace. When several are added, none is
- * a head, because each alone names something else: a frankfurter is a "hot dog", not a "dog".
- */
+/** Of several added stems none is a head, since each alone is something else: "hot dog". */
+function getSynonymRole(replaced: readonly TermUsage[], addedStemCount: number): TermRole {
+  if (!replaced.some(({ role }) => role === 'head')) return replaced[0]?.role ?? 'alias';
+  return addedStemCount === 1 ? 'head' : 'modifier';
+}
+
+/** The added stems share the weight of the stems that they replace. */
 function applyRule(
   { sourceStems, synonymStems }: SynonymRule,
   terms: ReadonlyMap<string, TermUsage>,
-): [string, TermUsage][] {
+): Term[] {
   if (!sourceStems.every((stem) => terms.has(stem))) return [];
+  if (sourceStems.every((stem) => terms.get(stem)?.role === 'incidental')) return [];
   const addedStems = synonymStems.filter((stem) => !sourceStems.includes(stem));
   const replaced = sourceStems
     .filter((stem) => !synonymStems.includes(stem))
     .flatMap((stem) => terms.get(stem) ?? []);
   const replacedWeight = replaced.reduce((sum, { weight }) => sum + weight, 0);
-  const replacedRole =
-    (replaced.find(({ role }) => role === 'head') ?? replaced[0])?.role ?? 'modifier';
   const usage: TermUsage = {
-    role: replacedRole === 'head' && addedStems.length > 1 ? 'modifier' : replacedRole,
+    role:
+      replacedWeight < MIN_REPLACED_WEIGHT ? 'alias' : getSynonymRole(replaced, addedStems.length),
     weight: (SYNONYM_WEIGHT_FACTOR * replacedWeight) / addedStems.length,
   };
   return addedStems.map((stem) => [stem, usage]);
@@ -57,7 +63,7 @@ function applyRule(
 export function listSynonymTerms(
   rules: SynonymRules,
   terms: ReadonlyMap<string, TermUsage>,
-): [string, TermUsage][] {
+): Term[] {
   return [...terms.keys()]
     .flatMap((stem) => rules.get(stem) ?? [])
     .flatMap((rule) => applyRule(rule, terms));

@@ -17,7 +17,7 @@ export const DEFAULT_FORM_PATTERN =
 export const NEUTRAL_STEMS = createStemSet(`
   a an and or of the with in on from for to as made nfs fresh plain regular fluid drained enriched
   domestic domesticated choice select commercial prepared type style original classic generic
-  common table includes oz
+  common table includes products
 `);
 
 /** The two states in which a plain food is logged. */
@@ -42,6 +42,13 @@ export const PART_STEMS = createStemSet(`
 
 /** USDA lists the cuts of these animals in later segments: "Pork, cured, bacon". */
 export const ANIMAL_STEMS = createStemSet('beef pork lamb veal chicken turkey');
+
+/** Foods whose kinds are called by one word alone: "Bread, pita", "Cheese, feta". */
+export const KIND_STEMS = createStemSet('bread cheese cookie coffee lettuce sausage sauce');
+
+/** The size of a package or a menu item, which does not change what the food is. */
+export const SIZE_PATTERN =
+  /\b(small|medium|large|bottles?|cans?|[\d.]+ ?(fl\.? ?|fluid )?(oz|ounce|ml|g|gr|lb|ct|count|pack|pk|piece|pc|liter)s?)\b/gi;
 
 /** Marks generic foods that few adults log. */
 export const SPECIALIST_PATTERN =

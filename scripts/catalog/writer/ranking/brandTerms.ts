@@ -1,0 +1,66 @@
+import type { Term } from '@/catalog/format/postingCodec';
+import { splitStems, splitWords, stemWord } from '@/domain/search/words';
+
+import type { StagedFood } from '../stagedFood';
+import type { NameAnalysis } from './analyzeName';
+import { getBrandProbability, isTrademark, type Vocabulary } from './vocabulary';
+import { CORPORATE_STEMS } from './wordClasses';
+
+/** The share of a brand's weight that goes only to a product named by the brand alone. */
+const EPONYMOUS_PRODUCT_WEIGHT = 0.25;
+
+/** A trademark's weight, and the addition if it is the product's whole name. */
+const TRADEMARK_WEIGHTS = { base: 0.4, wholeName: 0.35 };
+
+/**
+ * The weights add up to `scale` times the probability that a person who types every word of
+ * `brand` means the brand.
+ */
+function listBrandWordTerms(brand: string, scale: number, vocabulary: Vocabulary): Term[] {
+  const stems = [...new Set(splitStems(brand))].filter((stem) => !CORPORATE_STEMS.has(stem));
+  const probabilities = stems.map((stem) => getBrandProbability(vocabulary, stem));
+  const probabilitySum = probabilities.reduce((sum, probability) => sum + probability, 0);
+  const totalWeight =
+    scale * (1 - probabilities.reduce((product, probability) => product * (1 - probability), 1));
+  const terms = stems.map((stem, index): Term => [
+    stem,
+    { role: 'brand', weight: (totalWeight * (probabilities[index] ?? 0)) / probabilitySum },
+  ]);
+  // "Chick-fil-A" is also typed as "chickfila".
+  for (const hyphenated of brand.match(/\S+-\S+/g) ?? []) {
+    terms.push([stemWord(splitWords(hyphenated).join('')), { role: 'brand', weight: totalWeight }]);
+  }
+  return terms;
+}
+
+export function listBrandTerms(
+  { brand, category }: StagedFood,
+  { words, totalSignificance }: NameAnalysis,
+  vocabulary: Vocabulary,
+): Term[] {
+  if (brand === null) return [];
+  const [firstBrandStem] = splitStems(brand);
+  const isEponymous = category !== 'restaurants' && words[0]?.stem === firstBrandStem;
+  const brandShare = isEponymous ? 1 / (1 + totalSignificance) : 0;
+  return listBrandWordTerms(brand, 1 - EPONYMOUS_PRODUCT_WEIGHT * (1 - brandShare), vocabulary);
+}
+
+/** Only the first trademark of a name counts, so that "Kit Kat" does not score twice. */
+export function listTrademarkTerms(
+  { brand, category }: StagedFood,
+  { words, totalSignificance }: NameAnalysis,
+  vocabulary: Vocabulary,
+): Term[] {
+  if (brand === null || category === 'restaurants') return [];
+  const word = words.find(
+    ({ stem, significance }) => significance > 0 && isTrademark(vocabulary, brand, stem),
+  );
+  if (!word) return [];
+  const nameShare = word.significance / totalSignificance;
+  return [
+    [
+      word.stem,
+      { role: 'brand', weight: TRADEMARK_WEIGHTS.base + TRADEMARK_WEIGHTS.wholeName * nameShare },
+    ],
+  ];
+}
