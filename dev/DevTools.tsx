@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { useWaitForCatalog } from '@/hooks/useCatalog';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -9,9 +10,11 @@ import { DemoDiaryShortcut } from './demo/DemoDiaryShortcut';
 export function DevTools(): ReactNode {
   const { database, session } = useServices();
   const isOnboarded = useSettings((settings) => settings.isOnboarded);
+  const waitForCatalog = useWaitForCatalog();
   useEffect(() => {
     globalThis.lipidaryDatabase = database;
     globalThis.lipidarySession = session;
-  }, [database, session]);
+    globalThis.lipidaryWaitForCatalog = waitForCatalog;
+  }, [database, session, waitForCatalog]);
   return isOnboarded ? <DemoDiaryShortcut /> : <DemoDiaryBar />;
 }

@@ -1,4 +1,4 @@
-import type { CatalogInfo } from '@/catalog/catalog';
+import type { Catalog, CatalogInfo } from '@/catalog/catalog';
 import type { UserDatabase } from '@/db/userDatabase';
 import type { Session } from '@/workflows/account/session';
 
@@ -9,4 +9,6 @@ declare global {
   /** Set by the dev entry once the database is open. */
   var lipidaryDatabase: UserDatabase | undefined;
   var lipidarySession: Session | undefined;
+  /** Resolves to the app's catalogue once it is installed. */
+  var lipidaryWaitForCatalog: (() => Promise<Catalog | undefined>) | undefined;
 }

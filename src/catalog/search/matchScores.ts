@@ -6,7 +6,7 @@ export const MATCH_SCORES = {
   wholeName: 70,
   /** Shared among the words of a brand. It outweighs the static advantage of generic foods. */
   wholeBrand: 240,
-  matchingHead: 20,
+  matchingHead: 25,
   alias: -35,
   incidental: -130,
   /** The final word is often incomplete; an earlier one seldom is. */

@@ -70,6 +70,20 @@ test('another package of the same product follows distinct products', () =>
     createBrandedFood('Salsa, Original', 'Acme'),
   ]));
 
+test('typing a size selects it among the sizes of a menu item', () =>
+  assertRanking('large fries', [
+    createBrandedFood('Large Fries', 'Diner', { category: 'restaurants' }),
+    createBrandedFood('Medium Fries', 'Diner', { category: 'restaurants' }),
+  ]));
+
+test("a trademark's own products precede a dish that contains one", () =>
+  assertRanking('zorbo', [
+    ...['Bar', 'Bite', 'Wafer', 'Cookie', 'Truffle'].map((kind) =>
+      createBrandedFood(`Zorbo ${kind}`, 'Acme', { nutrients: {} }),
+    ),
+    createBrandedFood('Zorbo Shake', 'Diner', { category: 'restaurants' }),
+  ]));
+
 test('another grade of the same cut follows distinct foods', () =>
   assertRanking('brisket', [
     createGenericFood('Beef, brisket, choice, cooked'),

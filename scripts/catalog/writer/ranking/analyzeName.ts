@@ -30,6 +30,8 @@ export const SIGNIFICANCE = {
 /** A query needs only one of "chicken or turkey", so the second adds little to the total. */
 const ALTERNATIVE_FACTOR = 0.25;
 
+/** "Tomato products, canned, paste" means "Tomato paste, canned". */
+const PRODUCT_GROUP_PATTERN = /^(\w+) products, (\w+), (\w+)/;
 const PARENTHESES_PATTERN = /\(([^)]*)\)/g;
 
 export interface NameWord {
@@ -56,7 +58,8 @@ function getSignificance(stem: string, isNegated: boolean): number {
 }
 
 function analyzeSegment(segment: string, ignoredStems: ReadonlySet<string>): NameWord[] {
-  const defaultFormStems = splitStems(DEFAULT_FORM_PATTERN.exec(segment)?.[0] ?? '');
+  const defaultForm = DEFAULT_FORM_PATTERN.exec(segment)?.[0];
+  const defaultFormStems = defaultForm ? splitStems(defaultForm) : [];
   const stems = splitStems(segment.replaceAll(' / ', ' or '));
   const negationIndex = stems.findIndex((stem) => NEGATION_STEMS.has(stem) || stem === 'ns');
   return stems.map((stem, index) => {
@@ -84,7 +87,12 @@ function findHeadWords(segment: readonly NameWord[]): NameWord[] {
   const lastNoun = nouns.at(-1);
   // "Vodka and lemonade" is neither vodka nor lemonade.
   if (!lastNoun || segment[segment.indexOf(lastNoun) - 1]?.stem === 'and') return [];
-  return nouns.slice(lastNoun.isAlternative || PART_STEMS.has(lastNoun.stem) ? -2 : -1);
+  const finalNouns = nouns.slice(lastNoun.isAlternative || PART_STEMS.has(lastNoun.stem) ? -2 : -1);
+  // "Egg omelet or scrambled egg" has two phrases; "Chicken or turkey salad" has one.
+  const alternativeIndex = nouns.findIndex((word) => word.isAlternative);
+  return alternativeIndex > 1
+    ? [...nouns.slice(alternativeIndex - 1, alternativeIndex), ...finalNouns]
+    : finalNouns;
 }
 
 /** Returns the words of later segments that also say what the food is. */
@@ -134,6 +142,7 @@ export function removeRemarks(name: string): string {
 /** Classifies the words of a USDA name ("Milk, chocolate") or a label name ("Chocolate Milk"). */
 export function analyzeName(name: string, ignoredStems: ReadonlySet<string>): NameAnalysis {
   const texts = removeRemarks(name)
+    .replace(PRODUCT_GROUP_PATTERN, '$1 $3, $2')
     .split(/[,;]/)
     .map((text) => text.trim());
   const segments = texts.map((text) => analyzeSegment(text, ignoredStems));

@@ -4,9 +4,9 @@ import { COOKED_CATEGORIES, SPECIALIST_PATTERN, UNCOOKED_PATTERN } from './wordC
 
 /** On the same scale as the match scores in `src/catalog/search/matchScores.ts`. */
 const SCORES = {
-  generic: 180,
-  branded: 45,
-  knownCholesterol: 30,
+  generic: 165,
+  branded: 35,
+  knownCholesterol: 45,
   specialist: -30,
   uncooked: -12,
   genericRestaurantFood: -6,

@@ -1,23 +1,25 @@
 import type { Term } from '@/catalog/format/postingCodec';
-import { splitStems, splitWords, stemWord } from '@/domain/search/words';
+import { splitWords, stemWord } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
 import type { NameAnalysis } from './analyzeName';
-import { getBrandProbability, isTrademark, type Vocabulary } from './vocabulary';
+import { getBrandProbability, getBrandStems, isTrademark, type Vocabulary } from './vocabulary';
 import { CORPORATE_STEMS } from './wordClasses';
 
 /** The share of a brand's weight that goes only to a product named by the brand alone. */
 const EPONYMOUS_PRODUCT_WEIGHT = 0.25;
 
 /** A trademark's weight, and the addition if it is the product's whole name. */
-const TRADEMARK_WEIGHTS = { base: 0.4, wholeName: 0.35 };
+const TRADEMARK_WEIGHTS = { base: 0.52, wholeName: 0.35 };
 
 /**
  * The weights add up to `scale` times the probability that a person who types every word of
  * `brand` means the brand.
  */
 function listBrandWordTerms(brand: string, scale: number, vocabulary: Vocabulary): Term[] {
-  const stems = [...new Set(splitStems(brand))].filter((stem) => !CORPORATE_STEMS.has(stem));
+  const stems = [...new Set(getBrandStems(vocabulary, brand))].filter(
+    (stem) => !CORPORATE_STEMS.has(stem),
+  );
   const probabilities = stems.map((stem) => getBrandProbability(vocabulary, stem));
   const probabilitySum = probabilities.reduce((sum, probability) => sum + probability, 0);
   const totalWeight =
@@ -39,7 +41,7 @@ export function listBrandTerms(
   vocabulary: Vocabulary,
 ): Term[] {
   if (brand === null) return [];
-  const [firstBrandStem] = splitStems(brand);
+  const [firstBrandStem] = getBrandStems(vocabulary, brand);
   const isEponymous = category !== 'restaurants' && words[0]?.stem === firstBrandStem;
   const brandShare = isEponymous ? 1 / (1 + totalSignificance) : 0;
   return listBrandWordTerms(brand, 1 - EPONYMOUS_PRODUCT_WEIGHT * (1 - brandShare), vocabulary);

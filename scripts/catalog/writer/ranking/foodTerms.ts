@@ -5,11 +5,20 @@ import type { StagedFood } from '../stagedFood';
 import { analyzeName, type NameAnalysis } from './analyzeName';
 import { listBrandTerms, listTrademarkTerms } from './brandTerms';
 import { listSynonymTerms, type SynonymRules } from './synonyms';
-import { getBrandProbability, type Vocabulary } from './vocabulary';
+import { getBrandProbability, getBrandStems, type Vocabulary } from './vocabulary';
 import { SIZE_PATTERN } from './wordClasses';
 
 /** Above this, a word that is in both the name and the brand counts as part of the brand. */
 const BRAND_PROBABILITY_THRESHOLD = 0.5;
+
+type AliasRoles = Record<'lowercase' | 'capitalized', TermRole>;
+
+/** USDA capitalizes trademarks. The trademarked product should precede its generic equivalent. */
+const ALIAS_ROLES = {
+  brandedRemark: { lowercase: 'modifier', capitalized: 'modifier' },
+  genericRemark: { lowercase: 'modifier', capitalized: 'alias' },
+  alias: { lowercase: 'alias', capitalized: 'incidental' },
+} satisfies Record<string, AliasRoles>;
 
 /** Analyzes the name without its size and its brand, which many names repeat. */
 export function analyzeFoodName(
@@ -17,31 +26,20 @@ export function analyzeFoodName(
   vocabulary: Vocabulary,
 ): NameAnalysis {
   const sizeStems = isGeneric ? [] : (name.match(SIZE_PATTERN) ?? []).flatMap(splitStems);
-  const brandStems = splitStems(brand ?? '').filter(
+  const brandStems = getBrandStems(vocabulary, brand).filter(
     (stem) => getBrandProbability(vocabulary, stem) > BRAND_PROBABILITY_THRESHOLD,
   );
   return analyzeName(name, new Set([...brandStems, ...sizeStems]));
 }
 
-function listAliasTerms(
-  alias: string,
-  getRole: (stem: string) => TermRole,
-  nameSignificance: number,
-): Term[] {
+function listAliasTerms(alias: string, roles: AliasRoles, nameSignificance: number): Term[] {
   const { words, totalSignificance } = analyzeName(alias, new Set());
-  return words.map(({ stem, role, significance }) => [
-    stem,
-    {
-      role: role === 'incidental' ? role : getRole(stem),
-      weight: significance / (totalSignificance + nameSignificance || 1),
-    },
-  ]);
-}
-
-/** Aliases capitalize trademarks. The trademarked product should precede its generic equivalent. */
-function getAliasRole(alias: string, stem: string): TermRole {
-  const capitalizedText = alias.match(/\p{Lu}\S*/gu)?.join(' ') ?? '';
-  return splitStems(capitalizedText).includes(stem) ? 'incidental' : 'alias';
+  const capitalizedStems = (alias.match(/\p{Lu}\S*/gu) ?? []).flatMap(splitStems);
+  return words.map(({ stem, role, significance }) => {
+    const aliasRole = capitalizedStems.includes(stem) ? roles.capitalized : roles.lowercase;
+    const weight = significance / (totalSignificance + nameSignificance || 1);
+    return [stem, { role: role === 'incidental' ? role : aliasRole, weight }];
+  });
 }
 
 function isWeakUsage({ role, weight }: TermUsage): boolean {
@@ -71,11 +69,11 @@ export function getFoodTerms(
   for (const [stem, usage] of listTrademarkTerms(food, analysis, vocabulary))
     terms.set(stem, usage);
   addTerms(listBrandTerms(food, analysis, vocabulary));
-  for (const remark of remarks)
-    addTerms(listAliasTerms(remark, () => 'modifier', totalSignificance));
-  for (const alias of food.aliases) {
-    addTerms(listAliasTerms(alias, (stem) => getAliasRole(alias, stem), totalSignificance));
-  }
+  const remarkRoles = food.isGeneric ? ALIAS_ROLES.genericRemark : ALIAS_ROLES.brandedRemark;
+  addTerms(remarks.flatMap((remark) => listAliasTerms(remark, remarkRoles, totalSignificance)));
+  addTerms(
+    food.aliases.flatMap((alias) => listAliasTerms(alias, ALIAS_ROLES.alias, totalSignificance)),
+  );
   addTerms(listSynonymTerms(synonymRules, terms));
   return terms;
 }

@@ -17,8 +17,11 @@ const SCORES_PER_DOUBLING = {
   /** Products with the same name. Only the best of them receives the full score. */
   productNameCount: 1.5,
 };
-/** A repeat of a name within one brand, such as another package size. */
-const BRANDED_DUPLICATE_SCORE = -45;
+/**
+ * A repeat of a name within one brand, such as another size. It is milder than the match score of
+ * an absent descriptor, so that typing the size selects it.
+ */
+const BRANDED_DUPLICATE_SCORE = -36;
 const MAX_STATIC_SCORE = 255;
 
 export interface ScoredFood {
@@ -99,7 +102,7 @@ function compareScoredFoods(left: ScoredFood, right: ScoredFood): number {
 function spreadNearDuplicates(candidates: readonly Candidate[]): void {
   const nameCounts = countValues(candidates.map(({ nameKey }) => nameKey));
   const nameRanks = new Counter<string>();
-  const ranksWithinBrand = new Counter<string>();
+  const scoresByBrandedKey = new Map<string, number>();
   const familyRanks = new Counter<string>();
   for (const candidate of candidates) {
     const { food, nameKey, familyKey } = candidate;
@@ -108,11 +111,19 @@ function spreadNearDuplicates(candidates: readonly Candidate[]): void {
       candidate.staticScore += SCORES_PER_DOUBLING.genericNameRank * Math.log2(nameRank);
       candidate.staticScore +=
         SCORES_PER_DOUBLING.familyRank * Math.log2(familyRanks.increment(familyKey));
-    } else if (ranksWithinBrand.increment(`${food.brand}\n${nameKey}`) > 1) {
-      candidate.staticScore += BRANDED_DUPLICATE_SCORE;
-    } else {
+      continue;
+    }
+    const brandedKey = `${food.brand}\n${nameKey}`;
+    const originalScore = scoresByBrandedKey.get(brandedKey);
+    if (originalScore === undefined) {
       candidate.staticScore +=
         SCORES_PER_DOUBLING.productNameCount * Math.log2(nameCounts.getCount(nameKey) / nameRank);
+      scoresByBrandedKey.set(brandedKey, candidate.staticScore);
+    } else {
+      candidate.staticScore = Math.min(
+        candidate.staticScore,
+        originalScore + BRANDED_DUPLICATE_SCORE,
+      );
     }
   }
 }

@@ -70,8 +70,7 @@ export const SYNONYMS: Record<string, string[]> = {
   oats: ['porridge oats', 'rolled oats', 'steel cut oats'],
   'pasta cooked': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],
   'pasta dry': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],
-  'pasta tomato sauce meat': ['bolognese'],
-  'spaghetti meat sauce': ['spaghetti bolognese'],
+  'pasta tomato sauce meat': ['spaghetti bolognese'],
   'rice long grain': ['basmati rice', 'jasmine rice'],
   'rolls hamburger': ['hamburger bun', 'burger bun'],
   pita: ['pitta'],
@@ -83,6 +82,7 @@ export const SYNONYMS: Record<string, string[]> = {
   lasagna: ['lasagne'],
 
   // Sweets and snacks
+  'chocolate hazelnut spread': ['nutella'],
   'cotton candy': ['candy floss'],
   'french fries': ['chips'],
   'french fried': ['french fries', 'chips'],

@@ -14,6 +14,7 @@ const MIN_COMPOUND_USE_COUNT = 3;
 
 /** How the whole catalogue uses each stem. */
 export interface Vocabulary {
+  stemsByBrand: Map<string | null, string[]>;
   /** Weighted uses in names, apart from names that repeat their own brand. */
   nameUses: Counter<string>;
   brandUses: Counter<string>;
@@ -45,13 +46,15 @@ function listWordPairs(words: readonly string[]): string[] {
 }
 
 export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
+  const brands = new Set(foods.map((food) => food.brand));
+  const stemsByBrand = new Map([...brands].map((brand) => [brand, splitStems(brand ?? '')]));
   const nameUses = new Counter<string>();
   const brandUses = new Counter<string>();
   const pairUses = new Counter<string>();
   const productNameUses = new Map<string, Counter<string>>();
   for (const { name, brand, isGeneric, category } of foods) {
     const useWeight = isGeneric ? GENERIC_USE_WEIGHT : 1;
-    const brandStems = splitStems(brand ?? '');
+    const brandStems = stemsByBrand.get(brand) ?? [];
     const words = splitWords(removeRemarks(name));
     for (const stem of brandStems) brandUses.increment(stem);
     const nameStems = [...new Set(words.map(stemWord))].filter(
@@ -65,7 +68,17 @@ export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
     }
     for (const pair of listWordPairs(words)) pairUses.increment(pair, useWeight);
   }
-  return { nameUses, brandUses, productNameUses, compounds: findCompounds(pairUses, nameUses) };
+  return {
+    stemsByBrand,
+    nameUses,
+    brandUses,
+    productNameUses,
+    compounds: findCompounds(pairUses, nameUses),
+  };
+}
+
+export function getBrandStems({ stemsByBrand }: Vocabulary, brand: string | null): string[] {
+  return stemsByBrand.get(brand) ?? [];
 }
 
 /** Returns the probability that a person who types `stem` means a brand. */

@@ -11,13 +11,13 @@ export const CLASSIFIER_PATTERN =
 
 /** USDA phrases that describe the default form of a food, or a distinction that people ignore. */
 export const DEFAULT_FORM_PATTERN =
-  /\b(ns as to .*|no added fat|(without|no) (added )?salt( added)?|trimmed to .*|separable lean and fat|composite of .*|broilers? or fryers|all (grades|classes|types|areas|(commercial )?varieties)|variety meats and by-products|mixed species|year round average|mature seeds|(with|without) added (vitamin|ascorbic).*|prepared with (tap )?water|with (skin|peel)$|flesh and skin|ready-to-(eat|serve|drink|bake or -fry)|solids and liquids?|drained solids|regular pack|commercially prepared|(dry|moist) heat|salad or cooking|excluding honey roasted|^ ?100%$)/i;
+  /\b(ns as to .*|no added fat|(without|no) (added )?salt( added)?|trimmed to .*|separable lean and fat|composite of .*|broilers? or fryers|all (grades|classes|types|areas|(commercial )?varieties)|variety meats and by-products|mixed species|year round average|mature seeds|(with|without) added (vitamin|ascorbic).*|prepared with (tap )?water|with (skin|peel)$|flesh and skin|ready-to-(eat|serve|drink|bake or -fry)|solids and liquids?|drained solids|regular (pack|crust)|from (fresh|raw|restaurant or fast food)$|commercially prepared|(dry|moist) heat|salad or cooking|excluding honey roasted|^ ?100%$)/i;
 
 /** Words that do not distinguish a food from its plain form. */
 export const NEUTRAL_STEMS = createStemSet(`
   a an and or of the with in on from for to as made nfs fresh plain regular fluid drained enriched
   domestic domesticated choice select commercial prepared type style original classic generic
-  common table includes products
+  common table includes
 `);
 
 /** The two states in which a plain food is logged. */
@@ -27,6 +27,7 @@ export const STATE_STEMS = createStemSet('raw cooked');
 export const MINOR_STEMS = createStemSet(`
   whole boiled baked roasted broiled grilled steamed brewed ripe boneless skinless meat only eaten
   lean salted unsalted unsweetened bottled hot sliced flavor flavored natural premium
+  summer winter
 `);
 
 /** Words that end the noun phrase: "Tuna in oil". */
@@ -52,7 +53,7 @@ export const SIZE_PATTERN =
 
 /** Marks generic foods that few adults log. */
 export const SPECIALIST_PATTERN =
-  /\b(baby ?food|baby toddler|infant|toddler|human|industrial|commodity|school|as ingredient|for use (in|on|with)|topping from|imported|imitation|substitute|meatless|unprepared|not reconstituted|undiluted|dry mix|dehydrated|separable fat|mechanically|giblets|composite of|boiled,.* with salt|pickled|(skin|fat) only|alaska native|navajo|apache|hopi|indians|shoshone|puerto rican)\b/i;
+  /\b(baby ?food|baby toddler|infant|toddler|human|industrial|commodity|school|as ingredient|for use (in|on|with)|topping from|imported|imitation|substitute|meatless|unprepared|not reconstituted|undiluted|dry mix|dehydrated|separable fat|mechanically|giblets|unenriched|composite of|boiled,.* with salt|pickled|(skin|fat) only|alaska native|navajo|apache|hopi|indians|shoshone|puerto rican)\b/i;
 
 /** Categories whose foods are normally cooked or made up before they are eaten. */
 export const COOKED_CATEGORIES: ReadonlySet<FoodCategory> = new Set([
