@@ -1,3 +1,5 @@
+import '@/config/configureZod';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

@@ -1,3 +1,5 @@
+import '@/config/configureZod';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
@@ -13,6 +15,8 @@ const catalog = globalThis.lipidaryCatalog;
 const services: Services = {
   ...createDeviceServices(),
   billing: devBilling,
+  // A browser shows the phone app, guests and free accounts included.
+  isWebAccess: false,
   ...(catalog && { catalogAsset: createCatalogAsset(catalog.info, catalog.url) }),
 };
 

@@ -7,6 +7,7 @@ import type { Transaction } from './userDatabase';
 /** Note text that was written on this device and then replaced by another device's. */
 export interface ReplacedNote {
   id: number;
+  date: Day;
   text: string;
 }
 
@@ -24,10 +25,16 @@ export async function keepReplacedNote(
   transaction.markChanged('replacedNotes');
 }
 
-export function listReplacedNotes(reader: SqlReader, date: Day): Promise<ReplacedNote[]> {
-  return reader.selectRows('SELECT id, text FROM replaced_notes WHERE date = ? ORDER BY id', [
-    date,
-  ]);
+/** Omits text that the user has since put back into its note. */
+export function listReplacedNotes(reader: SqlReader): Promise<ReplacedNote[]> {
+  return reader.selectRows(
+    `SELECT id, date, text FROM replaced_notes
+     WHERE NOT EXISTS (
+       SELECT 1 FROM records WHERE table_name = 'dayNotes' AND records.id = replaced_notes.date
+         AND instr(data ->> '$.text', text) > 0
+     )
+     ORDER BY id`,
+  );
 }
 
 export async function deleteReplacedNote(transaction: Transaction, id: number): Promise<void> {

@@ -1,6 +1,9 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 
 import type { UserDatabase } from '@/db/userDatabase';
+import { isTransientError } from '@/services/api/api';
+
+const MAX_RETRY_COUNT = 4;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -20,6 +23,11 @@ export function createQueryClient(database: UserDatabase): QueryClient {
     void queryClient.invalidateQueries({ predicate });
   });
   return queryClient;
+}
+
+/** The `retry` option for a background server call. */
+export function shouldRetryRequest(failureCount: number, error: Error): boolean {
+  return failureCount < MAX_RETRY_COUNT && isTransientError(error);
 }
 
 /** Options for queries of the device's own data, which neither expires nor needs a network. */

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { getExpiryMs } from '@/workflows/account/entitlement';
+
 import { useAccount } from './useAccount';
 
 const EXPIRY_POLL_INTERVAL_MS = 5000;
@@ -18,11 +20,8 @@ function subscribeToClock(listener: () => void): () => void {
 
 /** Whether the `premiumUntil` that the server last reported is still in the future. */
 export function useIsPremium(): boolean {
-  const premiumUntil = useAccount()?.premiumUntil ?? null;
-  return useSyncExternalStore(
-    subscribeToClock,
-    () => premiumUntil !== null && Date.parse(premiumUntil) > Date.now(),
-  );
+  const expiryMs = getExpiryMs(useAccount());
+  return useSyncExternalStore(subscribeToClock, () => expiryMs > Date.now());
 }
 
 /** Returns a function that runs `action` with Premium, and otherwise opens the upgrade sheet. */

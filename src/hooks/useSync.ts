@@ -11,22 +11,23 @@ import {
   type QueueCounts,
   type RefusedRecord,
 } from '@/db/syncQueue';
-import { isTransientError } from '@/services/api/api';
 import type { SyncProgress } from '@/workflows/sync/syncContext';
 
+import { shouldRetryRequest } from './queryClient';
 import { useAccount } from './useAccount';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useObservable } from './useObservable';
+import { useIsPremium } from './usePremium';
 import { useServices } from './useServices';
 
 const EDIT_DEBOUNCE_MS = 1000;
 const POLL_INTERVAL_MS = 60_000;
-const MAX_RETRY_COUNT = 4;
-const MAX_LISTED_REFUSAL_COUNT = 20;
+const MAX_LISTED_REFUSAL_COUNT = 5;
 
 /** react-query supplies the backoff, and the retry on reconnect and on return to the foreground. */
 function useSyncQuery({ isScheduler }: { isScheduler: boolean }): UseQueryResult<null> {
-  const { sync } = useServices();
+  const { sync, isWebAccess } = useServices();
+  const isPremium = useIsPremium();
   const account = useAccount();
   return useQuery({
     queryKey: ['sync', account?.userId],
@@ -34,9 +35,9 @@ function useSyncQuery({ isScheduler }: { isScheduler: boolean }): UseQueryResult
     // With data, `refetch` starts a new sync instead of joining one that may miss the latest edit.
     initialData: null,
     initialDataUpdatedAt: 0,
-    enabled: isScheduler && account !== null,
+    enabled: isScheduler && account !== null && (isPremium || !isWebAccess),
     refetchInterval: POLL_INTERVAL_MS,
-    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+    retry: shouldRetryRequest,
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useAccountRefresh } from '@/hooks/useAccount';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useTodayRefresh } from '@/hooks/useDays';
 import { useQueryLifecycle } from '@/hooks/useQueryLifecycle';
@@ -12,6 +13,7 @@ function BackgroundTasks(): ReactNode {
   useTodayRefresh();
   useCatalog();
   useQueryLifecycle();
+  useAccountRefresh();
   useAutomaticSync();
   return null;
 }

@@ -5,22 +5,19 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '@/hooks/useLayout';
-import { useSettings } from '@/hooks/useSettings';
 import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
+import { OwnershipConflictScreen } from '@/screens/OwnershipConflict/OwnershipConflictScreen';
+import { WebSignInScreen } from '@/screens/SignIn/SignInScreen';
+import { WebAccessRefusedScreen } from '@/screens/WebAccess/WebAccessRefusedScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { useColorScheme } from '@/theme/theme';
 
+import { createStageCondition } from './appStage';
 import { RouteBoundary } from './RouteBoundary';
 import { SCREENS, SHEETS, TABS } from './routes';
 import { TabBar } from './TabBar';
 
-function useIsOnboarded(): boolean {
-  return useSettings((settings) => settings.isOnboarded);
-}
-
-function useNeedsOnboarding(): boolean {
-  return !useIsOnboarded();
-}
+const useIsDiaryOpen = createStageCondition('diary');
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
@@ -43,12 +40,31 @@ const RootStack = createNativeStackNavigator({
     <RouteBoundary closesOnEscape={route.name !== 'Tabs'}>{children}</RouteBoundary>
   ),
   screens: {
-    Tabs: { screen: Tabs, if: useIsOnboarded },
-    Onboarding: { screen: OnboardingScreen, if: useNeedsOnboarding, linking: 'welcome' },
+    Tabs: { screen: Tabs, if: useIsDiaryOpen },
+    Onboarding: {
+      screen: OnboardingScreen,
+      if: createStageCondition('onboarding'),
+      linking: 'welcome',
+    },
+    WebSignIn: {
+      screen: WebSignInScreen,
+      if: createStageCondition('webSignIn'),
+      linking: 'web/sign-in',
+    },
+    WebAccessRefused: {
+      screen: WebAccessRefusedScreen,
+      if: createStageCondition('webAccessRefused'),
+      linking: 'web/premium',
+    },
+    OwnershipConflict: {
+      screen: OwnershipConflictScreen,
+      if: createStageCondition('ownershipConflict'),
+      linking: 'account/records',
+    },
   },
   groups: {
     Screens: {
-      if: useIsOnboarded,
+      if: useIsDiaryOpen,
       screens: SCREENS,
       screenOptions: ({ navigation, route }) => {
         const { routes } = navigation.getState();
@@ -61,7 +77,7 @@ const RootStack = createNativeStackNavigator({
       },
     },
     Sheets: {
-      if: useIsOnboarded,
+      if: useIsDiaryOpen,
       screens: SHEETS,
       screenOptions: {
         presentation: 'containedTransparentModal',

@@ -1,4 +1,8 @@
 import { AboutScreen } from '@/screens/About/AboutScreen';
+import { AccountScreen } from '@/screens/Account/AccountScreen';
+import { AddressSheet } from '@/screens/Account/AddressSheet';
+import { ChangePasswordSheet } from '@/screens/Account/ChangePasswordSheet';
+import { DeleteAccountSheet } from '@/screens/Account/DeleteAccountSheet';
 import { AddFoodSheet } from '@/screens/AddFood/AddFoodSheet';
 import { CalendarScreen } from '@/screens/Calendar/CalendarScreen';
 import { ChartNutrientSheet } from '@/screens/Charts/ChartNutrientSheet';
@@ -14,19 +18,21 @@ import { ExerciseEntrySheet } from '@/screens/Exercise/ExerciseEntrySheet';
 import { ExercisePickerSheet } from '@/screens/Exercise/ExercisePickerSheet';
 import { LogExerciseSheet } from '@/screens/Exercise/LogExerciseSheet';
 import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
+import { FriendsScreen } from '@/screens/Friends/FriendsScreen';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { HealthScreen } from '@/screens/Health/HealthScreen';
 import { LipidPanelFormScreen } from '@/screens/LipidPanel/LipidPanelFormScreen';
 import { LipidPanelSheet } from '@/screens/LipidPanel/LipidPanelSheet';
 import { MedicineFormScreen } from '@/screens/Medicine/MedicineFormScreen';
 import { MoreScreen } from '@/screens/More/MoreScreen';
-import { PanelComparisonScreen } from '@/screens/PanelComparison/PanelComparisonScreen';
-import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { NutrientGoalSheet } from '@/screens/NutrientGoals/NutrientGoalSheet';
 import { NutrientGoalsScreen } from '@/screens/NutrientGoals/NutrientGoalsScreen';
+import { PanelComparisonScreen } from '@/screens/PanelComparison/PanelComparisonScreen';
+import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { RegisterScreen, SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
 import { WeighInSheet } from '@/screens/WeighIn/WeighInSheet';
 import { WeighInsScreen } from '@/screens/WeighIn/WeighInsScreen';
@@ -51,6 +57,10 @@ export const SCREENS = {
   MedicineForm: { screen: MedicineFormScreen, linking: 'medicine' },
   PanelComparison: { screen: PanelComparisonScreen, linking: 'between-panels' },
   WeighIns: { screen: WeighInsScreen, linking: 'weigh-ins' },
+  Friends: { screen: FriendsScreen, linking: 'friends' },
+  Account: { screen: AccountScreen, linking: 'account' },
+  Register: { screen: RegisterScreen, linking: 'register' },
+  SignIn: { screen: SignInScreen, linking: 'sign-in' },
 };
 
 export const SHEETS = {
@@ -72,4 +82,7 @@ export const SHEETS = {
   ExerciseEntry: { screen: ExerciseEntrySheet, linking: 'exercise-entry/:id' },
   ExercisePicker: { screen: ExercisePickerSheet, linking: 'add-exercise' },
   LogExercise: { screen: LogExerciseSheet, linking: 'exercise/:exerciseId' },
+  Address: { screen: AddressSheet, linking: 'account/address/:channel' },
+  ChangePassword: { screen: ChangePasswordSheet, linking: 'account/password' },
+  DeleteAccount: { screen: DeleteAccountSheet, linking: 'account/delete' },
 };

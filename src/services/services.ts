@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { API_URL } from '@/config/apiUrl';
 import type { UserDatabase } from '@/db/userDatabase';
 
@@ -23,6 +25,8 @@ export interface Services {
   subscribeToConnectivity: typeof subscribeToConnectivity;
   /** null if this build cannot sell Premium. */
   billing: Billing | null;
+  /** Whether the app opens on sign-in and requires Premium, as the production web build does. */
+  isWebAccess: boolean;
 }
 
 export function createDeviceServices(): Services {
@@ -34,5 +38,6 @@ export function createDeviceServices(): Services {
     tokenStore: deviceTokenStore,
     subscribeToConnectivity,
     billing: null,
+    isWebAccess: Platform.OS === 'web',
   };
 }

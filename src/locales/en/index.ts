@@ -1,4 +1,5 @@
 import { about } from './about';
+import { account } from './account';
 import { addFood } from './addFood';
 import { apiErrors } from './apiErrors';
 import { chart } from './chart';
@@ -9,6 +10,7 @@ import { diary } from './diary';
 import { exercise } from './exercise';
 import { food } from './food';
 import { foodDetail } from './foodDetail';
+import { friends } from './friends';
 import { goals } from './goals';
 import { health } from './health';
 import { intake } from './intake';
@@ -21,10 +23,12 @@ import { quickEntry } from './quickEntry';
 import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
+import { sync } from './sync';
 import { trends } from './trends';
 
 export const en = {
   about,
+  account,
   addFood,
   apiErrors,
   chart,
@@ -35,6 +39,7 @@ export const en = {
   exercise,
   food,
   foodDetail,
+  friends,
   goals,
   health,
   intake,
@@ -47,5 +52,6 @@ export const en = {
   scan,
   settings,
   shell,
+  sync,
   trends,
 } as const;

@@ -17,6 +17,7 @@ import { MealList } from './MealList';
 import { NoteSection } from './NoteSection';
 import { NutrientGoalsSection } from './NutrientGoalsSection';
 import { SummaryCard } from './SummaryCard';
+import { SyncNotices } from './SyncNotices';
 import { WeekStrip } from './WeekStrip';
 
 const DayLogContent = memo(function DayLogContent({
@@ -36,6 +37,7 @@ const DayLogContent = memo(function DayLogContent({
   const log = (
     <>
       <WeekStrip days={week.days} selectedDay={day} />
+      <SyncNotices day={day} />
       {!hasTwoColumns && summary}
       <MealList day={day} entries={entries} previousDayEntries={previousDayEntries} />
       <NutrientGoalsSection day={day} entries={entries} goals={week.goals} />

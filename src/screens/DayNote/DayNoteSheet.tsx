@@ -19,6 +19,8 @@ import { useDeleteRecord, useRecord, useSaveRecord } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatRelativeDay } from '@/locales/formatDay';
 
+import { ReplacedNotes } from './ReplacedNotes';
+
 const formSchema = z.object({ text: createOptionalTextField(MAX_NOTE_LENGTH) });
 
 /** A long note scrolls inside the field, which keeps its error and length in view. */
@@ -30,13 +32,17 @@ function NoteForm({ date, note }: { date: Day; note: DayNote | null }): ReactNod
   const saveRecord = useSaveRecord('dayNotes');
   const deleteRecord = useDeleteRecord('dayNotes');
   const closeScreen = useCloseScreen();
-  const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
+  const { control, formState, handleSubmit, getValues, setValue } = useSchemaForm(formSchema, {
     text: note?.text ?? '',
   });
   const { length } = useWatch({ control, name: 'text' }).trim();
 
   async function deleteNote(): Promise<void> {
     if (!note || (await deleteRecord(date, t('diary.note.deleted')))) closeScreen();
+  }
+
+  function appendText(text: string): void {
+    setValue('text', `${getValues('text')}\n${text}`.trim(), { shouldDirty: true });
   }
 
   const submitNote = handleSubmit(async ({ text }) => {
@@ -56,6 +62,7 @@ function NoteForm({ date, note }: { date: Day; note: DayNote | null }): ReactNod
       }
       footer={<Button label={t('common.save')} onPress={submitNote} />}
     >
+      <ReplacedNotes date={date} onRecover={appendText} />
       {/* No `maxLength`: it would truncate pasted text without saying so. */}
       <FormTextField
         control={control}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 
+import { AccountSection } from './AccountSection';
 import { DeviceSection } from './DeviceSection';
 import { PersonalSection } from './PersonalSection';
 
@@ -18,7 +19,11 @@ export function SettingsScreen(): ReactNode {
             <DeviceSection />
           </>
         }
-        secondary={<></>}
+        secondary={
+          <>
+            <AccountSection />
+          </>
+        }
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { wipeRecords } from '@/db/recordRemoval';
 import { enqueueAllRecords } from '@/db/syncQueue';
 import type { UserDatabase } from '@/db/userDatabase';
+import { hasErrorCode } from '@/services/api/api';
 
 import { markSignOut } from '../sync/ownership';
 import type { Session } from './session';
@@ -11,7 +12,7 @@ interface AccountServices {
 }
 
 /** Signs out on this device without calling the server. The records stay. */
-export async function signOutLocally({ database, session }: AccountServices): Promise<void> {
+async function signOutLocally({ database, session }: AccountServices): Promise<void> {
   await database.runTransaction(markSignOut);
   await session.end('signedOut');
 }
@@ -20,6 +21,18 @@ export async function signOutLocally({ database, session }: AccountServices): Pr
 export async function signOut(services: AccountServices): Promise<void> {
   await services.session.sendRequest('signOut').catch(() => undefined);
   await signOutLocally(services);
+}
+
+/** Rejects if the server cannot be reached, because only the server can clear the session cookie. */
+export async function signOutOfBrowser(
+  services: AccountServices,
+  { clearsCopy }: { clearsCopy: boolean },
+): Promise<void> {
+  await services.session.sendRequest('signOut').catch((error: unknown) => {
+    if (!hasErrorCode(error, 'unauthorized', 'sessionEnded')) throw error;
+  });
+  await signOutLocally(services);
+  if (clearsCopy) await services.database.runTransaction(wipeRecords);
 }
 
 /** Signs out, since a sync would bring the records back, and removes them from this device only. */

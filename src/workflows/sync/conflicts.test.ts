@@ -24,7 +24,7 @@ async function openTwoDevices() {
 }
 
 async function listReplacedTexts(device) {
-  return (await listReplacedNotes(device.database, NOTE_DATE)).map(({ text }) => text);
+  return (await listReplacedNotes(device.database)).map(({ text }) => text);
 }
 
 test('an edit made offline and pushed late reaches a device that synced meanwhile', async () => {

@@ -4,7 +4,7 @@ import type { UserDatabase } from '@/db/userDatabase';
 
 import type { Session } from '../account/session';
 import { createObservable, type Observable } from '../observable';
-import { claimRecords, findOwnershipConflict } from './ownership';
+import { claimRecords, findOwnershipConflict, type OwnershipConflict } from './ownership';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 import { createSyncContext, type SyncProgress } from './syncContext';
@@ -18,17 +18,26 @@ export interface SyncEngine {
   syncRecords(): Promise<void>;
   /** null unless a transfer of several pages is under way. */
   progress: Observable<SyncProgress | null>;
+  /** The question that the user must answer before sync can continue. */
+  conflict: Observable<OwnershipConflict | null>;
 }
 
 export function createSyncEngine(database: UserDatabase, session: Session): SyncEngine {
   const progress = createObservable<SyncProgress | null>(null);
+  const conflict = createObservable<OwnershipConflict | null>(null);
   let runningSync: Promise<unknown> = Promise.resolve();
   let queuedSync: Promise<void> | null = null;
+
+  session.account.subscribe(() => {
+    if (session.account.getValue() === null) conflict.setValue(null);
+  });
 
   async function runSync(): Promise<void> {
     const account = await database.runTransaction(async (transaction) => {
       const current = session.account.getValue();
-      if (!current || (await findOwnershipConflict(transaction, current.userId))) return null;
+      if (!current) return null;
+      conflict.setValue(await findOwnershipConflict(transaction, current.userId));
+      if (conflict.getValue()) return null;
       await claimRecords(transaction, current);
       await revalidateUnreadableRecords(transaction);
       return current;
@@ -60,5 +69,5 @@ export function createSyncEngine(database: UserDatabase, session: Session): Sync
     return queuedSync;
   }
 
-  return { syncRecords, progress };
+  return { syncRecords, progress, conflict };
 }

@@ -1,0 +1,27 @@
+import { useAccount, useIsWebAccess } from '@/hooks/useAccount';
+import { useOwnershipConflict } from '@/hooks/useOwnershipConflict';
+import { useIsPremium } from '@/hooks/usePremium';
+import { useSettings } from '@/hooks/useSettings';
+
+/** `diary` is the app itself. Each other stage is one screen that comes before it. */
+type AppStage = 'webSignIn' | 'webAccessRefused' | 'ownershipConflict' | 'onboarding' | 'diary';
+
+function useAppStage(): AppStage {
+  const isWebAccess = useIsWebAccess();
+  const account = useAccount();
+  const isPremium = useIsPremium();
+  const conflict = useOwnershipConflict();
+  const isOnboarded = useSettings((settings) => settings.isOnboarded);
+
+  if (isWebAccess && !account) return 'webSignIn';
+  if (isWebAccess && !isPremium) return 'webAccessRefused';
+  if (conflict) return 'ownershipConflict';
+  return isOnboarded || isWebAccess ? 'diary' : 'onboarding';
+}
+
+/** Returns the hook for the `if` of the routes that belong to `stage`. */
+export function createStageCondition(stage: AppStage): () => boolean {
+  return function useIsStage() {
+    return useAppStage() === stage;
+  };
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useAccount } from '@/hooks/useAccount';
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useOwnershipConflict, useResolveConflict } from '@/hooks/useOwnershipConflict';
+import { useServerAction } from '@/hooks/useServerAction';
+
+export function OwnershipConflictScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const conflict = useOwnershipConflict();
+  const resolveConflict = useResolveConflict();
+  const signOut = useServerAction(useAccountActions().signOut);
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!account || !conflict) return null;
+
+  const { username } = account;
+  const { otherUsername, unsentCount } = conflict;
+  const unsentMessage = t('sync.conflict.unsent', { count: unsentCount });
+  return (
+    <Screen title={t('sync.conflict.title')}>
+      <Text variant="item" color="textSecondary">
+        {otherUsername
+          ? t('sync.conflict.otherAccount', { otherUsername })
+          : t('sync.conflict.afterSignOut')}{' '}
+        {t('sync.conflict.paused')}
+      </Text>
+      <Card title={t('sync.conflict.keepTitle')}>
+        <Text color="textSecondary">{t('sync.conflict.keepMessage', { username })}</Text>
+        <Button
+          variant="secondary"
+          label={t('sync.conflict.keep')}
+          onPress={() => resolveConflict('upload')}
+        />
+      </Card>
+      <Card title={t('sync.conflict.cleanTitle')}>
+        <Text color="textSecondary">{t('sync.conflict.cleanMessage', { username })}</Text>
+        <Notice message={unsentMessage} />
+        <Button
+          variant="secondary"
+          label={t('sync.conflict.clean')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Card>
+      <Button
+        variant="text"
+        label={t('account.signOut.title')}
+        isBusy={signOut.isRunning}
+        onPress={() => signOut.run({ clearsCopy: false })}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t('sync.conflict.cleanQuestion')}
+          message={unsentMessage}
+          confirmLabel={t('sync.conflict.clean')}
+          onConfirm={() => resolveConflict('wipe').then(() => setIsConfirming(false))}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppLogo } from '@/components/AppLogo';
+import { Card } from '@/components/Card';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useHasAccounts } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+
+export type SignInMode = 'register' | 'password' | 'code' | 'recovery';
+
+export interface SignInFormProps {
+  onModeChange(mode: SignInMode): void;
+}
+
+interface SignInFrameProps {
+  title: string;
+  introduction: string;
+  submitButton: ReactNode;
+  /** Buttons that lead to the other ways of signing in. */
+  alternatives: ReactNode;
+  children: ReactNode;
+}
+
+export function SignInFrame({
+  title,
+  introduction,
+  submitButton,
+  alternatives,
+  children,
+}: SignInFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const hasAccounts = useHasAccounts();
+  // In a desktop window, the footer would be far from these short forms.
+  const isButtonInline = useLayout().hasTwoColumns;
+  return (
+    <Screen title={title} footer={isButtonInline ? null : submitButton}>
+      {!hasAccounts && <Notice message={t('apiErrors.noServer')} />}
+      <View className="flex-row items-center gap-3">
+        <AppLogo />
+        <Text color="textSecondary" className="flex-1">
+          {introduction}
+        </Text>
+      </View>
+      <Card>
+        <View className="gap-5">
+          {children}
+          {isButtonInline && submitButton}
+        </View>
+      </Card>
+      <View>{alternatives}</View>
+    </Screen>
+  );
+}
