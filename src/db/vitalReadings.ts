@@ -1,18 +1,22 @@
 import { sortChronologically } from '@/domain/health/chronology';
-import type { VitalKey, VitalReading } from '@/domain/health/vitals';
+import type { VitalKey, VitalMeasurement, VitalReading } from '@/domain/health/vitals';
 import type { SqlReader } from '@/sql/connection';
 
-import { selectRecords } from './recordQueries';
+import { findRecord, selectRecords } from './recordQueries';
 
-/** Returns every reading of `vital`, oldest first. */
-export async function listVitalReadings(
-  reader: SqlReader,
-  vital: VitalKey,
-): Promise<VitalReading[]> {
-  const readings = await selectRecords(reader, 'vitalReadings', "AND data ->> 'vital' = ?", [
-    vital,
+export interface VitalHistory {
+  vital: VitalKey;
+  /** Oldest first. */
+  readings: VitalReading[];
+  target: VitalMeasurement | null;
+}
+
+export async function readVitalHistory(reader: SqlReader, vital: VitalKey): Promise<VitalHistory> {
+  const [readings, target] = await Promise.all([
+    selectRecords(reader, 'vitalReadings', "AND data ->> 'vital' = ?", [vital]),
+    findRecord(reader, 'vitalTargets', vital),
   ]);
-  return sortChronologically(readings);
+  return { vital, readings: sortChronologically(readings), target };
 }
 
 /** Returns the latest reading of each vital that has one. */

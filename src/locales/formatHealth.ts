@@ -145,6 +145,11 @@ export function formatVital(measurement: VitalMeasurement, unitSystem: UnitSyste
   return formatVitalValue(converted) + separator + getHealthUnitName(converted.unit);
 }
 
+/** Returns `≤ 130/80 mmHg`. */
+export function formatVitalTarget(target: VitalMeasurement, unitSystem: UnitSystem): string {
+  return i18n.t('measures.maximum', { amount: formatVital(target, unitSystem) });
+}
+
 /** Returns `Atorvastatin, 20 mg`. */
 export function formatMedicine({ name, dose }: MedicineData): string {
   return dose === null ? name : `${name}, ${dose}`;

@@ -21,6 +21,7 @@ import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
 import { FriendsScreen } from '@/screens/Friends/FriendsScreen';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { HealthScreen } from '@/screens/Health/HealthScreen';
+import { HealthTargetsScreen } from '@/screens/HealthTargets/HealthTargetsScreen';
 import { LipidPanelFormScreen } from '@/screens/LipidPanel/LipidPanelFormScreen';
 import { LipidPanelSheet } from '@/screens/LipidPanel/LipidPanelSheet';
 import { MedicineFormScreen } from '@/screens/Medicine/MedicineFormScreen';
@@ -34,6 +35,10 @@ import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { RegisterScreen, SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
+import { VitalReadingSheet } from '@/screens/Vital/VitalReadingSheet';
+import { VitalScreen } from '@/screens/Vital/VitalScreen';
+import { VitalsScreen } from '@/screens/Vital/VitalsScreen';
+import { VitalTargetSheet } from '@/screens/Vital/VitalTargetSheet';
 import { WeighInSheet } from '@/screens/WeighIn/WeighInSheet';
 import { WeighInsScreen } from '@/screens/WeighIn/WeighInsScreen';
 
@@ -61,6 +66,9 @@ export const SCREENS = {
   Account: { screen: AccountScreen, linking: 'account' },
   Register: { screen: RegisterScreen, linking: 'register' },
   SignIn: { screen: SignInScreen, linking: 'sign-in' },
+  HealthTargets: { screen: HealthTargetsScreen, linking: 'health-targets' },
+  Vitals: { screen: VitalsScreen, linking: 'vitals' },
+  Vital: { screen: VitalScreen, linking: 'vitals/:vital' },
 };
 
 export const SHEETS = {
@@ -85,4 +93,6 @@ export const SHEETS = {
   Address: { screen: AddressSheet, linking: 'account/address/:channel' },
   ChangePassword: { screen: ChangePasswordSheet, linking: 'account/password' },
   DeleteAccount: { screen: DeleteAccountSheet, linking: 'account/delete' },
+  VitalReading: { screen: VitalReadingSheet, linking: 'vitals/:vital/reading' },
+  VitalTarget: { screen: VitalTargetSheet, linking: 'vitals/:vital/target' },
 };

@@ -32,6 +32,8 @@ const DARK_PALETTE = {
   ldl: '#ffb45e',
   hdl: '#62d0f5',
   triglycerides: '#f0a3dc',
+  vital: '#8fc7ff',
+  diastolic: '#e2b8ff',
 };
 
 export type ColorName = keyof typeof DARK_PALETTE;
@@ -70,6 +72,8 @@ const LIGHT_PALETTE: Palette = {
   ldl: '#8f4e00',
   hdl: '#00658a',
   triglycerides: '#9a2f82',
+  vital: '#14599c',
+  diastolic: '#763fa6',
 };
 
 export const PALETTES = { dark: DARK_PALETTE, light: LIGHT_PALETTE };

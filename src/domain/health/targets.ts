@@ -10,6 +10,12 @@ export const healthTargetSchema = z.object({ value: z.number().positive() });
 
 export type HealthTargets = Partial<Record<HealthTargetKey, number>>;
 
+export interface HealthTargetEdit {
+  key: HealthTargetKey;
+  /** null removes the target. */
+  value: number | null;
+}
+
 export function assembleHealthTargets(
   records: readonly { id: string; value: number }[],
 ): HealthTargets {

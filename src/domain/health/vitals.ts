@@ -94,6 +94,10 @@ export const vitalReadingSchema = vitalMeasurementSchema.extend({
 export type VitalMeasurement = z.infer<typeof vitalMeasurementSchema>;
 export type VitalReading = Identified<z.infer<typeof vitalReadingSchema>>;
 
+export function findVitalKey(text: string): VitalKey | undefined {
+  return VITAL_KEYS.find((key) => key === text);
+}
+
 export function getVitalScale(vital: VitalKey, unit: VitalUnit): VitalScale {
   const { us, metric } = VITALS[vital];
   return unit === us.unit ? us : metric;

@@ -13,6 +13,7 @@ import { foodDetail } from './foodDetail';
 import { friends } from './friends';
 import { goals } from './goals';
 import { health } from './health';
+import { healthImport } from './healthImport';
 import { intake } from './intake';
 import { measures } from './measures';
 import { nutrientGoals } from './nutrientGoals';
@@ -25,6 +26,7 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { sync } from './sync';
 import { trends } from './trends';
+import { vitals } from './vitals';
 
 export const en = {
   about,
@@ -42,6 +44,7 @@ export const en = {
   friends,
   goals,
   health,
+  healthImport,
   intake,
   measures,
   nutrientGoals,
@@ -54,4 +57,5 @@ export const en = {
   shell,
   sync,
   trends,
+  vitals,
 } as const;

@@ -9,6 +9,7 @@ import { useHealthLog } from '@/hooks/useHealthLog';
 import { EarlierPanels } from './EarlierPanels';
 import { LatestPanelCard } from './LatestPanelCard';
 import { MedicinesCard } from './MedicinesCard';
+import { VitalsSection } from './VitalsSection';
 import { WeightCard } from './WeightCard';
 
 export function HealthScreen(): ReactNode {
@@ -29,6 +30,7 @@ export function HealthScreen(): ReactNode {
               <>
                 <WeightCard weighIns={log.latestWeighIns} targetKg={log.targets.weightKg} />
                 <MedicinesCard medicines={log.medicines} />
+                <VitalsSection log={log} />
               </>
             }
           />

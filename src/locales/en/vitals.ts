@@ -1,0 +1,43 @@
+export const vitals = {
+  title: 'Vitals',
+  sectionTitle: 'Vitals and targets',
+  all: 'All vitals',
+  summary: 'Blood pressure, glucose, ApoB, Lp(a) and more',
+  noReadings: 'No readings yet',
+  latest: 'Latest',
+  chartRange: 'Chart range',
+  systolic: 'Systolic',
+  diastolic: 'Diastolic',
+  diastolicTooHigh: 'Diastolic is the lower of the two numbers',
+  notConverted: 'Use the unit on your report. These two cannot be converted.',
+  otherUnit_one: '{{count}} reading in the other unit is not drawn, as it cannot be converted.',
+  otherUnit_other:
+    '{{count}} readings in the other unit are not drawn, as they cannot be converted.',
+  reading: {
+    add: 'Add reading',
+    edit: 'Edit reading',
+    saved: 'Saved {{amount}}',
+    deleted: 'Deleted the reading',
+  },
+  target: {
+    title: 'Target',
+    add: 'Set target',
+    edit: 'Edit target',
+    hint: 'The highest reading that you aim for. Agree it with your doctor.',
+    otherUnit: 'In another unit than the latest reading',
+    saved: 'Saved your target',
+    deleted: 'Deleted your target',
+  },
+  targets: {
+    title: 'Lipid and weight targets',
+    summary: 'Use your doctor’s figures in place of the general bands',
+    count_one: '{{count}} target set',
+    count_other: '{{count}} targets set',
+    introduction:
+      'The right targets depend on your overall risk, so ask your doctor for yours. An empty field keeps the general band.',
+    maximum: '{{lipid}}, at most',
+    minimum: '{{lipid}}, at least',
+    saved: 'Saved your targets',
+    deleted: 'Deleted your targets',
+  },
+} as const;

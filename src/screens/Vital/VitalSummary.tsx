@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
+import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { TargetStatusLabel } from '@/components/health/TargetStatusLabel';
+import { Notice } from '@/components/Notice';
+import { Statistic, StatisticGrid } from '@/components/Statistic';
+import type { VitalHistory } from '@/db/vitalReadings';
+import type { DayRange } from '@/domain/days';
+import { getVitalStatus } from '@/domain/health/vitals';
+import { getPeriodRange, type Period } from '@/domain/periods';
+import { useToday } from '@/hooks/useDays';
+import { useRequirePremium } from '@/hooks/usePremium';
+import { useUnitSystem } from '@/hooks/useSettings';
+import { formatDay } from '@/locales/formatDay';
+import { formatVital, formatVitalTarget } from '@/locales/formatHealth';
+import { createVitalChart } from '@/workflows/health/vitalChart';
+
+const PERIODS: Period[] = ['month', 'quarter', 'year', 'all'];
+
+interface VitalTrendProps {
+  history: VitalHistory;
+  /** From the first reading to the latest. */
+  fullRange: DayRange;
+}
+
+function VitalTrend({ history, fullRange }: VitalTrendProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const unitSystem = useUnitSystem();
+  const [period, setPeriod] = useState<Period>('all');
+  const range = period === 'all' ? fullRange : getPeriodRange(period, today);
+  const chart = createVitalChart(history, range, unitSystem);
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('vitals.chartRange')}
+        choices={PERIODS.map((value) => ({ value, label: t(`dateRange.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      <TimeSeriesChart chart={chart} />
+      {chart.omittedCount > 0 && (
+        <Notice message={t('vitals.otherUnit', { count: chart.omittedCount })} />
+      )}
+    </>
+  );
+}
+
+export function VitalSummary({ history }: { history: VitalHistory }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requirePremium = useRequirePremium();
+  const unitSystem = useUnitSystem();
+  const { vital, readings, target } = history;
+  const first = readings[0];
+  const latest = readings.at(-1);
+  const status = latest && target && getVitalStatus(latest, target);
+
+  function openTarget(): void {
+    navigation.navigate('VitalTarget', { vital });
+  }
+
+  return (
+    <Card className="mb-4">
+      <StatisticGrid>
+        <Statistic
+          label={t('vitals.latest')}
+          value={latest ? formatVital(latest, unitSystem) : t('common.unknownValue')}
+          note={latest && formatDay(latest.date)}
+        />
+        <Statistic
+          label={t('vitals.target.title')}
+          value={target ? formatVitalTarget(target, unitSystem) : t('common.notSet')}
+          note={latest && target && !status ? t('vitals.target.otherUnit') : null}
+        />
+      </StatisticGrid>
+      {status ? <TargetStatusLabel status={status} /> : null}
+      {first && latest && (
+        <VitalTrend history={history} fullRange={{ start: first.date, end: latest.date }} />
+      )}
+      <Button
+        variant="tonal"
+        icon="flag-outline"
+        label={t(target ? 'vitals.target.edit' : 'vitals.target.add')}
+        onPress={target ? openTarget : () => requirePremium(openTarget)}
+      />
+    </Card>
+  );
+}
