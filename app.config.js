@@ -23,6 +23,10 @@ module.exports = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: resolveImage('mark.png'), backgroundColor },
+    permissions: [
+      'android.permission.health.READ_ACTIVE_CALORIES_BURNED',
+      'android.permission.health.READ_EXERCISE',
+    ],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -35,6 +39,17 @@ module.exports = {
     ['expo-splash-screen', { image: resolveImage('mark.png'), imageWidth: 200, backgroundColor }],
     ['expo-sqlite', { enableFTS: false }],
     'expo-localization',
+    [
+      'react-native-health',
+      {
+        healthSharePermission:
+          'Lipidary reads your active calories and exercise minutes to show them in your log.',
+        healthUpdatePermission: 'Lipidary does not write to Apple Health.',
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect's client library needs API level 26.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-camera',
       {

@@ -12,11 +12,17 @@ export interface Settings {
   unitSystem: UnitSystem;
   appearance: (typeof APPEARANCES)[number];
   isOnboarded: boolean;
+  isHealthImportEnabled: boolean;
 }
 
 export const useSettings = create<Settings>()(
   persist(
-    (): Settings => ({ unitSystem: getLocaleUnitSystem(), appearance: 'dark', isOnboarded: false }),
+    (): Settings => ({
+      unitSystem: getLocaleUnitSystem(),
+      appearance: 'dark',
+      isOnboarded: false,
+      isHealthImportEnabled: false,
+    }),
     { name: 'settings', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
 );

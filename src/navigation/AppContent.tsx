@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAccountRefresh } from '@/hooks/useAccount';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useTodayRefresh } from '@/hooks/useDays';
+import { useAutomaticHealthImport } from '@/hooks/useHealthImport';
 import { useQueryLifecycle } from '@/hooks/useQueryLifecycle';
 import { useAutomaticSync } from '@/hooks/useSync';
 
@@ -15,6 +16,7 @@ function BackgroundTasks(): ReactNode {
   useQueryLifecycle();
   useAccountRefresh();
   useAutomaticSync();
+  useAutomaticHealthImport();
   return null;
 }
 

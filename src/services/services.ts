@@ -11,6 +11,8 @@ import type { CatalogAsset } from './catalog/catalogAsset';
 import { subscribeToConnectivity } from './connectivity';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
 import { deviceHaptics, type Haptics } from './haptics';
+import { deviceHealthStore } from './health/deviceHealthStore';
+import type { HealthStore } from './health/healthStore';
 import { deviceTokenStore } from './session/deviceTokenStore';
 import type { TokenStore } from './session/tokenStore';
 
@@ -20,6 +22,8 @@ export interface Services {
   openDatabase(onBlocked: () => void): Promise<UserDatabase>;
   catalogAsset: CatalogAsset;
   haptics: Haptics;
+  /** null in a browser. */
+  healthStore: HealthStore | null;
   api: Api;
   tokenStore: TokenStore;
   subscribeToConnectivity: typeof subscribeToConnectivity;
@@ -34,6 +38,7 @@ export function createDeviceServices(): Services {
     openDatabase: openDeviceDatabase,
     catalogAsset: BUNDLED_CATALOG,
     haptics: deviceHaptics,
+    healthStore: deviceHealthStore,
     api: createApi({ baseUrl: API_URL, tokenStore: deviceTokenStore }),
     tokenStore: deviceTokenStore,
     subscribeToConnectivity,

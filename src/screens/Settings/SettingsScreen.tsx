@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 
 import { AccountSection } from './AccountSection';
 import { DeviceSection } from './DeviceSection';
+import { HealthImportSection } from './HealthImportSection';
 import { PersonalSection } from './PersonalSection';
 
 export function SettingsScreen(): ReactNode {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
           <>
             <PersonalSection />
             <DeviceSection />
+            <HealthImportSection />
           </>
         }
         secondary={

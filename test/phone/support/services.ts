@@ -30,6 +30,7 @@ export async function createTestServices(database, foods) {
     tokenStore: { getRequestHeaders: jest.fn(), saveToken: jest.fn() },
     subscribeToConnectivity: jest.fn(() => jest.fn()),
     billing: null,
+    healthStore: null,
     isWebAccess: false,
     haptics: { playConfirmation: jest.fn(), playWarning: jest.fn() },
   };

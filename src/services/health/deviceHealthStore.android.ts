@@ -1,0 +1,5 @@
+import * as HealthConnect from 'react-native-health-connect';
+
+import { createHealthConnectStore } from './healthConnect';
+
+export const deviceHealthStore = createHealthConnectStore(HealthConnect);
