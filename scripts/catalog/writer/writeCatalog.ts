@@ -13,6 +13,7 @@ import type { SourceFood } from '../sourceFood';
 import { countValues } from './counter';
 import { writeFoodTables } from './foodTables';
 import { writeIndexTables } from './indexTables';
+import { findCompounds } from './ranking/compounds';
 import { getFoodTerms } from './ranking/foodTerms';
 import { rankFoods } from './ranking/staticScores';
 import { buildSynonymRules } from './ranking/synonyms';
@@ -27,9 +28,9 @@ async function writeDatabase(
   stagedFoods: readonly StagedFood[],
 ): Promise<CatalogInfo> {
   const vocabulary = buildVocabulary(stagedFoods);
-  const synonymRules = buildSynonymRules(vocabulary);
   const rankedFoods = rankFoods(stagedFoods, vocabulary);
   const foods = rankedFoods.map(({ food }) => food);
+  const synonymRules = buildSynonymRules(findCompounds(foods, vocabulary));
   database.transaction(() => {
     database.exec(CREATE_DATA_TABLES);
     writeFoodTables(database, foods);

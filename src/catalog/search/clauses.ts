@@ -15,6 +15,10 @@ const DESCRIPTOR_STEMS = new Set(
 
 const MIN_COMPOUND_SUFFIX_LENGTH = 3;
 
+function isDescriptor({ stem, isCount }: QueryWord): boolean {
+  return isCount || DESCRIPTOR_STEMS.has(stem);
+}
+
 function createWholeWordRange(
   term: string,
   baseScore: number,
@@ -57,13 +61,12 @@ function listCompoundRanges(word: QueryWord, previous?: QueryWord, next?: QueryW
 
 /** Returns one clause per word. */
 export function createClauses({ words, corrections }: CorrectedQuery): Clause[] {
-  const hasRequiredWord = words.some(({ stem }) => !DESCRIPTOR_STEMS.has(stem));
+  const hasRequiredWord = !words.every(isDescriptor);
   return words.map((word, index) => ({
     ranges: [
       ...listWordRanges(word, corrections.get(word.stem)),
       ...listCompoundRanges(word, words[index - 1], words[index + 1]),
     ],
-    absentScore:
-      hasRequiredWord && DESCRIPTOR_STEMS.has(word.stem) ? MATCH_SCORES.absentDescriptor : null,
+    absentScore: hasRequiredWord && isDescriptor(word) ? MATCH_SCORES.absentDescriptor : null,
   }));
 }

@@ -39,6 +39,12 @@ test('a negated word ranks last', () =>
     createGenericFood('Rice, no gravy'),
   ]));
 
+test('"raw" does not select a food cooked from raw', () =>
+  assertRanking('raw chicken', [
+    createGenericFood('Chicken, ground, raw'),
+    createGenericFood('Chicken, baked, from raw'),
+  ]));
+
 test('a cooked grain precedes the raw one', () =>
   assertRanking('rice', [
     createGenericFood('Rice, cooked', { category: 'grainsAndPasta' }),

@@ -27,7 +27,7 @@ const catalogPromise = openTestCatalog([
   createBrandedFood('Big Mac', "McDonald's"),
   createBrandedFood('Nuggets', 'Chick-fil-A'),
   createBrandedFood('Brocoli Bites', 'Acme'),
-  createBrandedFood('Milka Bar', 'Acme'),
+  ...['Milka Bar', 'Milka Wafer', 'Milka Truffle'].map((name) => createBrandedFood(name, 'Acme')),
 ]);
 
 async function searchNames(query) {
@@ -49,6 +49,7 @@ for (const [feature, query, expectedName] of [
   ['a British phrase', 'double cream', 'Cream, heavy'],
   ['an alias from the source', 'cellophane', 'Mung bean noodles'],
   ['a descriptor that the name lacks', 'large strawberries', 'Strawberries, raw'],
+  ['a leading count that the name lacks', '6 strawberries', 'Strawberries, raw'],
   ['a misspelling', 'strawbery', 'Strawberries, raw'],
   ['a misspelled prefix', 'starwb', 'Strawberries, raw'],
   ['a misspelled initial', 'sinnamon', 'Spices, cinnamon'],

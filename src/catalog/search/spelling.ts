@@ -12,7 +12,9 @@ const MAX_CORRECTED_WORD_COUNT = 3;
 const MAX_CANDIDATE_COUNT = 30;
 
 /** A rare word may be a misspelling on a label, but a short one is more often a product name. */
-const MIN_RARE_WORD_LENGTH = 6;
+const SHORT_WORD = { maxLength: 5, trustedFrequency: 3 };
+const MIN_LONG_WORD_LENGTH = 8;
+const MAX_DISTANCES = { short: 1, medium: 1.5, long: 2 };
 const MIN_FREQUENCY_RATIO = 30;
 const MIN_CANDIDATE_FREQUENCY = 10;
 
@@ -39,6 +41,10 @@ interface Candidate {
   frequency: number;
 }
 
+function isShortWord({ text }: QueryWord): boolean {
+  return text.length <= SHORT_WORD.maxLength;
+}
+
 async function findSuspectWords(
   reader: SqlReader,
   words: readonly QueryWord[],
@@ -54,8 +60,8 @@ async function findSuspectWords(
   return words
     .map((word, index) => ({ ...word, frequency: rows[index]?.frequency ?? 0 }))
     .filter(
-      ({ text, frequency }) =>
-        frequency < (text.length < MIN_RARE_WORD_LENGTH ? 1 : TRUSTED_FREQUENCY),
+      (word) =>
+        word.frequency < (isShortWord(word) ? SHORT_WORD.trustedFrequency : TRUSTED_FREQUENCY),
     );
 }
 
@@ -85,9 +91,9 @@ function selectCandidates(
   );
 }
 
-function getMaxDistance({ text, frequency }: SuspectWord): number {
-  if (frequency > 0 || text.length < 6) return 1;
-  return text.length < 8 ? 1.5 : 2;
+function getMaxDistance(word: SuspectWord): number {
+  if (word.frequency > 0 || isShortWord(word)) return MAX_DISTANCES.short;
+  return word.text.length < MIN_LONG_WORD_LENGTH ? MAX_DISTANCES.medium : MAX_DISTANCES.long;
 }
 
 /** Returns Infinity if `candidate` is too different to be what was meant. */
@@ -98,7 +104,7 @@ function getCorrectionCost(word: SuspectWord, { term, frequency }: Candidate): n
   const prefixDistance = word.frequency === 0 ? Math.min(...distances) : Infinity;
   const cost = Math.min(
     wholeWordDistance <= maxDistance ? wholeWordDistance : Infinity,
-    prefixDistance <= 1 ? prefixDistance + INCOMPLETE_WORD_COST : Infinity,
+    prefixDistance <= MAX_DISTANCES.short ? prefixDistance + INCOMPLETE_WORD_COST : Infinity,
   );
   return cost - FREQUENCY_DISCOUNT_PER_DECADE * Math.log10(frequency);
 }

@@ -1,6 +1,7 @@
-/** Doubled letters and vowels cause most misspellings, so those edits cost less than others. */
-const COSTS = { doubledLetter: 0.4, vowel: 0.7, transposition: 0.7, other: 1 };
+/** Doubled letters, vowels and like sounds cause most misspellings, so those edits cost less. */
+const COSTS = { doubledLetter: 0.4, vowel: 0.7, similarSound: 0.7, transposition: 0.7, other: 1 };
 const VOWELS = 'aeiouy';
+const SIMILAR_CONSONANTS = 'ckqsxz';
 
 function listIndelCosts(word: string): number[] {
   return [...word].map((letter, index) => {
@@ -11,7 +12,10 @@ function listIndelCosts(word: string): number[] {
 
 function getSubstitutionCost(left: string, right: string): number {
   if (left === right) return 0;
-  return VOWELS.includes(left) && VOWELS.includes(right) ? COSTS.vowel : COSTS.other;
+  const similarLetters = VOWELS.includes(left) ? VOWELS : SIMILAR_CONSONANTS;
+  return similarLetters.includes(left) && similarLetters.includes(right)
+    ? COSTS.similarSound
+    : COSTS.other;
 }
 
 /**

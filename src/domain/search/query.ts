@@ -4,8 +4,9 @@ import { splitWords, stemWord } from './words';
 const MAX_QUERY_LENGTH = 200;
 const MAX_QUERY_WORD_COUNT = 16;
 
+const LEADING_COUNT_PATTERN = /^(\d{1,2}) (?!%|percent)/;
 const PREPOSITIONS = new Set(['with', 'in', 'on']);
-const STOP_WORDS = new Set([...PREPOSITIONS, 'a', 'an', 'and', 'n', 'of', 'or', 'the']);
+const STOP_WORDS = new Set([...PREPOSITIONS, 'a', 'an', 'and', 'n', 'of', 'or', 'percent', 'the']);
 
 export interface QueryWord {
   /** The normalized word, which matches as a prefix. */
@@ -16,6 +17,8 @@ export interface QueryWord {
   isHead: boolean;
   /** Whether this is the final word, which may be incomplete. */
   isLast: boolean;
+  /** Whether this is a leading number that may be a count: "2 eggs", but not "2% milk". */
+  isCount: boolean;
 }
 
 /** Returns the distinct words that a match must contain. Punctuation has no special meaning. */
@@ -24,6 +27,7 @@ export function parseQuery(query: string): QueryWord[] {
   const lastWord = words[words.length - 1];
   const prepositionIndex = words.slice(0, -1).findIndex((word) => PREPOSITIONS.has(word));
   const headWord = words[prepositionIndex - 1] ?? lastWord;
+  const leadingCount = LEADING_COUNT_PATTERN.exec(query)?.[1];
   // A final stop word is kept because it may be a prefix: "green on" for "green onion".
   return [...new Set(words)]
     .filter((text) => text === lastWord || !STOP_WORDS.has(text))
@@ -32,5 +36,6 @@ export function parseQuery(query: string): QueryWord[] {
       stem: stemWord(text),
       isHead: text === headWord,
       isLast: text === lastWord,
+      isCount: text === leadingCount,
     }));
 }

@@ -2,9 +2,10 @@ import type { TermRole } from '@/catalog/format/postingCodec';
 import { splitStems } from '@/domain/search/words';
 
 import {
-  ANIMAL_STEMS,
   CLASSIFIER_PATTERN,
   DEFAULT_FORM_PATTERN,
+  DIVISIBLE_STEMS,
+  FORMER_STATE_PATTERN,
   KIND_STEMS,
   MINOR_STEMS,
   NEGATION_STEMS,
@@ -61,7 +62,9 @@ function analyzeSegment(segment: string, ignoredStems: ReadonlySet<string>): Nam
   const defaultForm = DEFAULT_FORM_PATTERN.exec(segment)?.[0];
   const defaultFormStems = defaultForm ? splitStems(defaultForm) : [];
   const stems = splitStems(segment.replaceAll(' / ', ' or '));
-  const negationIndex = stems.findIndex((stem) => NEGATION_STEMS.has(stem) || stem === 'ns');
+  const negationIndex = FORMER_STATE_PATTERN.test(segment)
+    ? 0
+    : stems.findIndex((stem) => NEGATION_STEMS.has(stem));
   return stems.map((stem, index) => {
     const isNegated = negationIndex >= 0 && index >= negationIndex;
     const isIgnored = defaultFormStems.includes(stem) || ignoredStems.has(stem);
@@ -100,7 +103,7 @@ function findSecondaryHeadWords(
   headWords: readonly NameWord[],
   laterSegments: readonly NameWord[][],
 ): NameWord[] {
-  if (headWords.some(({ stem }) => ANIMAL_STEMS.has(stem))) {
+  if (headWords.some(({ stem }) => DIVISIBLE_STEMS.has(stem))) {
     return laterSegments.flat().filter((word) => isNoun(word) && PART_STEMS.has(word.stem));
   }
   const [nextSegment = []] = laterSegments;

@@ -3,7 +3,7 @@ import { splitWords, stemWord } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
 import type { NameAnalysis } from './analyzeName';
-import { getBrandProbability, getBrandStems, isTrademark, type Vocabulary } from './vocabulary';
+import { getBrandProbability, type Vocabulary } from './vocabulary';
 import { CORPORATE_STEMS } from './wordClasses';
 
 /** The share of a brand's weight that goes only to a product named by the brand alone. */
@@ -17,7 +17,7 @@ const TRADEMARK_WEIGHTS = { base: 0.52, wholeName: 0.35 };
  * `brand` means the brand.
  */
 function listBrandWordTerms(brand: string, scale: number, vocabulary: Vocabulary): Term[] {
-  const stems = [...new Set(getBrandStems(vocabulary, brand))].filter(
+  const stems = [...new Set(vocabulary.brands.get(brand)?.stems ?? [])].filter(
     (stem) => !CORPORATE_STEMS.has(stem),
   );
   const probabilities = stems.map((stem) => getBrandProbability(vocabulary, stem));
@@ -41,7 +41,7 @@ export function listBrandTerms(
   vocabulary: Vocabulary,
 ): Term[] {
   if (brand === null) return [];
-  const [firstBrandStem] = getBrandStems(vocabulary, brand);
+  const [firstBrandStem] = vocabulary.brands.get(brand)?.stems ?? [];
   const isEponymous = category !== 'restaurants' && words[0]?.stem === firstBrandStem;
   const brandShare = isEponymous ? 1 / (1 + totalSignificance) : 0;
   return listBrandWordTerms(brand, 1 - EPONYMOUS_PRODUCT_WEIGHT * (1 - brandShare), vocabulary);
@@ -53,10 +53,9 @@ export function listTrademarkTerms(
   { words, totalSignificance }: NameAnalysis,
   vocabulary: Vocabulary,
 ): Term[] {
-  if (brand === null || category === 'restaurants') return [];
-  const word = words.find(
-    ({ stem, significance }) => significance > 0 && isTrademark(vocabulary, brand, stem),
-  );
+  const trademarks = vocabulary.brands.get(brand)?.trademarks;
+  if (!trademarks || category === 'restaurants') return [];
+  const word = words.find(({ stem, significance }) => significance > 0 && trademarks.has(stem));
   if (!word) return [];
   const nameShare = word.significance / totalSignificance;
   return [

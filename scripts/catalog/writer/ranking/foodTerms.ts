@@ -5,7 +5,7 @@ import type { StagedFood } from '../stagedFood';
 import { analyzeName, type NameAnalysis } from './analyzeName';
 import { listBrandTerms, listTrademarkTerms } from './brandTerms';
 import { listSynonymTerms, type SynonymRules } from './synonyms';
-import { getBrandProbability, getBrandStems, type Vocabulary } from './vocabulary';
+import { getBrandProbability, type Vocabulary } from './vocabulary';
 import { SIZE_PATTERN } from './wordClasses';
 
 /** Above this, a word that is in both the name and the brand counts as part of the brand. */
@@ -26,7 +26,7 @@ export function analyzeFoodName(
   vocabulary: Vocabulary,
 ): NameAnalysis {
   const sizeStems = isGeneric ? [] : (name.match(SIZE_PATTERN) ?? []).flatMap(splitStems);
-  const brandStems = getBrandStems(vocabulary, brand).filter(
+  const brandStems = (vocabulary.brands.get(brand)?.stems ?? []).filter(
     (stem) => getBrandProbability(vocabulary, stem) > BRAND_PROBABILITY_THRESHOLD,
   );
   return analyzeName(name, new Set([...brandStems, ...sizeStems]));

@@ -44,22 +44,27 @@ function getNameKey(words: readonly NameWord[]): string {
     .join(' ');
 }
 
-function getFamilyKey(first = '', second = ''): string {
+function getPairKey(first = '', second = ''): string {
   return first < second ? `${first} ${second}` : `${second} ${first}`;
+}
+
+/** A family is the head noun and the noun next to it. */
+function getFamilyKey(nouns: readonly NameWord[]): string {
+  const start = Math.max(nouns.findIndex((word) => word.role === 'head') - 1, 0);
+  return getPairKey(nouns[start]?.stem, nouns[start + 1]?.stem);
 }
 
 /** Counts a mention of each family in `mentions` whose one or two stems are among `stems`. */
 function countFamilyMentions(mentions: Counter<string>, stems: readonly string[]): void {
   stems.forEach((stem, index) => {
     for (const otherStem of ['', ...stems.slice(index + 1)]) {
-      const familyKey = getFamilyKey(stem, otherStem);
+      const familyKey = getPairKey(stem, otherStem);
       if (mentions.has(familyKey)) mentions.increment(familyKey);
     }
   });
 }
 
 function createCandidates(foods: readonly StagedFood[], vocabulary: Vocabulary): Candidate[] {
-  const brandSizes = countValues(foods.flatMap((food) => food.brand ?? []));
   const mentions = new Counter<string>();
   // Generic foods come first, so that every family is known before products are counted.
   const genericFirst = [...foods].sort(
@@ -68,15 +73,17 @@ function createCandidates(foods: readonly StagedFood[], vocabulary: Vocabulary):
   const candidates = genericFirst.map((food): Candidate => {
     const analysis = analyzeFoodName(food, vocabulary);
     const { words } = analysis;
-    const stems = words
-      .filter((word) => word.significance > SIGNIFICANCE.minor)
-      .map((word) => word.stem);
-    const familyKey = food.isGeneric ? getFamilyKey(stems[0], stems[1]) : null;
+    const nouns = words.filter((word) => word.significance > SIGNIFICANCE.minor);
+    const familyKey = food.isGeneric ? getFamilyKey(nouns) : null;
     if (familyKey !== null && !mentions.has(familyKey)) mentions.set(familyKey, 1);
-    if (!food.isGeneric) countFamilyMentions(mentions, stems);
+    if (!food.isGeneric)
+      countFamilyMentions(
+        mentions,
+        nouns.map((word) => word.stem),
+      );
     const staticScore = getBaseScore(food, {
       nameSignificance: analysis.totalSignificance,
-      brandSize: brandSizes.get(food.brand ?? '') ?? 1,
+      brandSize: vocabulary.brands.get(food.brand)?.foodCount ?? 1,
       hasTrademark: listTrademarkTerms(food, analysis, vocabulary).length > 0,
     });
     return { food, staticScore, nameKey: getNameKey(words), familyKey };

@@ -106,6 +106,7 @@ export const SYNONYMS: Record<string, string[]> = {
   broth: ['stock'],
   flaxseed: ['linseed'],
   hummus: ['houmous'],
+  'orange juice': ['oj'],
   mayonnaise: ['mayo'],
   'soft drink': ['soda', 'fizzy drink'],
   soy: ['soya'],

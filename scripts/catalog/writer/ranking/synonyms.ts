@@ -1,8 +1,8 @@
 import type { Term, TermRole, TermUsage } from '@/catalog/format/postingCodec';
 import { splitStems } from '@/domain/search/words';
 
+import type { Compound } from './compounds';
 import { SYNONYMS } from './synonymTable';
-import type { Vocabulary } from './vocabulary';
 
 /** A food that is named by the typed word precedes one that has it as a synonym. */
 const SYNONYM_WEIGHT_FACTOR = 0.8;
@@ -18,7 +18,7 @@ interface SynonymRule {
 /** Rules by their first source stem. */
 export type SynonymRules = Map<string, SynonymRule[]>;
 
-export function buildSynonymRules({ compounds }: Vocabulary): SynonymRules {
+export function buildSynonymRules(compounds: readonly Compound[]): SynonymRules {
   const pairs = [
     ...Object.entries(SYNONYMS).flatMap(([source, synonyms]) =>
       synonyms.map((synonym) => [source, synonym] as const),

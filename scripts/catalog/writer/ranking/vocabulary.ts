@@ -1,100 +1,95 @@
-import { splitStems, splitWords, stemWord } from '@/domain/search/words';
+import { splitStems } from '@/domain/search/words';
 
 import { Counter } from '../counter';
 import type { StagedFood } from '../stagedFood';
 import { removeRemarks } from './analyzeName';
 
-/** Generic foods are few, so one use in a generic name counts as this many uses by products. */
 const GENERIC_USE_WEIGHT = 20;
+
 /** A stem is a brand's trademark if the brand has this many of its uses, and this share of them. */
 const MIN_TRADEMARK_USE_COUNT = 5;
 const MIN_TRADEMARK_SHARE = 0.2;
-const MIN_COMPOUND_PART_LENGTH = 3;
-const MIN_COMPOUND_USE_COUNT = 3;
+
+export interface BrandProfile {
+  stems: string[];
+  foodCount: number;
+  /** Stems that name the brand's product lines, as "oreo" does where the brand is its maker. */
+  trademarks: Set<string>;
+}
 
 /** How the whole catalogue uses each stem. */
 export interface Vocabulary {
-  stemsByBrand: Map<string | null, string[]>;
+  brands: Map<string | null, BrandProfile>;
   /** Weighted uses in names, apart from names that repeat their own brand. */
   nameUses: Counter<string>;
+  /** The part of `nameUses` in which the stem is a trademark. */
+  trademarkUses: Counter<string>;
   brandUses: Counter<string>;
-  /** Uses in the names of packaged products, by brand. */
-  productNameUses: Map<string, Counter<string>>;
-  /** Word pairs that are also written as one word, such as `corn flakes`. */
-  compounds: [open: string, closed: string][];
 }
 
-function findCompounds(
-  pairUses: Counter<string>,
-  nameUses: Counter<string>,
-): Vocabulary['compounds'] {
-  const compounds: Vocabulary['compounds'] = [];
-  for (const [open, openUseCount] of pairUses) {
-    const closed = open.replace(' ', '');
-    const useCount = Math.min(openUseCount, nameUses.getCount(stemWord(closed)));
-    if (useCount >= MIN_COMPOUND_USE_COUNT) compounds.push([open, closed]);
+/** Generic foods are few, so a use in a generic name counts for more than a use by a product. */
+export function getUseWeight(food: StagedFood): number {
+  return food.isGeneric ? GENERIC_USE_WEIGHT : 1;
+}
+
+function groupByBrand(foods: readonly StagedFood[]): Map<string | null, StagedFood[]> {
+  const groups = new Map<string | null, StagedFood[]>();
+  for (const food of foods) {
+    const group = groups.get(food.brand) ?? [];
+    group.push(food);
+    groups.set(food.brand, group);
   }
-  return compounds;
+  return groups;
 }
 
-function listWordPairs(words: readonly string[]): string[] {
-  return words.flatMap((word, index) => {
-    const nextWord = words[index + 1] ?? '';
-    const shortestLength = Math.min(word.length, nextWord.length);
-    return shortestLength >= MIN_COMPOUND_PART_LENGTH ? [`${word} ${nextWord}`] : [];
-  });
+function countNameUses(
+  foods: readonly StagedFood[],
+  brandStems: readonly string[],
+): Counter<string> {
+  const uses = new Counter<string>();
+  for (const food of foods) {
+    for (const stem of new Set(splitStems(removeRemarks(food.name))))
+      uses.increment(stem, getUseWeight(food));
+  }
+  for (const stem of brandStems) uses.delete(stem);
+  return uses;
 }
 
 export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
-  const brands = new Set(foods.map((food) => food.brand));
-  const stemsByBrand = new Map([...brands].map((brand) => [brand, splitStems(brand ?? '')]));
-  const nameUses = new Counter<string>();
-  const brandUses = new Counter<string>();
-  const pairUses = new Counter<string>();
-  const productNameUses = new Map<string, Counter<string>>();
-  for (const { name, brand, isGeneric, category } of foods) {
-    const useWeight = isGeneric ? GENERIC_USE_WEIGHT : 1;
-    const brandStems = stemsByBrand.get(brand) ?? [];
-    const words = splitWords(removeRemarks(name));
-    for (const stem of brandStems) brandUses.increment(stem);
-    const nameStems = [...new Set(words.map(stemWord))].filter(
-      (stem) => !brandStems.includes(stem),
-    );
-    for (const stem of nameStems) nameUses.increment(stem, useWeight);
-    if (brand !== null && category !== 'restaurants') {
-      const uses = productNameUses.get(brand) ?? new Counter();
-      productNameUses.set(brand, uses);
-      for (const stem of nameStems) uses.increment(stem);
-    }
-    for (const pair of listWordPairs(words)) pairUses.increment(pair, useWeight);
-  }
-  return {
-    stemsByBrand,
-    nameUses,
-    brandUses,
-    productNameUses,
-    compounds: findCompounds(pairUses, nameUses),
+  const vocabulary: Vocabulary = {
+    brands: new Map(),
+    nameUses: new Counter(),
+    trademarkUses: new Counter(),
+    brandUses: new Counter(),
   };
-}
-
-export function getBrandStems({ stemsByBrand }: Vocabulary, brand: string | null): string[] {
-  return stemsByBrand.get(brand) ?? [];
+  const trademarkCandidates: [profile: BrandProfile, stem: string, useCount: number][] = [];
+  for (const [brand, brandFoods] of groupByBrand(foods)) {
+    const profile = {
+      stems: splitStems(brand ?? ''),
+      foodCount: brandFoods.length,
+      trademarks: new Set<string>(),
+    };
+    if (brand !== null) vocabulary.brands.set(brand, profile);
+    for (const stem of profile.stems) vocabulary.brandUses.increment(stem, profile.foodCount);
+    for (const [stem, useCount] of countNameUses(brandFoods, profile.stems)) {
+      vocabulary.nameUses.increment(stem, useCount);
+      if (brand !== null && useCount >= MIN_TRADEMARK_USE_COUNT)
+        trademarkCandidates.push([profile, stem, useCount]);
+    }
+  }
+  for (const [profile, stem, useCount] of trademarkCandidates) {
+    if (useCount < MIN_TRADEMARK_SHARE * vocabulary.nameUses.getCount(stem)) continue;
+    profile.trademarks.add(stem);
+    vocabulary.trademarkUses.increment(stem, useCount);
+  }
+  return vocabulary;
 }
 
 /** Returns the probability that a person who types `stem` means a brand. */
-export function getBrandProbability({ nameUses, brandUses }: Vocabulary, stem: string): number {
-  const brandUseCount = brandUses.getCount(stem);
-  return brandUseCount / (brandUseCount + nameUses.getCount(stem));
-}
-
-/** Whether `stem` names a product line of `brand`, as "oreo" does where the brand is its maker. */
-export function isTrademark(
-  { nameUses, productNameUses }: Vocabulary,
-  brand: string,
+export function getBrandProbability(
+  { nameUses, trademarkUses, brandUses }: Vocabulary,
   stem: string,
-): boolean {
-  const useCount = productNameUses.get(brand)?.get(stem) ?? 0;
-  return (
-    useCount >= MIN_TRADEMARK_USE_COUNT && useCount >= MIN_TRADEMARK_SHARE * nameUses.getCount(stem)
-  );
+): number {
+  const brandUseCount = brandUses.getCount(stem);
+  return (brandUseCount + trademarkUses.getCount(stem)) / (brandUseCount + nameUses.getCount(stem));
 }

@@ -33,16 +33,20 @@ export const MINOR_STEMS = createStemSet(`
 /** Words that end the noun phrase: "Tuna in oil". */
 export const PREPOSITION_STEMS = createStemSet('with in on from for made');
 
-export const NEGATION_STEMS = createStemSet('no not without excluding except');
+/** "NS" is USDA's "not specified". */
+export const NEGATION_STEMS = createStemSet('no not ns without excluding except');
+
+/** A segment that gives the food's state before it was cooked, not as it is eaten. */
+export const FORMER_STATE_PATTERN = /^from (raw|dried)$/i;
 
 /** Parts of an animal or plant. "Chicken breast" is both a breast and chicken. */
 export const PART_STEMS = createStemSet(`
   breast thigh wing leg drumstick chop steak fillet loin sirloin tenderloin rib brisket liver
-  kidney bacon ham nut seed kernel root fruit
+  kidney bacon ham nut seed kernel root fruit fries
 `);
 
-/** USDA lists the cuts of these animals in later segments: "Pork, cured, bacon". */
-export const ANIMAL_STEMS = createStemSet('beef pork lamb veal chicken turkey');
+/** USDA lists the parts of these foods in later segments: "Pork, cured, bacon". */
+export const DIVISIBLE_STEMS = createStemSet('beef pork lamb veal chicken turkey potato');
 
 /** Foods whose kinds are called by one word alone: "Bread, pita", "Cheese, feta". */
 export const KIND_STEMS = createStemSet('bread cheese cookie coffee lettuce sausage sauce');
