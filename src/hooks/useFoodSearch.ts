@@ -13,6 +13,9 @@ export const MIN_QUERY_LENGTH = 2;
 const DEBOUNCE_MS = 60;
 const DEBOUNCE_OPTIONS = { leading: true, maxWait: 2 * DEBOUNCE_MS };
 
+/** Within the first page, so that loading another page never moves rows that are in view. */
+const PROMOTABLE_MATCH_COUNT = 20;
+
 interface FoodSearch {
   /** The query that the foods answer; empty if the text is shorter than `MIN_QUERY_LENGTH`. */
   query: string;
@@ -38,8 +41,9 @@ export function useFoodSearch(text: string): FoodSearch {
 
   const libraryFoods = useMemo(() => {
     if (!library) return [];
-    return query === '' ? library.history.map((item) => item.food) : searchLibrary(library, query);
-  }, [library, query]);
+    if (query === '') return library.history.map((item) => item.food);
+    return searchLibrary(library, query, search.data?.slice(0, PROMOTABLE_MATCH_COUNT));
+  }, [library, query, search.data]);
   const catalogFoods = useMemo(
     () => excludeListedFoods(search.data ?? [], libraryFoods),
     [search.data, libraryFoods],

@@ -13,14 +13,27 @@ export interface FoodLibrary {
 /** Further catalogue foods stay at their catalogue rank, so they do not hide a better match. */
 const MAX_PROMOTED_CATALOG_FOOD_COUNT = 5;
 
-/** Returns the foods in `library` that match `query`, most often logged first. */
-export function searchLibrary(library: FoodLibrary, query: string): Food[] {
+function getSearchText({ name, brand }: Food): string {
+  return `${name} ${brand ?? ''}`;
+}
+
+/**
+ * Returns the foods in `library` that match `query`, most often logged first. Those among
+ * `catalogMatches` also count, since only the catalogue knows misspellings and synonyms.
+ */
+export function searchLibrary(
+  library: FoodLibrary,
+  query: string,
+  catalogMatches: readonly Food[] = [],
+): Food[] {
   const { history, favorites, ownFoods } = library;
   const foods = [...ownFoods, ...favorites, ...history.map((item) => item.food)];
-  const distinctFoods = [...new Map(foods.map((food) => [food.id, food])).values()];
+  const foodsById = new Map(foods.map((food) => [food.id, food]));
   const logCounts = new Map(history.map((item) => [item.food.id, item.count]));
 
-  const matches = rankByQuery(distinctFoods, query, (food) => `${food.name} ${food.brand ?? ''}`);
+  const textMatches = rankByQuery([...foodsById.values()], query, getSearchText);
+  const indirectMatches = catalogMatches.flatMap((food) => foodsById.get(food.id) ?? []);
+  const matches = [...new Set([...textMatches, ...indirectMatches])];
   matches.sort((left, right) => (logCounts.get(right.id) ?? 0) - (logCounts.get(left.id) ?? 0));
   const excessMatches = matches
     .filter((food) => food.source === 'bundled')

@@ -43,7 +43,7 @@ export function CustomFoodForm({
   const closeScreen = useCloseScreen();
   const saveFood = useSaveRecord('foods');
   const form = useSchemaForm(labelFormSchema, initialText);
-  const { control } = form;
+  const { control, setFocus } = form;
   const format = useWatch({ control, name: 'format' });
 
   const isEditing = original?.source === 'custom';
@@ -82,7 +82,12 @@ export function CustomFoodForm({
       footer={<Button label={t('common.save')} onPress={submitFood} />}
     >
       {missingKeys.length > 0 && (
-        <MissingFiguresCard control={control} figureKeys={missingKeys} onSubmit={submitFood} />
+        <MissingFiguresCard
+          control={control}
+          setFocus={setFocus}
+          figureKeys={missingKeys}
+          onSubmit={submitFood}
+        />
       )}
       <FormTextField
         control={control}
@@ -109,7 +114,7 @@ export function CustomFoodForm({
         />
       </FieldFrame>
       <ServingCard control={control} format={format} />
-      <LabelFiguresCard control={control} excludedKeys={missingKeys} onSubmit={submitFood} />
+      <LabelFiguresCard control={control} setFocus={setFocus} excludedKeys={missingKeys} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -22,12 +22,14 @@ import type { LabelControl } from './labelForm';
 
 interface FormProps {
   control: LabelControl;
-  onSubmit(): unknown;
+  setFocus(key: FigureKey): void;
 }
 
 interface FigureFieldsProps extends FormProps {
   figureKeys: readonly FigureKey[];
   autoFocus?: boolean;
+  /** Called by Enter in the last field. In the others, Enter moves to the next field. */
+  onSubmit?(): unknown;
 }
 
 /** Returns the amount that the figures describe: `Per serving (28 g)` or `Per 100 ml`. */
@@ -42,8 +44,21 @@ function useReferenceTitle(control: LabelControl): string {
     : t('customFood.perSizedServing', { size, unit: getUnitName(unit) });
 }
 
-function FigureFields({ control, figureKeys, autoFocus, onSubmit }: FigureFieldsProps): ReactNode {
+function FigureFields({
+  control,
+  setFocus,
+  figureKeys,
+  autoFocus,
+  onSubmit,
+}: FigureFieldsProps): ReactNode {
   const { isCompact } = useLayout();
+
+  function getEnterKeyProps(nextKey: FigureKey | undefined): TextInputProps {
+    return nextKey
+      ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextKey) }
+      : { enterKeyHint: 'done', onSubmitEditing: () => onSubmit?.() };
+  }
+
   return (
     <View className="-mx-1 flex-row flex-wrap gap-y-3">
       {figureKeys.map((key, index) => (
@@ -55,7 +70,7 @@ function FigureFields({ control, figureKeys, autoFocus, onSubmit }: FigureFields
           unit={getFigureUnit(key)}
           numeric="decimal"
           autoFocus={autoFocus && index === 0}
-          onSubmitEditing={() => onSubmit()}
+          {...getEnterKeyProps(figureKeys[index + 1])}
           className={`px-1 ${isCompact ? 'w-full' : 'w-1/2'}`}
         />
       ))}
