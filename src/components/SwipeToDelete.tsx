@@ -56,7 +56,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false}>
         {isSwiping && <DeleteBackground />}
-        <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
+        <Animated.View style={rowStyle}>
+          <View className="bg-card">{children(isSwiping)}</View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

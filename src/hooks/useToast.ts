@@ -6,6 +6,7 @@ const TOAST_DURATION_MS = 8000;
 export interface Toast {
   message: string;
   isError?: boolean;
+  isAtTop?: boolean;
   onUndo?(): Promise<void>;
 }
 
@@ -20,6 +21,11 @@ export function useToast(): Toast | null {
 export function dismissToast(): void {
   clearTimeout(dismissTimer);
   useToastStore.setState({ toast: null });
+}
+
+/** For when the toast would cover the control that the user is likely to tap next. */
+export function moveToastToTop(): void {
+  useToastStore.setState(({ toast }) => ({ toast: toast && { ...toast, isAtTop: true } }));
 }
 
 /** Replaces the current toast. It stays visible across navigation. */

@@ -68,7 +68,10 @@ export function Screen({
               {children}
             </View>
           )}
-          <ToastView className="absolute inset-x-2 bottom-1" />
+          <ToastView
+            className="absolute inset-x-2 bottom-1"
+            topClassName="absolute inset-x-2 top-0"
+          />
         </View>
         {footer ? (
           <View className="gap-2 py-3" style={column}>

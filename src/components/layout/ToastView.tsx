@@ -19,8 +19,14 @@ const WRAPPER_STYLE = {
   paddingBottom: 0,
 } as const;
 
+interface ToastViewProps {
+  className?: string;
+  /** Replaces `className` after `moveToastToTop`. */
+  topClassName?: string;
+}
+
 /** Shows the current toast. Each screen and sheet positions its own, clear of its main button. */
-export function ToastView({ className }: { className?: string }): ReactNode {
+export function ToastView({ className, topClassName = className }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const isFocused = useIsFocused();
@@ -32,7 +38,7 @@ export function ToastView({ className }: { className?: string }): ReactNode {
   }
 
   return (
-    <View pointerEvents="box-none" className={className}>
+    <View pointerEvents="box-none" className={toast.isAtTop ? topClassName : className}>
       <Snackbar
         visible
         duration={Infinity}

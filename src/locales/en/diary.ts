@@ -30,7 +30,13 @@ export const diary = {
     partial: 'Figures missing',
     unknown: 'Not known',
   },
-  calendar: { title: 'Calendar', previousMonth: 'Previous month', nextMonth: 'Next month' },
+  calendar: {
+    title: 'Calendar',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    unit: 'Cholesterol in mg',
+    lowerBound: '{{amount}}+',
+  },
   usualFoods: { title: 'Usual foods', log: 'Log {{name}}, {{amount}}' },
   entry: {
     title: 'Edit entry',
@@ -53,6 +59,7 @@ export const diary = {
   note: {
     title: 'Note',
     add: 'Add a note',
+    edit: 'Edit note',
     placeholder: 'How the day went, or something to ask your doctor',
     length: '{{length}} of {{maxLength}} characters',
     saved: 'Note saved',

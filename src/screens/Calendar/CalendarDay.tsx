@@ -6,7 +6,11 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/domain/days';
 import type { DayProgress } from '@/domain/diary/dayProgress';
+import type { NutrientTotal } from '@/domain/diary/totals';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDay } from '@/locales/formatDay';
+import { formatNutrientValue } from '@/locales/formatNutrient';
+import { i18n } from '@/locales/i18n';
 import { getTint, usePalette } from '@/theme/theme';
 
 import { describeDayProgress, STATUS_STYLES } from './dayStatus';
@@ -19,6 +23,11 @@ export interface DayButtonProps {
   onSelect(day: Day): void;
 }
 
+function formatCellTotal(total: NutrientTotal): string {
+  const amount = formatNutrientValue('cholesterolMg', total.amount);
+  return total.unknownCount > 0 ? i18n.t('diary.calendar.lowerBound', { amount }) : amount;
+}
+
 export const CalendarDay = memo(function CalendarDay({
   progress,
   isSelected,
@@ -26,6 +35,7 @@ export const CalendarDay = memo(function CalendarDay({
   isDisabled,
   onSelect,
 }: DayButtonProps): ReactNode {
+  const { isCompact } = useLayout();
   const palette = usePalette();
   const { color, icon } = STATUS_STYLES[progress.status];
   return (
@@ -38,13 +48,18 @@ export const CalendarDay = memo(function CalendarDay({
       className="w-[14.28%] p-0.5"
     >
       <View
-        className={`min-h-12 grow items-center gap-0.5 rounded-field border-2 py-1 ${isSelected ? 'border-action' : 'border-transparent'}`}
+        className={`min-h-14 grow items-center rounded-field border-2 py-0.5 ${isSelected ? 'border-action' : 'border-transparent'}`}
         style={{ backgroundColor: icon ? getTint(palette[color]) : 'transparent' }}
       >
         <Text variant={isToday ? 'strong' : 'body'} className={isToday ? 'underline' : ''}>
           {formatDay(progress.day, 'dayOfMonth')}
         </Text>
         {icon && <Icon name={icon} color={color} size={12} />}
+        {!isCompact && progress.total.amount !== null && (
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
+            {formatCellTotal(progress.total)}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

@@ -115,9 +115,14 @@ export function MonthCalendar({ selectedDay, onSelect }: MonthCalendarProps): Re
               isDisabled={range.start <= loggableRange.start}
               onPress={() => shiftMonth(-1)}
             />
-            <Heading aria-live="polite" className="flex-1 text-center">
-              {formatDay(month.range.start, 'month')}
-            </Heading>
+            <View className="flex-1">
+              <Heading aria-live="polite" className="text-center">
+                {formatDay(month.range.start, 'month')}
+              </Heading>
+              <Text variant="caption" color="textMuted" className="text-center">
+                {t('diary.calendar.unit')}
+              </Text>
+            </View>
             <IconButton
               icon="chevron-right"
               label={t('diary.calendar.nextMonth')}

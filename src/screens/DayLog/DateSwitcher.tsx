@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -72,7 +72,7 @@ export function DateSwitcher({ day }: { day: Day }): ReactNode {
         <IconButton
           icon="barcode-scan"
           label={t('diary.scan')}
-          onPress={() => navigation.dispatch(CommonActions.navigate('Scan'))}
+          onPress={() => navigation.navigate('Scan')}
         />
       </View>
     </View>

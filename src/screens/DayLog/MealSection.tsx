@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ import type { LogEntry } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
 import { sumNutrient } from '@/domain/diary/totals';
 import { useCurrentMeal, useToday } from '@/hooks/useDays';
+import { useLayout } from '@/hooks/useLayout';
 import { useCopyLogEntries } from '@/hooks/useLogEntries';
 import { formatNutrientTotal, formatUnknownFoods } from '@/locales/formatNutrient';
 
@@ -22,17 +23,19 @@ function MealSubtotal({ entries }: { entries: readonly LogEntry[] }): ReactNode 
   const cholesterol = sumNutrient(entries, 'cholesterolMg');
   const saturatedFat = sumNutrient(entries, 'satFatG');
   const unknownFoods = formatUnknownFoods(cholesterol) ?? formatUnknownFoods(saturatedFat);
-  const amounts = [formatNutrientTotal('cholesterolMg', cholesterol)];
-  if (entries.some((entry) => entry.kind === 'food')) {
-    amounts.push(
+  const amounts = [
+    cholesterol.amount !== null && formatNutrientTotal('cholesterolMg', cholesterol),
+    saturatedFat.amount !== null &&
       t('diary.saturatedFatAmount', { amount: formatNutrientTotal('satFatG', saturatedFat) }),
-    );
-  }
+  ];
+  const subtotal = amounts.filter(Boolean).join(' · ');
   return (
     <>
-      <Text variant="caption" color="textSecondary">
-        {amounts.join(' · ')}
-      </Text>
+      {subtotal ? (
+        <Text variant="caption" color="textSecondary">
+          {subtotal}
+        </Text>
+      ) : null}
       {unknownFoods && (
         <Text variant="caption" color="textMuted">
           {unknownFoods}
@@ -53,6 +56,7 @@ interface MealSectionProps {
 export function MealSection({ day, meal, entries, previousEntries }: MealSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const isToday = useToday() === day;
   const isCurrentMeal = useCurrentMeal() === meal;
   const copyLogEntries = useCopyLogEntries();
@@ -66,15 +70,17 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
       className="overflow-hidden rounded-card border border-hairline bg-card"
     >
       <View className="min-h-16 flex-row items-center py-1 pl-5 pr-2">
-        <View className="flex-1 flex-row flex-wrap items-center justify-between">
-          <View className="shrink">
+        <View
+          className={`flex-1 flex-row items-center justify-between ${isCompact ? 'flex-wrap' : ''}`}
+        >
+          <View className="max-w-full">
             <Heading>{mealName}</Heading>
             {hasEntries && <MealSubtotal entries={entries} />}
           </View>
           {!hasEntries && previousEntries.length > 0 && (
             <Button
-              variant="tonal"
-              className="mr-2"
+              variant="text"
+              className="shrink"
               label={t(isToday ? 'diary.copy.sameAsYesterday' : 'diary.copy.sameAsDayBefore')}
               onPress={() => copyLogEntries(previousEntries, { date: day })}
             />
@@ -92,7 +98,7 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
           isFilled
           icon="plus"
           label={t('diary.addToMeal', { meal: mealName })}
-          onPress={() => navigation.dispatch(CommonActions.navigate('AddFood', { meal }))}
+          onPress={() => navigation.navigate('AddFood', { meal })}
         />
       </View>
       {/* Above the entries, so that a new entry does not move the chips. */}

@@ -13,13 +13,9 @@ import { calculateDayProgress } from '@/domain/diary/dayProgress';
 import { getBaseTarget, type Goal } from '@/domain/diary/goals';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { calculateSaturatedFatLimitG } from '@/domain/diary/saturatedFatGuides';
+import { NUTRIENTS } from '@/domain/nutrients';
 import type { Profile } from '@/domain/profile';
-import {
-  formatNutrient,
-  formatNutrientValue,
-  formatUnknownFoods,
-  getNutrientName,
-} from '@/locales/formatNutrient';
+import { formatNutrientValue, formatUnknownFoods, getNutrientName } from '@/locales/formatNutrient';
 import { formatCholesterolBalance } from '@/locales/formatProgress';
 import { BAR_COLORS } from '@/theme/seriesColors';
 
@@ -53,7 +49,7 @@ export function SummaryCard({ day, entries, goals, profile }: SummaryCardProps):
       role="region"
       aria-label={t('diary.summary.title')}
       onPress={openNutrients}
-      className="rounded-card border border-hairline bg-card px-5 pb-2 pt-1 active:border-outline"
+      className="rounded-card border border-hairline bg-card px-3 pb-3 pt-0.5 min-[360px]:px-5 active:border-outline"
     >
       <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <Heading variant="strong" color="cholesterol">
@@ -74,8 +70,12 @@ export function SummaryCard({ day, entries, goals, profile }: SummaryCardProps):
         )}
         {formatNutrientValue('cholesterolMg', eatenMg)}
         <Text variant="hero" color="textMuted">
+          {' / '}
+          {formatNutrientValue('cholesterolMg', goalMg)}
+        </Text>
+        <Text variant="figure" color="textMuted">
           {' '}
-          / {formatNutrient('cholesterolMg', goalMg)}
+          {NUTRIENTS.cholesterolMg.unit}
         </Text>
       </Text>
       <ProgressBar
@@ -85,7 +85,7 @@ export function SummaryCard({ day, entries, goals, profile }: SummaryCardProps):
         height={12}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2 py-3">
-        <View className="min-w-[55%] flex-1">
+        <View className="min-w-[50%] flex-1">
           <Text variant={unknownFoods ? 'strong' : 'title'} color={BAR_COLORS[status]}>
             {formatCholesterolBalance(total, goalMg)}
           </Text>

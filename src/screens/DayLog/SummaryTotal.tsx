@@ -40,11 +40,13 @@ export function SummaryTotal({ nutrientKey, entries, target }: SummaryTotalProps
       </Text>
       <Text variant="title">
         {amount !== null && unknownFoods && (
-          <Text color="textMuted">{t('diary.progress.atLeast')} </Text>
+          <Text variant="caption" color="textMuted">
+            {t('diary.progress.atLeast')}{' '}
+          </Text>
         )}
         {hasTarget ? formatNutrientValue(nutrientKey, amount) : formatNutrient(nutrientKey, amount)}
         {hasTarget && (
-          <Text color="textMuted">
+          <Text variant="caption" color="textMuted">
             {' '}
             {t('diary.summary.ofTarget', {
               target: formatNumber(target),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -14,7 +14,11 @@ import type { FoodAmount } from '@/domain/food/amounts';
 import { useFoodHistory } from '@/hooks/useFoodHistory';
 import { useLayout } from '@/hooks/useLayout';
 import { useAddLogEntries } from '@/hooks/useLogEntries';
+import { moveToastToTop } from '@/hooks/useToast';
 import { formatAmount } from '@/locales/formatAmount';
+
+/** The height at the bottom of the window that the tab bar and a toast can cover. */
+const TOAST_ZONE_HEIGHT = 220;
 
 interface UsualFoodChipProps {
   item: FoodAmount;
@@ -57,6 +61,8 @@ interface UsualFoodsProps {
 export function UsualFoods({ day, meal, entries }: UsualFoodsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const windowHeight = useWindowDimensions().height;
+  const groupRef = useRef<View>(null);
   const addLogEntries = useAddLogEntries();
   const { data: history = [] } = useFoodHistory();
   // The first tap freezes the list until Day Log loses focus, so no chip moves between taps.
@@ -64,14 +70,18 @@ export function UsualFoods({ day, meal, entries }: UsualFoodsProps): ReactNode {
   useEffect(() => navigation.addListener('blur', () => setFrozenItems(null)), [navigation]);
   const items = frozenItems ?? listUsualFoods(history, meal, entries);
 
-  function logFood({ food, amount }: FoodAmount): Promise<boolean> {
+  async function logFood({ food, amount }: FoodAmount): Promise<void> {
     setFrozenItems(items);
-    return addLogEntries([{ kind: 'food', date: day, meal, food, amount }]);
+    await addLogEntries([{ kind: 'food', date: day, meal, food, amount }]);
+    groupRef.current?.measureInWindow((_x, y, _width, height) => {
+      if (y + height > windowHeight - TOAST_ZONE_HEIGHT) moveToastToTop();
+    });
   }
 
   if (items.length === 0) return null;
   return (
     <View
+      ref={groupRef}
       role="group"
       aria-label={t('diary.usualFoods.title')}
       className="flex-row flex-wrap px-2 pb-2"

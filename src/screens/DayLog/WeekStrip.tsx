@@ -89,7 +89,7 @@ export function WeekStrip({
   const today = useToday();
   const loggableRange = getLoggableRange(today);
   return (
-    <View role="group" aria-label={t('diary.week')} className="-mb-1 flex-row justify-between">
+    <View role="group" aria-label={t('diary.week')} className="flex-row justify-between">
       {days.map((progress, index) => (
         <WeekDay
           key={index}

@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/fields/FormFields';
-import { IconButton } from '@/components/IconButton';
+import { FormActions } from '@/components/FormActions';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetQueryView } from '@/components/layout/SheetQueryView';
 import { Text } from '@/components/Text';
@@ -15,7 +14,8 @@ import { createOptionalTextField } from '@/domain/text/fieldSchemas';
 import { formatNumber } from '@/domain/text/formatNumber';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useDeleteRecord, useRecord, useSaveRecord } from '@/hooks/useRecords';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecord } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatRelativeDay } from '@/locales/formatDay';
 
@@ -29,16 +29,15 @@ const FIELD_STYLE = { height: 176 };
 function NoteForm({ date, note }: { date: Day; note: DayNote | null }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const saveRecord = useSaveRecord('dayNotes');
-  const deleteRecord = useDeleteRecord('dayNotes');
+  const { saveAndClose, deleteAndClose } = useRecordEditor('dayNotes', date);
   const closeScreen = useCloseScreen();
   const { control, formState, handleSubmit, getValues, setValue } = useSchemaForm(formSchema, {
     text: note?.text ?? '',
   });
   const { length } = useWatch({ control, name: 'text' }).trim();
 
-  async function deleteNote(): Promise<void> {
-    if (!note || (await deleteRecord(date, t('diary.note.deleted')))) closeScreen();
+  function deleteNote(): Promise<void> {
+    return deleteAndClose(t('diary.note.deleted'));
   }
 
   function appendText(text: string): void {
@@ -46,21 +45,17 @@ function NoteForm({ date, note }: { date: Day; note: DayNote | null }): ReactNod
   }
 
   const submitNote = handleSubmit(async ({ text }) => {
-    if (text === null) return deleteNote();
-    if (await saveRecord({ id: date, data: { date, text } }, t('diary.note.saved'))) closeScreen();
+    if (text !== null) await saveAndClose({ date, text }, t('diary.note.saved'));
+    else if (note) await deleteNote();
+    else closeScreen();
   });
 
   return (
     <Sheet
-      title={t('diary.note.title')}
+      title={t(note ? 'diary.note.edit' : 'diary.note.add')}
       subtitle={formatRelativeDay(date, today)}
       hasUnsavedChanges={formState.isDirty}
-      actions={
-        note && (
-          <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={deleteNote} />
-        )
-      }
-      footer={<Button label={t('common.save')} onPress={submitNote} />}
+      footer={<FormActions onSave={submitNote} onDelete={note && deleteNote} />}
     >
       <ReplacedNotes date={date} onRecover={appendText} />
       {/* No `maxLength`: it would truncate pasted text without saying so. */}

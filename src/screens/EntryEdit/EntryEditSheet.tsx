@@ -2,11 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { AmountEditor } from '@/components/food/AmountEditor';
 import { NutrientTiles } from '@/components/food/NutrientTiles';
 import { Sheet } from '@/components/layout/Sheet';
-import { SheetQueryView } from '@/components/layout/SheetQueryView';
+import { RecordLoader } from '@/components/RecordLoader';
 import type { FoodEntry, QuickEntry } from '@/domain/diary/logEntry';
 import { calculateNutrients } from '@/domain/food/amounts';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
@@ -63,28 +62,20 @@ function QuickEntryForm({ entry }: { entry: QuickEntry }): ReactNode {
   );
 }
 
-function MissingEntrySheet(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('diary.entry.title')}>
-      <EmptyState icon="trash-can-outline" title={t('common.recordMissing')} />
-    </Sheet>
-  );
-}
-
 export function EntryEditSheet({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
-  const query = useRecord('logEntries', route.params.id);
   return (
-    <SheetQueryView title={t('diary.entry.title')} query={query}>
-      {(entry) => {
-        if (!entry) return <MissingEntrySheet />;
-        return entry.kind === 'food' ? (
-          <FoodEntryForm key={entry.id} entry={entry} />
-        ) : (
-          <QuickEntryForm key={entry.id} entry={entry} />
-        );
-      }}
-    </SheetQueryView>
+    <RecordLoader
+      key={route.params.id}
+      table="logEntries"
+      id={route.params.id}
+      frame={Sheet}
+      title={t('diary.entry.title')}
+    >
+      {(entry) =>
+        entry &&
+        (entry.kind === 'food' ? <FoodEntryForm entry={entry} /> : <QuickEntryForm entry={entry} />)
+      }
+    </RecordLoader>
   );
 }

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { FormDateField } from '@/components/fields/FormFields';
 import { MealControl } from '@/components/fields/MealControl';
+import { FormActions } from '@/components/FormActions';
 import { Sheet } from '@/components/layout/Sheet';
 import { getLoggableRange } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
@@ -66,12 +65,7 @@ export function EntryForm({
       title={getEntryName(entry)}
       subtitle={entry.kind === 'food' ? (entry.food.brand ?? undefined) : undefined}
       hasUnsavedChanges={hasContentChanges || hasDateChanged || meal !== entry.meal}
-      footer={
-        <View className="flex-row gap-2">
-          <Button variant="secondary" label={t('common.delete')} onPress={deleteEntry} />
-          <Button className="flex-1" label={t('common.save')} onPress={submitEntry} />
-        </View>
-      }
+      footer={<FormActions onSave={submitEntry} onDelete={deleteEntry} />}
     >
       {children(() => submitEntry())}
       <MealControl value={meal} onChange={setMeal} />
