@@ -11,8 +11,8 @@ const YOGURT = createFood({
   nutrients: { satFatG: 2, kcal: 60 },
 });
 
-async function openWithYesterdayLogged(openDevice) {
-  const page = await openDayLogAt(openDevice, BREAKFAST_TIME);
+async function openWithYesterdayLogged(openDevice, options) {
+  const page = await openDayLogAt(openDevice, BREAKFAST_TIME, options);
   await seedRecords(page, [
     { table: 'foods', id: YOGURT.id, data: YOGURT },
     ...createEntryRecords([
@@ -59,6 +59,17 @@ test('a usual-food chip does not move when another is logged', async ({ openDevi
   await getButton(page, /^Log Yogurt/).click();
   await expect(getEntryRow(page, 'Yogurt')).toBeVisible();
   expect(await eggChip.boundingBox()).toEqual(initialBox);
+});
+
+test('the toast does not cover usual-food chips at the bottom of the screen', async ({
+  openDevice,
+}) => {
+  const page = await openWithYesterdayLogged(openDevice, { viewport: { width: 390, height: 720 } });
+  await getButton(page, /^Log Yogurt/).click();
+  await expect(getEntryRow(page, 'Yogurt')).toBeVisible();
+  const undoBox = await getButton(page, 'Undo').boundingBox();
+  const chipBox = await getButton(page, /^Log Egg/).boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan(chipBox.y);
 });
 
 test('"Same as yesterday" copies that meal only', async ({ openDevice }) => {
