@@ -10,7 +10,6 @@ import type { FoodEntry, QuickEntry } from '@/domain/diary/logEntry';
 import { calculateNutrients } from '@/domain/food/amounts';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
 import { useAmountState } from '@/hooks/useAmountState';
-import { useRecord } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { QuickEntryFields, quickEntryFormSchema } from '../QuickEntry/QuickEntryFields';
