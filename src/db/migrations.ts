@@ -28,6 +28,7 @@ const MIGRATIONS: readonly string[] = [
     refusal TEXT, -- why the server refused this version
     UNIQUE (table_name, record_id)
   );
+  CREATE INDEX sync_queue_uncorrected ON sync_queue (id) WHERE needs_correction;
 
   CREATE TABLE replaced_notes (
     id INTEGER PRIMARY KEY,

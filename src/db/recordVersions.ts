@@ -11,6 +11,7 @@ export async function readRecordVersions(
   reader: SqlReader,
   keys: readonly RecordKey[],
 ): Promise<Map<string, RecordVersion>> {
+  if (keys.length === 0) return new Map();
   const rows = await reader.selectRows<RecordKey & { updatedAt: string; data: string | null }>(
     `SELECT table_name AS "table", records.id, updated_at AS updatedAt,
        coalesce(data, unreadable_data) AS data

@@ -64,6 +64,11 @@ export async function correctEditTimestamps(
   clockOffsetMs: number,
   serverNow: Date,
 ): Promise<void> {
+  const edits = await connection.selectRows(
+    'SELECT 1 FROM sync_queue WHERE needs_correction LIMIT 1',
+  );
+  if (edits.length === 0) return;
+
   await connection.runStatement(
     `UPDATE records SET updated_at = (
        SELECT max(
@@ -118,6 +123,7 @@ export async function dequeueRecords(
   connection: SqlConnection,
   keys: readonly RecordKey[],
 ): Promise<void> {
+  if (keys.length === 0) return;
   await connection.runStatement(
     `DELETE FROM sync_queue WHERE id IN (
        SELECT sync_queue.id FROM json_each(?)

@@ -1,7 +1,7 @@
 export const premium = {
   title: 'Lipidary Premium',
   name: 'Premium',
-  summary: 'Recipes, meal plans, reports and more',
+  summary: 'Recipes, plans, reports and more',
   activeUntil: 'Active until {{date}}',
   endedOn: 'Ended on {{date}}',
   locked: {

@@ -16,7 +16,7 @@ export const sync = {
   refused_other:
     '{{count, number}} records were refused by the server and are only on this device.',
   refusedRecord: '{{record}}: {{reason}}',
-  unnamedRecord: 'A record',
+  unnamedRecord: 'Unnamed record',
   refusalReasons: {
     accountFull: 'your account is full',
     invalidKey: 'it is damaged',

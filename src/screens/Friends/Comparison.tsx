@@ -19,7 +19,8 @@ function Figures({ cholesterol, weightChange }: WeeklyFigures): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useUnitSystem();
   const isKnown = cholesterol.amount !== null;
-  const amount = formatNutrient('cholesterolMg', cholesterol.amount);
+  // A no-break space keeps the unit with its number when "at least" makes the figure wrap.
+  const amount = formatNutrient('cholesterolMg', cholesterol.amount).replace(' ', '\u00a0');
   const notes = [
     isKnown
       ? t('friends.comparison.loggedDays', { count: cholesterol.dayCount })

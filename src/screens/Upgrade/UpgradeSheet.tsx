@@ -14,49 +14,39 @@ import { formatPremiumStatus } from '@/locales/formatAccount';
 
 import { PremiumFeatures } from './PremiumFeatures';
 
-function UpgradeActions({ billing }: { billing: ReturnType<typeof useBilling> }): ReactNode {
-  const { t } = useTranslation();
-  const isGuest = useAccount() === null;
-  return (
-    <>
-      {billing ? (
-        <Text color="textMuted" className="text-center">
-          {t(isGuest ? 'premium.needsAccount' : 'premium.priceNote')}
-        </Text>
-      ) : (
-        <Notice message={t('premium.unavailable')} />
-      )}
-      {isGuest && <GuestActions />}
-      {!isGuest && billing && (
-        <>
-          <Button
-            label={t('premium.purchase')}
-            isBusy={billing.isRunning}
-            onPress={() => billing.run('purchase')}
-          />
-          <Button
-            variant="text"
-            label={t('premium.restore')}
-            onPress={() => billing.run('restore')}
-          />
-        </>
-      )}
-    </>
-  );
-}
-
 export function UpgradeSheet(): ReactNode {
   const { t } = useTranslation();
-  const premiumUntil = useAccount()?.premiumUntil;
+  const account = useAccount();
   const isPremium = useIsPremium();
   const billing = useBilling(useCloseScreen());
+
+  const note = billing ? (
+    <Text color="textMuted">{t(account ? 'premium.priceNote' : 'premium.needsAccount')}</Text>
+  ) : (
+    <Notice message={t('premium.unavailable')} />
+  );
+  const purchaseActions = billing && (
+    <>
+      <Button
+        label={t('premium.purchase')}
+        isBusy={billing.isRunning}
+        onPress={() => billing.run('purchase')}
+      />
+      <Button variant="text" label={t('premium.restore')} onPress={() => billing.run('restore')} />
+    </>
+  );
+  const actions = account ? purchaseActions : <GuestActions />;
+
   return (
     <Sheet
       title={t('premium.title')}
-      subtitle={premiumUntil ? formatPremiumStatus(premiumUntil, isPremium) : undefined}
-      footer={isPremium ? null : <UpgradeActions billing={billing} />}
+      subtitle={
+        account?.premiumUntil ? formatPremiumStatus(account.premiumUntil, isPremium) : undefined
+      }
+      footer={!isPremium && actions}
     >
       <PremiumFeatures />
+      {!isPremium && note}
     </Sheet>
   );
 }
