@@ -12,9 +12,9 @@ const INITIAL_WEIGHT_KG = 86.4;
 const DAILY_WEIGHT_LOSS_KG = 0.026;
 
 const PANELS = [
-  { daysAgo: 150, totalMgDl: 258, ldlMgDl: 176, hdlMgDl: 46, trigMgDl: 182 },
-  { daysAgo: 76, totalMgDl: 236, ldlMgDl: null, hdlMgDl: 48, trigMgDl: 156 },
-  { daysAgo: 6, totalMgDl: 171, ldlMgDl: 96, hdlMgDl: 51, trigMgDl: 121 },
+  { daysAgo: 150, totalMgDl: 258, ldlMgDl: 172, hdlMgDl: 46, trigMgDl: 208 },
+  { daysAgo: 76, totalMgDl: 236, ldlMgDl: null, hdlMgDl: 48, trigMgDl: 187 },
+  { daysAgo: 6, totalMgDl: 173, ldlMgDl: 96, hdlMgDl: 51, trigMgDl: 134 },
 ];
 
 const NOTES = [

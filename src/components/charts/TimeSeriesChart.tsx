@@ -84,6 +84,7 @@ export function TimeSeriesChart({ chart }: TimeSeriesChartProps): ReactNode {
       >
         {width > 0 && (
           <InteractivePlot
+            key={chart.title + chart.range.start}
             chart={chart}
             geometry={calculateTimeSeriesGeometry(chart, { width, height, fontSize }, (day) =>
               formatAxisDate(day, chart.range),

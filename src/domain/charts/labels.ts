@@ -3,6 +3,8 @@ import { estimateTextWidth, formatTick, LABEL_GAP, type PlotArea } from './plotA
 import type { ChartEvent, ChartPoint } from './timeSeries';
 
 const MAX_DATE_INTERVAL_COUNT = 6;
+/** Below this, intervals must be whole days, or the labels would look uneven. */
+const SHORT_DAY_SPAN = 20;
 /** The width that each date label takes, as a multiple of its text's. */
 const DATE_LABEL_SPACING = 2;
 /** The baseline offset that centres digits vertically, as a fraction of the font size. */
@@ -24,6 +26,13 @@ export function createValueLabels(ticks: number[], unit: string, plot: PlotArea)
   return [{ text: unit, x: 0, y: plot.fontSize, anchor: 'start' }, ...tickLabels];
 }
 
+function countDateIntervals(daySpan: number, fittingCount: number): number {
+  let intervalCount = Math.min(Math.floor(fittingCount), MAX_DATE_INTERVAL_COUNT, daySpan);
+  while (daySpan < SHORT_DAY_SPAN && intervalCount > 1 && daySpan % intervalCount !== 0)
+    intervalCount -= 1;
+  return intervalCount;
+}
+
 /** Labels both ends of `range`, and as many evenly spaced days between them as fit. */
 export function createDateLabels(
   { start, end }: DayRange,
@@ -39,7 +48,7 @@ export function createDateLabels(
   const daySpan = countDaysBetween(start, end);
   const textWidths = [start, end].map((day) => estimateTextWidth(formatDate(day), plot.fontSize));
   const fittingCount = (plot.right - plot.left) / (Math.max(...textWidths) * DATE_LABEL_SPACING);
-  const intervalCount = Math.min(Math.floor(fittingCount), MAX_DATE_INTERVAL_COUNT, daySpan);
+  const intervalCount = countDateIntervals(daySpan, fittingCount);
   const innerDays = Array.from({ length: intervalCount - 1 }, (_, index) =>
     addDays(start, Math.round(((index + 1) * daySpan) / intervalCount)),
   );

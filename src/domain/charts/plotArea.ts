@@ -5,7 +5,7 @@ import { formatNumber } from '../text/formatNumber';
 import type { ValueAxis } from './valueAxis';
 
 /** The average width of a character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
+const CHARACTER_WIDTH_RATIO = 0.62;
 /** Keeps the first and last markers inside the gridlines. */
 const HORIZONTAL_INSET = 8;
 const MAX_TICK_DECIMALS = 4;

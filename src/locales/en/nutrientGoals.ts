@@ -9,13 +9,14 @@ export const nutrientGoals = {
   direction: 'Kind of goal',
   directions: { limit: 'Limit', minimum: 'Minimum' },
   amount: 'Daily amount',
+  referenceHint: '{{kind}}: {{amount}}',
   remove: 'Remove goal',
   removed: 'Removed the goal for {{name}}',
   coverage: {
     none: 'You have logged no foods yet. Not every food gives a figure for this.',
-    complete: 'Recent foods of yours that give this: {{knownCount}} of {{foodCount}}.',
+    complete: 'There is a figure for {{knownCount}} of {{foodCount}} of your recent foods.',
     partial:
-      'Recent foods of yours that give this: {{knownCount}} of {{foodCount}}. A day with any of the others shows “at least”.',
+      'There is a figure for {{knownCount}} of {{foodCount}} of your recent foods. A day with any of the others shows “at least”.',
   },
   reached: 'Goal reached',
   toGo: '{{amount}} to go',

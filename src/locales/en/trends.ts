@@ -5,6 +5,7 @@ export const trends = {
   average: 'Daily average',
   nothingLogged: 'Nothing logged',
   goalDays: { limit: 'Days over goal', minimum: 'Days goal reached' },
+  currentGoal: 'Today’s goal is {{amount}}',
   dayFraction: '{{crossedCount}} of {{dayCount}}',
   referenceKinds: { RDA: 'Recommended (RDA)', AI: 'Adequate intake (AI)', limit: 'Adult limit' },
   sources: {

@@ -22,20 +22,19 @@ const PERIODS: Period[] = ['week', 'month', 'quarter'];
 
 function ChartCards({ history, period }: { history: IntakeHistory; period: Period }): ReactNode {
   const { hasTwoColumns } = useLayout();
-  // The first two cards fill a phone's screen. The rest are memoised, and render after they paint.
-  const deferredHistory = useDeferredValue<IntakeHistory | null>(history, null);
-  const deferredPeriod = useDeferredValue(period);
+  // The first two cards fill a phone's screen, so the rest mount after those have painted.
+  const hasPainted = useDeferredValue(true, false);
 
-  const energyCards = deferredHistory && (
+  const energyCards = hasPainted && (
     <>
-      <SaturatedFatCard history={deferredHistory} />
-      <MacroCard history={deferredHistory} />
+      <SaturatedFatCard history={history} />
+      <MacroCard history={history} />
     </>
   );
-  const bodyCards = deferredHistory && (
+  const bodyCards = hasPainted && (
     <>
-      <LipidCard screenPeriod={deferredPeriod} />
-      <WeightCard screenPeriod={deferredPeriod} />
+      <LipidCard screenPeriod={period} />
+      <WeightCard screenPeriod={period} />
     </>
   );
 
@@ -56,7 +55,7 @@ function ChartCards({ history, period }: { history: IntakeHistory; period: Perio
           </>
         }
       />
-      {deferredHistory && <ReferenceIntakeCard history={deferredHistory} />}
+      {hasPainted && <ReferenceIntakeCard history={history} />}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { findReferenceIntake, isReferenceEstimated } from '@/domain/intake/refer
 import type { NutrientKey } from '@/domain/nutrients';
 import { useChartNutrient } from '@/hooks/useCharts';
 import { useIsPremium, useRequirePremium } from '@/hooks/usePremium';
-import { formatCompleteness, formatGoal } from '@/locales/formatIntake';
+import { formatCompleteness } from '@/locales/formatIntake';
 import { formatNutrient, formatNutrientTotal, getNutrientName } from '@/locales/formatNutrient';
 import type { IntakeHistory } from '@/workflows/charts/histories';
 import { createNutrientChart } from '@/workflows/charts/nutrientChart';
@@ -88,7 +88,9 @@ export const NutrientCard = memo(function NutrientCard({
           <Statistic
             label={t(`trends.goalDays.${currentGoal.direction}`)}
             value={t('trends.dayFraction', countGoalDays(totals, getGoal, currentGoal.direction))}
-            note={formatGoal(nutrientKey, currentGoal)}
+            note={t('trends.currentGoal', {
+              amount: formatNutrient(nutrientKey, currentGoal.dailyTarget),
+            })}
           />
         ) : (
           <ReferenceStatistic history={history} nutrientKey={nutrientKey} />

@@ -36,9 +36,9 @@ export function ReferenceIntakeRow({
   const average = averageNutrient(entries, nutrientKey, range.end);
   const isKnown = average.amount !== null;
   const isPartial = average.unknownCount > 0;
-  const noteParts = [
-    isKnown && formatNutrientTotal(nutrientKey, average),
-    formatReferenceIntake(nutrientKey, reference),
+  const referenceText = formatReferenceIntake(nutrientKey, reference);
+  const noteLines = [
+    isKnown ? `${formatNutrientTotal(nutrientKey, average)} · ${referenceText}` : referenceText,
     isPartial && formatCompleteness(average),
     isKnown &&
       average.dayCount < loggedDayCount &&
@@ -46,7 +46,7 @@ export function ReferenceIntakeRow({
   ];
   const row = {
     title: getNutrientName(nutrientKey),
-    note: noteParts.filter(Boolean).join(' · '),
+    note: noteLines.filter(Boolean).join('\n'),
     color: 'textSecondary',
   } as const;
 

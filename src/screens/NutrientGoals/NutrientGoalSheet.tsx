@@ -23,8 +23,7 @@ import {
 } from '@/hooks/useNutrientGoal';
 import { useIsPremium } from '@/hooks/usePremium';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { formatReferenceIntake } from '@/locales/formatIntake';
-import { getNutrientName } from '@/locales/formatNutrient';
+import { formatNutrient, getNutrientName } from '@/locales/formatNutrient';
 
 const formSchema = z.object({
   dailyTarget: createNumberField(PREMIUM_GOAL_RANGE),
@@ -53,6 +52,12 @@ function GoalForm({
     dailyTarget: formatFieldNumber(goal?.dailyTarget),
     direction: goal?.direction ?? direction,
   });
+  const referenceHint =
+    reference &&
+    t('nutrientGoals.referenceHint', {
+      kind: t(`trends.referenceKinds.${reference.kind}`),
+      amount: formatNutrient(nutrientKey, reference.amount),
+    });
 
   const submitGoal = handleSubmit(async (values) => {
     if (await saveGoal({ nutrientKey, ...values })) closeScreen();
@@ -82,7 +87,7 @@ function GoalForm({
         control={control}
         name="dailyTarget"
         label={t('nutrientGoals.amount')}
-        hint={reference ? formatReferenceIntake(nutrientKey, reference) : undefined}
+        hint={referenceHint ?? undefined}
         unit={unit}
         numeric="decimal"
         autoFocus

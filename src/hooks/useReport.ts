@@ -1,0 +1,15 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { buildReport, type ReportOptions } from '@/workflows/report/buildReport';
+
+import { useServices } from './useServices';
+
+/** Builds the report, then shares or prints it. */
+export function usePrintReport(): UseMutationResult<void, Error, ReportOptions> {
+  const { database, printer } = useServices();
+  return useMutation({
+    networkMode: 'always',
+    mutationFn: async (options) => printer.printDocument(await buildReport(database, options)),
+    onError: (error) => console.warn('Report failed:', error),
+  });
+}

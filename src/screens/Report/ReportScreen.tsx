@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { DateRangeField } from '@/components/fields/DateRangeField';
+import { Screen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/ListGroup';
+import { Notice } from '@/components/Notice';
+import { PremiumRequired } from '@/components/PremiumRequired';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { getPeriodRange, resolveRange, type Period, type RangeSelection } from '@/domain/periods';
+import { useToday } from '@/hooks/useDays';
+import { useIsPremium } from '@/hooks/usePremium';
+import { usePrintReport } from '@/hooks/useReport';
+import { useServices } from '@/hooks/useServices';
+import { useUnitSystem } from '@/hooks/useSettings';
+import { canIncludeDiary } from '@/workflows/report/buildReport';
+
+import { ProfileRow } from '../Profile/ProfileRow';
+
+const PERIODS: Period[] = ['month', 'quarter', 'year'];
+
+function ReportForm(): ReactNode {
+  const { t } = useTranslation();
+  const { printer } = useServices();
+  const today = useToday();
+  const unitSystem = useUnitSystem();
+  const { mutate: printReport, isPending, isError } = usePrintReport();
+  const [selection, setSelection] = useState<RangeSelection>('quarter');
+  const [isDiarySelected, setIsDiarySelected] = useState(false);
+  const [includesNotes, setIncludesNotes] = useState(false);
+
+  const limits = getPeriodRange('all', today);
+  const range = resolveRange(selection, today, limits);
+  const isDiaryAvailable = range === null || canIncludeDiary(range);
+  const includesDiary = isDiarySelected && isDiaryAvailable;
+
+  function submitReport(): void {
+    if (range) printReport({ range, today, unitSystem, includesDiary, includesNotes });
+  }
+
+  return (
+    <Screen
+      title={t('report.title')}
+      footer={
+        <>
+          {isError && <Notice isError message={t('report.failed')} />}
+          <Button
+            label={t(`report.actions.${printer.action}`)}
+            isBusy={isPending}
+            isDisabled={range === null}
+            onPress={submitReport}
+          />
+        </>
+      }
+    >
+      <Text color="textSecondary">{t('report.contents')}</Text>
+      <DateRangeField periods={PERIODS} limits={limits} value={selection} onChange={setSelection} />
+      <ListGroup title={t('report.optionalParts')}>
+        <ProfileRow />
+        <SwitchRow
+          icon="silverware-fork-knife"
+          title={t('report.diary.title')}
+          subtitle={t(isDiaryAvailable ? 'report.diarySummary' : 'report.diaryLimit')}
+          value={includesDiary}
+          isDisabled={!isDiaryAvailable}
+          onChange={setIsDiarySelected}
+        />
+        <SwitchRow
+          icon="note-text-outline"
+          title={t('report.notes.title')}
+          subtitle={t('report.notesSummary')}
+          value={includesNotes}
+          onChange={setIncludesNotes}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+export function ReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  if (useIsPremium()) return <ReportForm />;
+  return (
+    <Screen title={t('report.title')}>
+      <PremiumRequired />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { listRecords, listRecordsInRange, selectRecords } from '@/db/recordQueries';
+import type { DayRange } from '@/domain/days';
+import type { DayNote } from '@/domain/diary/dayNote';
+import type { ExerciseEntry } from '@/domain/exercise/exerciseEntry';
+import type { VitalMeasurement, VitalReading } from '@/domain/health/vitals';
+import type { SqlReader } from '@/sql/connection';
+
+import {
+  readIntakeHistory,
+  readLipidHistory,
+  readWeightHistory,
+  type IntakeHistory,
+  type LipidHistory,
+  type WeightHistory,
+} from '../charts/histories';
+
+export interface ReportData {
+  intake: IntakeHistory;
+  /** From the last panel before the report's range, which is the baseline. */
+  lipids: LipidHistory;
+  weight: WeightHistory;
+  exerciseEntries: ExerciseEntry[];
+  vitalReadings: VitalReading[];
+  vitalTargets: VitalMeasurement[];
+  notes: DayNote[];
+}
+
+export async function readReportData(reader: SqlReader, range: DayRange): Promise<ReportData> {
+  const [baseline] = await selectRecords(
+    reader,
+    'lipidResults',
+    'AND date < ? ORDER BY date DESC LIMIT 1',
+    [range.start],
+  );
+  return {
+    intake: await readIntakeHistory(reader, range),
+    lipids: await readLipidHistory(reader, { ...range, start: baseline?.date ?? range.start }),
+    weight: await readWeightHistory(reader, range),
+    exerciseEntries: await listRecordsInRange(reader, 'exerciseEntries', range),
+    vitalReadings: await listRecordsInRange(reader, 'vitalReadings', range),
+    vitalTargets: await listRecords(reader, 'vitalTargets'),
+    notes: await listRecordsInRange(reader, 'dayNotes', range),
+  };
+}
