@@ -34,6 +34,7 @@ import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { RegisterScreen, SignInScreen } from '@/screens/SignIn/SignInScreen';
+import { ReportScreen } from '@/screens/Report/ReportScreen';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
 import { VitalReadingSheet } from '@/screens/Vital/VitalReadingSheet';
 import { VitalScreen } from '@/screens/Vital/VitalScreen';
@@ -56,6 +57,7 @@ export const SCREENS = {
   Scan: { screen: ScanScreen, linking: 'scan' },
   Calendar: { screen: CalendarScreen, linking: 'calendar' },
   NutrientGoals: { screen: NutrientGoalsScreen, linking: 'nutrient-goals' },
+  Report: { screen: ReportScreen, linking: 'report' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
   LipidPanelForm: { screen: LipidPanelFormScreen, linking: 'lipid-panel' },

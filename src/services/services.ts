@@ -13,6 +13,8 @@ import { openDeviceDatabase } from './database/openDeviceDatabase';
 import { deviceHaptics, type Haptics } from './haptics';
 import { deviceHealthStore } from './health/deviceHealthStore';
 import type { HealthStore } from './health/healthStore';
+import { devicePrinter } from './printer/devicePrinter';
+import type { Printer } from './printer/printer';
 import { deviceTokenStore } from './session/deviceTokenStore';
 import type { TokenStore } from './session/tokenStore';
 
@@ -22,6 +24,7 @@ export interface Services {
   openDatabase(onBlocked: () => void): Promise<UserDatabase>;
   catalogAsset: CatalogAsset;
   haptics: Haptics;
+  printer: Printer;
   /** null in a browser. */
   healthStore: HealthStore | null;
   api: Api;
@@ -38,6 +41,7 @@ export function createDeviceServices(): Services {
     openDatabase: openDeviceDatabase,
     catalogAsset: BUNDLED_CATALOG,
     haptics: deviceHaptics,
+    printer: devicePrinter,
     healthStore: deviceHealthStore,
     api: createApi({ baseUrl: API_URL, tokenStore: deviceTokenStore }),
     tokenStore: deviceTokenStore,

@@ -21,6 +21,7 @@ import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { quickEntry } from './quickEntry';
+import { report } from './report';
 import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -52,6 +53,7 @@ export const en = {
   onboarding,
   premium,
   quickEntry,
+  report,
   scan,
   settings,
   shell,

@@ -6,10 +6,12 @@ import { PremiumStatusRow } from '@/components/account/PremiumStatusRow';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { useRequirePremium } from '@/hooks/usePremium';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const requirePremium = useRequirePremium();
   return (
     <Screen title={t('shell.tabs.More')}>
       <ListGroup title={t('friends.section')}>
@@ -18,6 +20,12 @@ export function MoreScreen(): ReactNode {
           title={t('friends.title')}
           subtitle={t('friends.summary')}
           onPress={() => navigation.navigate('Friends')}
+        />
+        <ListRow
+          icon="file-document-outline"
+          title={t('report.title')}
+          subtitle={t('report.summary')}
+          onPress={() => requirePremium(() => navigation.navigate('Report'))}
         />
       </ListGroup>
       <ListGroup title={t('settings.appSection')}>

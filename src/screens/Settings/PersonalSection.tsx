@@ -5,20 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { BaseTargets } from '@/domain/diary/goals';
-import { useToday } from '@/hooks/useDays';
 import { useBaseTargets } from '@/hooks/useGoals';
-import { useProfile } from '@/hooks/useProfile';
 import { formatNutrient } from '@/locales/formatNutrient';
-import { formatProfile } from '@/locales/formatProfile';
 
 import { NutrientGoalsRow } from '../NutrientGoals/NutrientGoalsRow';
+import { ProfileRow } from '../Profile/ProfileRow';
 
 export function PersonalSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
   const { data: targets } = useBaseTargets();
-  const { data: profile } = useProfile();
 
   function formatTargets({ cholesterolMg, kcal }: BaseTargets): string {
     return t('goals.summary', {
@@ -36,12 +32,7 @@ export function PersonalSection(): ReactNode {
         onPress={() => navigation.navigate('Goals')}
       />
       <NutrientGoalsRow />
-      <ListRow
-        icon="account-outline"
-        title={t('settings.profile.title')}
-        subtitle={profile && (formatProfile(profile, today) || t('settings.profile.empty'))}
-        onPress={() => navigation.navigate('Profile')}
-      />
+      <ProfileRow />
     </ListGroup>
   );
 }

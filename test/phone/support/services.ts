@@ -32,6 +32,7 @@ export async function createTestServices(database, foods) {
     billing: null,
     healthStore: null,
     isWebAccess: false,
+    printer: { action: 'share', printDocument: jest.fn() },
     haptics: { playConfirmation: jest.fn(), playWarning: jest.fn() },
   };
 }
