@@ -5,7 +5,7 @@ import {
   type TimeSeries,
 } from '@/domain/charts/timeSeries';
 import type { DayRange } from '@/domain/days';
-import type { Goal } from '@/domain/diary/goals';
+import type { DailyGoal, Goal } from '@/domain/diary/goals';
 import type { DailyTotal } from '@/domain/diary/totals';
 import { resolveGoal } from '@/domain/intake/nutrientGoals';
 import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
@@ -29,6 +29,18 @@ function listPoints(key: NutrientKey, totals: readonly DailyTotal[]): ChartPoint
   });
 }
 
+function formatGoalLabel(
+  key: NutrientKey,
+  latestGoal: DailyGoal | null,
+  hasChanged: boolean,
+): string {
+  if (!latestGoal) return i18n.t('intake.endedGoal');
+  const amount = formatNutrient(key, latestGoal.dailyTarget);
+  return i18n.t(hasChanged ? 'intake.changedGoal' : `intake.goalLine.${latestGoal.direction}`, {
+    amount,
+  });
+}
+
 function listGoalLines(
   key: NutrientKey,
   goals: readonly Goal[],
@@ -37,12 +49,7 @@ function listGoalLines(
   const steps = listGoalSteps(range, (day) => resolveGoal(goals, key, day)?.dailyTarget ?? null);
   if (steps.length === 0) return [];
 
-  const constantGoal = steps.length === 1 ? resolveGoal(goals, key, range.end) : null;
-  const label = constantGoal
-    ? i18n.t(`intake.goalLine.${constantGoal.direction}`, {
-        amount: formatNutrient(key, constantGoal.dailyTarget),
-      })
-    : i18n.t('intake.goal');
+  const label = formatGoalLabel(key, resolveGoal(goals, key, range.end), steps.length > 1);
   return [{ label, color: 'textSecondary', steps }];
 }
 

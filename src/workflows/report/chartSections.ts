@@ -30,11 +30,12 @@ function renderChart(chart: TimeSeries): Markup {
     formatAxisDate(day, chart.range),
   );
   const goals = geometry.goals.map(
-    ({ path }) => html`<path d="${path}" stroke-dasharray="${GOAL_DASH_PATTERN}" />`,
+    ({ path }) =>
+      html`<path d="${path}" stroke-width="1.5" stroke-dasharray="${GOAL_DASH_PATTERN}" />`,
   );
   const series = geometry.series.map(
     ({ linePath, solidMarkerPath, hollowMarkerPath }) => html`
-      <path d="${linePath}" />
+      <path d="${linePath}" stroke="#666" />
       <path d="${solidMarkerPath}" fill="#000" stroke="none" />
       <path d="${hollowMarkerPath}" fill="#fff" />
     `,
@@ -46,7 +47,7 @@ function renderChart(chart: TimeSeries): Markup {
   return html`
     <svg role="img" aria-label="${describeChart(chart)}" viewBox="0 0 ${width} ${height}">
       <path d="${geometry.gridPath}" stroke="#ccc" stroke-width="0.75" />
-      <g fill="none" stroke="#000" stroke-linejoin="round">${goals}${series}</g>
+      <g fill="none" stroke="#000" stroke-linejoin="round">${series}${goals}</g>
       <g font-size="${fontSize}">${labels}</g>
     </svg>
     ${renderNote(formatLegend(chart))}

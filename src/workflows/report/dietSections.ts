@@ -4,7 +4,7 @@ import { averageNutrient, sumNutrient, type NutrientTotal } from '@/domain/diary
 import { calculateEnergyShare, FAT_KEYS } from '@/domain/intake/energyShare';
 import { resolveGoal } from '@/domain/intake/nutrientGoals';
 import { listTopSources } from '@/domain/intake/topSources';
-import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
+import type { NutrientKey } from '@/domain/nutrients';
 import { formatNumber } from '@/domain/text/formatNumber';
 import { formatDay } from '@/locales/formatDay';
 import {

@@ -1,7 +1,7 @@
 import { calculateLipidFigures } from '@/domain/health/lipidFigures';
 import { isMinimumTarget } from '@/domain/health/lipidRating';
 import { getLipidUnit, LIPID_FIGURE_KEYS, type LipidResult } from '@/domain/health/lipidResult';
-import type { Medicine } from '@/domain/health/medicine';
+import { MEDICINE_KINDS, type Medicine } from '@/domain/health/medicine';
 import type { HealthTargets } from '@/domain/health/targets';
 import { ALL_DAYS } from '@/domain/days';
 import type { UnitSystem } from '@/domain/units';
@@ -77,14 +77,18 @@ function renderPanelTable(
   ];
 }
 
-/** Courses that are still taken come first, so that page one never omits them for ended ones. */
-function sortByLatestUse(medicines: readonly Medicine[]): Medicine[] {
+/** Current courses come before ended ones, then medicines before supplements. */
+function sortByRelevance(medicines: readonly Medicine[]): Medicine[] {
   const getStopTime = ({ stopDate }: Medicine): number => Date.parse(stopDate ?? ALL_DAYS.end);
-  return [...medicines].sort((left, right) => getStopTime(right) - getStopTime(left));
+  const getKindIndex = ({ kind }: Medicine): number => MEDICINE_KINDS.indexOf(kind);
+  return [...medicines].sort(
+    (left, right) =>
+      getStopTime(right) - getStopTime(left) || getKindIndex(left) - getKindIndex(right),
+  );
 }
 
 function renderMedicineSummary(medicines: readonly Medicine[]): Markup {
-  const listed = sortByLatestUse(medicines).slice(0, MAX_SUMMARY_MEDICINE_COUNT);
+  const listed = sortByRelevance(medicines).slice(0, MAX_SUMMARY_MEDICINE_COUNT);
   const omittedCount = medicines.length - listed.length;
   return renderSection(
     i18n.t('report.medicines.title'),
