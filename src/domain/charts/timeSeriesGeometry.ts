@@ -1,4 +1,4 @@
-import { countDaysBetween, type Day } from '../days';
+import { addDays, countDaysBetween, type Day } from '../days';
 import {
   createDateLabels,
   createEventLabels,
@@ -99,7 +99,10 @@ export function calculateTimeSeriesGeometry<Color extends string>(
   const axis = calculateValueAxis(chart);
   const { ticks, outlier } = axis;
   const plot = createPlotArea(range, axis, size);
-  const dayWidth = (plot.right - plot.left) / (countDaysBetween(range.start, range.end) + 1);
+  const dayWidth =
+    range.start === range.end
+      ? size.width
+      : plot.getX(addDays(range.start, 1)) - plot.getX(range.start);
 
   const getGridline = (y: number): Position[] => [[plot.left, y], [plot.right, y]]; // prettier-ignore
   const getEventLine = (x: number): Position[] => [[x, plot.top], [x, plot.bottom]]; // prettier-ignore

@@ -7,8 +7,7 @@ export type FatKey = (typeof FAT_KEYS)[number];
 
 export interface EnergyShare {
   percent: number;
-  /** Foods that give both the fat and calories. Only these count towards `percent`. */
-  knownCount: number;
+  /** Foods that lack the fat or calories. They do not count towards `percent`. */
   unknownCount: number;
 }
 
@@ -30,7 +29,6 @@ export function calculateEnergyShare(
 
   return {
     percent: ((fatG * KCAL_PER_GRAM.fatG) / kcal) * 100,
-    knownCount: knownEntries.length,
     unknownCount: foodEntries.length - knownEntries.length,
   };
 }
