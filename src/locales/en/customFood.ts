@@ -11,7 +11,8 @@ export const customFood = {
     quantity: 'Amount',
     name: 'Serving name',
     namePlaceholder: 'slice, cup, capsule',
-    size: 'Weight or volume (optional)',
+    size: 'Weight or volume',
+    sizePlaceholder: 'If the label gives one',
     sizeUnit: 'Unit of weight or volume',
   },
   perServing: 'Per serving',
@@ -23,7 +24,6 @@ export const customFood = {
   correctionHint: 'This saves your own copy, which its barcode will open from now on.',
   otherNutrients: 'Other nutrients',
   figures: { energyKj: 'Energy', saltG: 'Salt' },
-  delete: 'Delete food',
   saved: 'Saved {{name}}',
   deleted: 'Deleted {{name}}',
   issues: {

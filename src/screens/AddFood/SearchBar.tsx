@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { SearchField } from '@/components/fields/SearchField';
+import { FoodSearchField } from '@/components/food/FoodSearchField';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -47,12 +47,7 @@ export function SearchBar({ meal, text, onChangeText }: SearchBarProps): ReactNo
   return (
     <View className="flex-row items-center gap-1">
       <View className="flex-1">
-        <SearchField
-          autoFocus
-          label={t('addFood.search.label')}
-          value={text}
-          onChangeText={onChangeText}
-        />
+        <FoodSearchField value={text} onChangeText={onChangeText} />
       </View>
       {text === '' && (
         <>

@@ -1,27 +1,23 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { FormTextField } from '@/components/fields/FormFields';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
+import { FormActions } from '@/components/FormActions';
 import { Screen } from '@/components/layout/Screen';
 import type { Meal } from '@/domain/diary/meals';
 import type { Food } from '@/domain/food/food';
 import { LABEL_FORMATS, listMissingFigures, type LabelFormat } from '@/domain/label/figures';
 import { createCustomFood, type LabelText } from '@/domain/label/label';
 import { convertLabelText, omitEmptyFields } from '@/domain/label/labelText';
-import { markAfterSave, useCloseScreen } from '@/hooks/useCloseScreen';
-import { useSaveRecord } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useServices } from '@/hooks/useServices';
 
-import { DeleteFoodButton } from './DeleteFoodButton';
 import { LabelFiguresCard, MissingFiguresCard } from './FigureCards';
 import { labelFormSchema } from './labelForm';
 import { ServingCard } from './ServingCard';
+import { useCustomFoodEditor } from './useCustomFoodEditor';
 
 interface CustomFoodFormProps {
   initialText: LabelText;
@@ -38,16 +34,12 @@ export function CustomFoodForm({
   meal,
 }: CustomFoodFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { database } = useServices();
-  const closeScreen = useCloseScreen();
-  const saveFood = useSaveRecord('foods');
+  const isEditing = original?.source === 'custom';
+  const { saveFood, deleteFood } = useCustomFoodEditor(isEditing ? original : null, meal);
   const form = useSchemaForm(labelFormSchema, initialText);
   const { control, setFocus } = form;
   const format = useWatch({ control, name: 'format' });
 
-  const isEditing = original?.source === 'custom';
-  const [foodId] = useState(() => (isEditing ? original.id : database.createId()));
   const missingKeys = original ? listMissingFigures(original) : [];
   const newFoodTitle = t(original ? 'customFood.addFromLabel' : 'customFood.create');
 
@@ -61,25 +53,18 @@ export function CustomFoodForm({
     form.reset(text, { keepDefaultValues: true, keepFieldsRef: true });
   }
 
-  const submitFood = form.handleSubmit(async (label) => {
-    const data = {
+  const submitFood = form.handleSubmit((label) =>
+    saveFood({
       ...createCustomFood(label, original ?? { barcode: scannedBarcode }),
       labelText: omitEmptyFields(form.getValues()),
-    };
-    if (!(await saveFood({ id: foodId, data }, t('customFood.saved', { name: data.name })))) return;
-    if (meal) {
-      navigation.dispatch(markAfterSave(StackActions.popTo('FoodDetail', { foodId, meal })));
-    } else {
-      closeScreen();
-    }
-  });
+    }),
+  );
 
   return (
     <Screen
       title={isEditing ? t('customFood.edit') : newFoodTitle}
-      actions={isEditing && <DeleteFoodButton food={original} />}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={t('common.save')} onPress={submitFood} />}
+      footer={<FormActions onSave={submitFood} onDelete={deleteFood} />}
     >
       {missingKeys.length > 0 && (
         <MissingFiguresCard

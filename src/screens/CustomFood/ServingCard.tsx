@@ -50,6 +50,7 @@ export function ServingCard({ control, format }: ServingCardProps): ReactNode {
               control={control}
               name="servingSize"
               label={t('customFood.serving.size')}
+              placeholder={t('customFood.serving.sizePlaceholder')}
               unit={getUnitName(field.value)}
               numeric="fraction"
             />
