@@ -1,6 +1,5 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -13,17 +12,20 @@ import * as friendHandlers from './friends/handlers';
 import { inviteFriend, respondToInvite } from './friends/invite';
 import { ApiError, handleError } from './http/errors';
 import { checkHealth } from './http/health';
-import { createLoggerOptions, type LogOptions } from './http/logging';
+import { createLoggerOptions, SingleLineLogController, type LogOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerRoutes, type RouteHandlers } from './http/route';
 import { redeemReceipt } from './premium/handlers';
 import { pullRecords } from './sync/pull';
 import { pushRecords } from './sync/push';
-import { SECURITY_HEADERS } from './web/securityHeaders';
+import { registerSecurityHeaders } from './web/securityHeaders';
 import { registerWebApp } from './web/webApp';
 
 /** The time that a client has to send its whole request. */
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** A smaller reply fits in TCP's initial window, so compressing it would save no round trip. */
+const MIN_COMPRESSED_BYTES = 8192;
 
 const HANDLERS: RouteHandlers = {
   ...authHandlers,
@@ -54,6 +56,7 @@ export async function createApp(
 ): Promise<FastifyInstance> {
   const app = fastify({
     logger: log && createLoggerOptions(log),
+    logController: new SingleLineLogController(),
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
@@ -66,9 +69,13 @@ export async function createApp(
   app.setErrorHandler(handleError);
   app.addHook('onClose', () => context.store.close());
 
-  await app.register(fastifyHelmet, SECURITY_HEADERS);
+  registerSecurityHeaders(app);
   await app.register(fastifyCookie);
-  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(fastifyCompress, {
+    encodings: ['br', 'gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    globalDecompression: false,
+  });
   await registerOpenApi(app);
   if (webDirectory !== undefined) await registerWebApp(app, webDirectory);
 

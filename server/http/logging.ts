@@ -1,4 +1,10 @@
-import type { FastifyBaseLogger, FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 export interface LogOptions {
   level: string;
@@ -18,6 +24,21 @@ export function createLoggerOptions(options: LogOptions): FastifyServerOptions['
       err: ({ name, message, code, stack = '' }) => ({ type: name, message, code, stack }),
     },
   };
+}
+
+/** Logs each request once, on completion, instead of Fastify's two lines. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }
 
 /** Logs the failure of an external service, whose message may quote `sensitiveValues`. */

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { TEST_LOGINS } from '../../dev/backend/testLogins';
-import { createTestBackend, PASSWORD } from '../../test/support/backend';
+import { createTestBackend, createVersion, PASSWORD } from '../../test/support/backend';
 import { MINUTE_MS } from '../durations';
 import { DEFAULT_RATE_LIMITS } from './rateLimits';
 
@@ -38,6 +38,13 @@ for (const name of Object.keys(DEFAULT_RATE_LIMITS)) {
     assert.equal((await user.send(...LIMITED_CALLS[name])).status, 429);
   });
 }
+
+test('pulls that return records count towards requestsPerUser', async () => {
+  const { guest } = await createTestBackend({ rateLimits: { requestsPerUser: ONCE_A_MINUTE } });
+  const ann = await guest.registerUser('ann');
+  await ann.pushRecords([createVersion('a')]);
+  assert.equal(await ann.getErrorCode('pullRecords'), 'rateLimited');
+});
 
 function createLimitedBackend(options = {}) {
   return createTestBackend({ rateLimits: { barcodesPerIp: ONCE_A_MINUTE }, ...options });

@@ -70,7 +70,9 @@ function registerRoute<Name extends EndpointName>(
       reply.header('cache-control', 'no-store');
       if (endpoint.access === 'guest') return;
       const session = await authenticateRequest(context, request);
-      await enforceRateLimit(context, 'requestsPerUser', session.user.id);
+      // A pull applies this limit itself, once it has records to read.
+      if (name !== 'pullRecords')
+        await enforceRateLimit(context, 'requestsPerUser', session.user.id);
       if (endpoint.access === 'data') enforceWebAccess(context, session);
       request.setDecorator('session', session);
     },

@@ -87,17 +87,21 @@ export interface RecordRow extends RecordHeader {
   json: string;
 }
 
-/** Every list is ordered by `stamp`, except for the result of `findHeaders`. */
 export interface RecordTable {
   /** `records` must be non-empty and have distinct keys. */
   upsert(userId: string, records: readonly RecordRow[]): Promise<void>;
   findHeaders(userId: string, keys: readonly string[]): Promise<RecordHeader[]>;
-  listSizesAfter(userId: string, stamp: number, limit: number): Promise<RecordSize[]>;
+  /** Returns as many rows after `afterStamp` as fit both limits, ordered by stamp. */
+  readPage(
+    userId: string,
+    bounds: { afterStamp: number; maxCount: number; maxBytes: number },
+  ): Promise<Pick<RecordRow, 'stamp' | 'json'>[]>;
   listSizesByDate(
     userId: string,
     filter: { tableName: string; range: DayRange; limit: number },
   ): Promise<RecordSize[]>;
   countAfter(userId: string, stamp: number): Promise<number>;
+  /** The result is ordered by stamp. */
   readJson(userId: string, stamps: readonly number[]): Promise<string[]>;
 }
 

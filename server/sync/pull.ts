@@ -1,9 +1,10 @@
 import type { EndpointReply } from '@/domain/api/endpoints';
 import { MAX_PULL_RECORD_BYTES, MAX_PULL_RECORD_COUNT } from '@/domain/api/limits';
 
+import type { ServerContext } from '../context';
+import { enforceRateLimit } from '../http/rateLimits';
 import type { RouteCall, RouteResult } from '../http/route';
-import type { RecordTable, UserRow } from '../store/store';
-import { takeWithinBytes } from './recordRows';
+import type { UserRow } from '../store/store';
 
 interface Page {
   serializedRecords: string[];
@@ -12,36 +13,37 @@ interface Page {
 }
 
 async function readPage(
-  records: RecordTable,
+  context: ServerContext,
   user: UserRow,
-  sinceStamp: number,
-  limit: number,
+  afterStamp: number,
+  maxCount: number,
 ): Promise<Page> {
   // Most pulls find nothing new. They end here without a query, whatever the size of the diary.
-  if (sinceStamp >= user.lastStamp) {
+  // They are also exempt from the rate limit: counting one would cost more than answering it.
+  if (afterStamp >= user.lastStamp) {
     return { serializedRecords: [], lastStamp: user.lastStamp, remainingCount: 0 };
   }
-  const sizes = await records.listSizesAfter(user.id, sinceStamp, limit);
-  const stamps = takeWithinBytes(sizes, MAX_PULL_RECORD_BYTES).map(({ stamp }) => stamp);
-  const lastStamp = stamps.at(-1) ?? sinceStamp;
-  const serializedRecords = await records.readJson(user.id, stamps);
+  await enforceRateLimit(context, 'requestsPerUser', user.id);
 
-  // A record that a push replaced between the two queries has moved to a later page.
-  const isLastPage = lastStamp >= user.lastStamp && serializedRecords.length === stamps.length;
+  const { records } = context.store;
+  const bounds = { afterStamp, maxCount, maxBytes: MAX_PULL_RECORD_BYTES };
+  const rows = await records.readPage(user.id, bounds);
+  const lastStamp = rows.at(-1)?.stamp ?? afterStamp;
+  const isLastPage = lastStamp >= user.lastStamp;
   const remainingCount = isLastPage ? 0 : await records.countAfter(user.id, lastStamp);
-  return { serializedRecords, lastStamp, remainingCount };
+  return { serializedRecords: rows.map(({ json }) => json), lastStamp, remainingCount };
 }
 
 export async function pullRecords(call: RouteCall<'pullRecords'>): RouteResult<'pullRecords'> {
-  const { store, getCurrentTime } = call.context;
+  const { context } = call;
   const { user } = call.session;
   const { since, limit = MAX_PULL_RECORD_COUNT } = call.input;
-  const page = await readPage(store.records, user, since ? Date.parse(since) : 0, limit);
+  const page = await readPage(context, user, since ? Date.parse(since) : 0, limit);
 
   const envelope: Omit<EndpointReply<'pullRecords'>, 'records'> = {
     userId: user.id,
     epoch: user.epoch,
-    serverTime: getCurrentTime().toISOString(),
+    serverTime: context.getCurrentTime().toISOString(),
     nextSince: new Date(page.lastStamp).toISOString(),
     remainingCount: page.remainingCount,
   };

@@ -65,8 +65,11 @@ export async function readVersions(
 }
 
 /** Returns the longest prefix of `sizes` whose total size is at most `maxBytes`. */
-export function takeWithinBytes(sizes: readonly RecordSize[], maxBytes: number): RecordSize[] {
-  const prefix: RecordSize[] = [];
+export function takeWithinBytes<Size extends RecordSize>(
+  sizes: readonly Size[],
+  maxBytes: number,
+): Size[] {
+  const prefix: Size[] = [];
   let totalBytes = 0;
   for (const size of sizes) {
     totalBytes += size.byteCount;

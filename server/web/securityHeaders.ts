@@ -1,6 +1,8 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+// Built once. The Fastify plugin for helmet would rebuild the policy for every request.
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -21,4 +23,10 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
       formAction: ["'none'"],
     },
   },
-};
+});
+
+export function registerSecurityHeaders(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+}

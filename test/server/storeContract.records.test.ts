@@ -51,13 +51,24 @@ describeEachStore((getStore) => {
     assert.deepEqual(await records.readJson(userId, [3, header.stamp]), ['new']);
   });
 
-  test('listSizesAfter excludes the given stamp', async () => {
-    assert.deepEqual(await records.listSizesAfter(userId, 2, 10), [{ stamp: 3, byteCount: 10 }]);
+  function readPage(bounds) {
+    return records.readPage(userId, { afterStamp: 0, maxCount: 10, maxBytes: 100, ...bounds });
+  }
+
+  test('readPage excludes the given stamp and orders by stamp', async () => {
+    assert.deepEqual(await readPage({ afterStamp: 1 }), [
+      { stamp: 2, json: 'c' },
+      { stamp: 3, json: 'a' },
+    ]);
   });
 
-  test('listSizesAfter returns the lowest stamps up to the limit', async () => {
-    await records.upsert(userId, [createRow('d', 4)]);
-    assert.deepEqual(listStamps(await records.listSizesAfter(userId, 0, 3)), [1, 2, 3]);
+  test('readPage stops at maxCount', async () => {
+    assert.deepEqual(listStamps(await readPage({ maxCount: 2 })), [1, 2]);
+  });
+
+  test('readPage stops before it exceeds maxBytes', async () => {
+    assert.deepEqual(listStamps(await readPage({ maxBytes: 19 })), [1]);
+    assert.deepEqual(listStamps(await readPage({ maxBytes: 20 })), [1, 2]);
   });
 
   test('countAfter excludes the given stamp', async () => {

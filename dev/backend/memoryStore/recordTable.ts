@@ -1,11 +1,8 @@
 import { isInRange } from '@/domain/days';
 
-import type { RecordRow, RecordSize, RecordTable } from '../../../server/store/store';
+import type { RecordRow, RecordTable } from '../../../server/store/store';
+import { takeWithinBytes } from '../../../server/sync/recordRows';
 import type { MemoryRows } from './rows';
-
-function selectSize({ stamp, byteCount }: RecordRow): RecordSize {
-  return { stamp, byteCount };
-}
 
 export function createRecordTable(rows: MemoryRows): RecordTable {
   function selectRecords(userId: string, isMatch: (record: RecordRow) => boolean): RecordRow[] {
@@ -24,15 +21,15 @@ export function createRecordTable(rows: MemoryRows): RecordTable {
       keys
         .flatMap((key) => rows.records.get(userId)?.get(key) ?? [])
         .map(({ key, updatedAt, stamp, byteCount }) => ({ key, updatedAt, stamp, byteCount })),
-    listSizesAfter: async (userId, stamp, limit) =>
-      selectRecords(userId, (record) => record.stamp > stamp)
-        .slice(0, limit)
-        .map(selectSize),
+    async readPage(userId, { afterStamp, maxCount, maxBytes }) {
+      const records = selectRecords(userId, ({ stamp }) => stamp > afterStamp).slice(0, maxCount);
+      return takeWithinBytes(records, maxBytes).map(({ stamp, json }) => ({ stamp, json }));
+    },
     listSizesByDate: async (userId, { tableName, range, limit }) =>
       selectRecords(userId, ({ date }) => date !== null && isInRange(date, range))
         .filter((record) => record.tableName === tableName)
         .slice(0, limit)
-        .map(selectSize),
+        .map(({ stamp, byteCount }) => ({ stamp, byteCount })),
     countAfter: async (userId, stamp) =>
       selectRecords(userId, (record) => record.stamp > stamp).length,
     async readJson(userId, stamps) {

@@ -1,13 +1,20 @@
+import { sql, type RawBuilder } from 'kysely';
 import { DatabaseError } from 'pg';
 
-import type { FriendshipTable, PurchaseTable, UserTable } from '../store';
-import { matchAny, type Database } from './database';
+import type { FriendshipTable, PurchaseTable, UserRow, UserTable } from '../store';
+import { selectRows, type Database } from './database';
 
 const UNIQUE_VIOLATION = '23505';
 
+export const USER_COLUMNS = sql`id, username, password_hash, email, sms, premium_until,
+  share_with_friends, time_zone, epoch, last_stamp, record_count, record_bytes`;
+
+/** `clauses` follows `WHERE`. */
+export function selectUsers(database: Database, clauses: RawBuilder<unknown>): Promise<UserRow[]> {
+  return selectRows(database, sql`SELECT ${USER_COLUMNS} FROM users WHERE ${clauses}`);
+}
+
 export function createUserTable(database: Database): UserTable {
-  const selectUsers = database.selectFrom('users').selectAll();
-  const updateUsers = database.updateTable('users');
   return {
     async insert(user) {
       const result = await database
@@ -17,14 +24,17 @@ export function createUserTable(database: Database): UserTable {
         .executeTakeFirst();
       return result.numInsertedOrUpdatedRows === 1n;
     },
-    findByIds: (ids) => selectUsers.where('id', '=', matchAny(ids)).execute(),
-    findBy: (column, value) => selectUsers.where(column, '=', value).executeTakeFirst(),
+    findByIds: (ids) => selectUsers(database, sql`id = any(${ids})`),
+    async findBy(column, value) {
+      const [user] = await selectUsers(database, sql`${sql.ref(column)} = ${value}`);
+      return user;
+    },
     async update(id, changes) {
-      await updateUsers.set(changes).where('id', '=', id).execute();
+      await database.updateTable('users').set(changes).where('id', '=', id).execute();
     },
     async setAddress(id, channel, address) {
       try {
-        await updateUsers.set(channel, address).where('id', '=', id).execute();
+        await database.updateTable('users').set(channel, address).where('id', '=', id).execute();
         return true;
       } catch (error) {
         if (error instanceof DatabaseError && error.code === UNIQUE_VIOLATION) return false;
@@ -32,7 +42,7 @@ export function createUserTable(database: Database): UserTable {
       }
     },
     async setEpochForAll(epoch) {
-      await updateUsers.set({ epoch }).execute();
+      await database.updateTable('users').set({ epoch }).execute();
     },
   };
 }
@@ -49,7 +59,7 @@ export function createFriendshipTable(database: Database): FriendshipTable {
     listByUser: (userId) =>
       database
         .selectFrom('friendships')
-        .selectAll()
+        .select(['id', 'inviterId', 'inviteeId', 'isAccepted'])
         .where((where) => where.or({ inviterId: userId, inviteeId: userId }))
         .execute(),
     async markAccepted(id) {

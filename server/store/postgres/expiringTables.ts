@@ -1,27 +1,40 @@
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 
-import type { CodeTable, CounterTable, SessionTable } from '../store';
-import type { Database } from './database';
+import type { CodeTable, CounterRow, CounterTable, Session, SessionTable, UserRow } from '../store';
+import { USER_COLUMNS } from './accountTables';
+import { selectRows, type Database } from './database';
 
 export const EXPIRING_TABLES = ['sessions', 'codes', 'counters'] as const;
 
+async function findSessions(
+  database: Database,
+  tokenHashes: readonly string[],
+): Promise<(Session | undefined)[]> {
+  const rows = await selectRows<UserRow & Omit<Session, 'user'>>(
+    database,
+    sql`SELECT token_hash, is_browser, expires_at, ${USER_COLUMNS}
+      FROM sessions JOIN users ON users.id = sessions.user_id
+      WHERE token_hash = any(${tokenHashes})`,
+  );
+  const sessions = new Map<string, Session>();
+  for (const { tokenHash, isBrowser, expiresAt, ...user } of rows) {
+    sessions.set(tokenHash, { tokenHash, isBrowser, expiresAt, user });
+  }
+  return tokenHashes.map((tokenHash) => sessions.get(tokenHash));
+}
+
 export function createSessionTable(database: Database): SessionTable {
+  // Requests that arrive in one event loop iteration share a query. Nothing is cached.
+  const sessionLoader = new DataLoader(
+    (tokenHashes: readonly string[]) => findSessions(database, tokenHashes),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
   return {
     async insert(session) {
       await database.insertInto('sessions').values(session).execute();
     },
-    async findWithUser(tokenHash) {
-      const row = await database
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .selectAll('users')
-        .select(['isBrowser', 'expiresAt'])
-        .where('tokenHash', '=', tokenHash)
-        .executeTakeFirst();
-      if (!row) return undefined;
-      const { isBrowser, expiresAt, ...user } = row;
-      return { tokenHash, isBrowser, expiresAt, user };
-    },
+    findWithUser: (tokenHash) => sessionLoader.load(tokenHash),
     async setExpiry(tokenHash, expiresAt) {
       await database
         .updateTable('sessions')
@@ -56,7 +69,7 @@ export function createCodeTable(database: Database): CodeTable {
         .updateTable('codes')
         .set('attemptCount', (build) => build('attemptCount', '+', 1))
         .where('key', '=', key)
-        .returningAll()
+        .returning(['key', 'userId', 'codeHash', 'attemptCount', 'expiresAt'])
         .executeTakeFirst(),
     async deleteMatching(key, codeHash) {
       const result = await database
@@ -70,19 +83,18 @@ export function createCodeTable(database: Database): CodeTable {
 
 export function createCounterTable(database: Database): CounterTable {
   return {
-    increment(key, now, expiresAt) {
-      const isActive = sql`counters.expires_at > ${now}`;
-      return database
-        .insertInto('counters')
-        .values({ key, count: 1, expiresAt })
-        .onConflict((conflict) =>
-          conflict.column('key').doUpdateSet({
-            count: sql`CASE WHEN ${isActive} THEN counters.count + 1 ELSE 1 END`,
-            expiresAt: sql`CASE WHEN ${isActive} THEN counters.expires_at ELSE excluded.expires_at END`,
-          }),
-        )
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    async increment(key, now, expiresAt) {
+      const [counter] = await selectRows<CounterRow>(
+        database,
+        sql`INSERT INTO counters AS stored (key, count, expires_at) VALUES (${key}, 1, ${expiresAt})
+          ON CONFLICT (key) DO UPDATE SET
+            count = CASE WHEN stored.expires_at > ${now} THEN stored.count + 1 ELSE 1 END,
+            expires_at = CASE WHEN stored.expires_at > ${now}
+              THEN stored.expires_at ELSE excluded.expires_at END
+          RETURNING key, count, expires_at`,
+      );
+      if (!counter) throw new Error('The upsert into counters returned no row');
+      return counter;
     },
   };
 }

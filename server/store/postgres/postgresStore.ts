@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
 
 import type { Store, Tables } from '../store';
-import { createFriendshipTable, createPurchaseTable, createUserTable } from './accountTables';
+import {
+  createFriendshipTable,
+  createPurchaseTable,
+  createUserTable,
+  selectUsers,
+} from './accountTables';
 import { connectDatabase, type Database } from './database';
 import {
   createCodeTable,
@@ -41,12 +46,7 @@ export async function openPostgresStore(databaseUrl: string): Promise<Store> {
     withUserLock: (userId, action) =>
       database.transaction().execute(async (transaction) => {
         // FOR UPDATE would block foreign key checks, so two users inviting each other would deadlock.
-        const user = await transaction
-          .selectFrom('users')
-          .selectAll()
-          .where('id', '=', userId)
-          .forNoKeyUpdate()
-          .executeTakeFirst();
+        const [user] = await selectUsers(transaction, sql`id = ${userId} FOR NO KEY UPDATE`);
         return action(createTables(transaction), user);
       }),
     async deleteUser(userId) {

@@ -6,19 +6,22 @@ import type { Database } from './database';
 export function createProductTable(database: Database): ProductTable {
   return {
     async upsert(products) {
-      await database
-        .insertInto('products')
-        .values(products)
-        .onConflict((conflict) =>
-          conflict
-            .column('barcode')
-            .doUpdateSet({ json: sql`excluded.json` })
-            // A reload leaves most products unchanged; rewriting them would bloat the table.
-            .whereRef('products.json', '<>', 'excluded.json'),
+      // A reload leaves most products unchanged; rewriting them would bloat the table.
+      await sql`
+        INSERT INTO products (barcode, json)
+        SELECT * FROM unnest(
+          ${products.map(({ barcode }) => barcode)}::text[],
+          ${products.map(({ json }) => json)}::text[]
         )
-        .execute();
+        ON CONFLICT (barcode) DO UPDATE SET json = excluded.json
+        WHERE products.json <> excluded.json
+      `.execute(database);
     },
     find: (barcode) =>
-      database.selectFrom('products').selectAll().where('barcode', '=', barcode).executeTakeFirst(),
+      database
+        .selectFrom('products')
+        .select(['barcode', 'json'])
+        .where('barcode', '=', barcode)
+        .executeTakeFirst(),
   };
 }
