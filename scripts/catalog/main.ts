@@ -4,23 +4,13 @@ import { parseArgs } from 'node:util';
 import { runCommand } from '../runCommand';
 import { buildCatalog } from './buildCatalog';
 import { CATALOG_DIRECTORY, getCatalogPath, MIN_RELEASE_FOOD_COUNT } from './catalogDirectory';
-import { downloadSources } from './downloadSources';
-import { findSourceFiles, SOURCES, type SourceFile } from './sources';
+import { resolveSourceFiles } from './resolveSourceFiles';
+import { SOURCES } from './sources';
 
 const USAGE = `Usage: npm run catalog -- [--from DIRECTORY] [--out DIRECTORY]
 
   --from  Build from the source files in DIRECTORY instead of downloading them
   --out   Write catalog.db and manifest.json to DIRECTORY (default: assets/catalog)`;
-
-async function findLocalFiles(directory: string): Promise<SourceFile[]> {
-  const files = await findSourceFiles(directory);
-  for (const source of SOURCES) {
-    const isMissing = !files.some((file) => file.source === source);
-    if (isMissing) console.log(`Missing from ${directory}: ${source.name} (${source.fileName})`);
-  }
-  if (files.length === 0) throw new Error(`${directory} contains no source file`);
-  return files;
-}
 
 runCommand(async () => {
   const { values } = parseArgs({
@@ -35,9 +25,7 @@ runCommand(async () => {
     return;
   }
 
-  const files = await (values.from === undefined
-    ? downloadSources(SOURCES)
-    : findLocalFiles(values.from));
+  const files = await resolveSourceFiles(SOURCES, values.from);
   console.log(`Building from sr28, ${files.map(({ source }) => source.name).join(', ')}…`);
   const { info, summary } = await buildCatalog({
     files,
