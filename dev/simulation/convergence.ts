@@ -81,9 +81,8 @@ class Simulation {
     const { records, users } = this.server.store;
     const user = await users.findBy('username', USERNAME);
     assert(user);
-    const sizes = await records.listSizesAfter(user.id, 0, user.recordCount);
-    const stamps = sizes.map(({ stamp }) => stamp);
-    return (await records.readJson(user.id, stamps)).map((json) => JSON.parse(json));
+    const bounds = { afterStamp: 0, maxCount: Infinity, maxBytes: Infinity };
+    return (await records.readPage(user.id, bounds)).map(({ json }) => JSON.parse(json));
   }
 
   private async editRecord(device: SimulatedDevice, edit: Edit): Promise<void> {
