@@ -4,7 +4,7 @@ import {
   type NutrientSet,
   type NutrientUnit,
 } from '@/domain/nutrients';
-import { KILOJOULES_PER_KCAL } from '@/domain/units';
+import { KILOJOULES_PER_KCAL, SODIUM_MG_PER_SALT_G } from '@/domain/units';
 
 import type { GetField } from '../files/csvTable';
 import { parseAmount } from '../files/parseAmount';
@@ -55,11 +55,10 @@ export const UNITS_PER_SOURCE_UNIT: Record<NutrientUnit, number> = {
   mg: 1e3,
   mcg: 1e6,
 };
-const SALT_PER_SODIUM = 2.5;
 
 const SUBSTITUTES: Partial<Record<NutrientKey, [column: string, divisor: number]>> = {
   kcal: ['energy_100g', KILOJOULES_PER_KCAL],
-  sodiumMg: ['salt_100g', SALT_PER_SODIUM],
+  sodiumMg: ['salt_100g', UNITS_PER_SOURCE_UNIT.mg / SODIUM_MG_PER_SALT_G],
   carbG: ['carbohydrates-total_100g', 1],
 };
 

@@ -1,13 +1,10 @@
 import type { Food } from '../food/food';
 import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '../nutrients';
-import { KILOJOULES_PER_KCAL } from '../units';
+import { KILOJOULES_PER_KCAL, SODIUM_MG_PER_SALT_G } from '../units';
 
 /** A `us` label gives its figures per serving; a UK or `eu` label per 100 g or 100 ml. */
 export const LABEL_FORMATS = ['us', 'eu'] as const;
 export type LabelFormat = (typeof LABEL_FORMATS)[number];
-
-/** Regulation (EU) 1169/2011 defines salt as sodium × 2.5. */
-const SODIUM_MG_PER_SALT_G = 400;
 
 /** The figures that UK and EU labels print in place of a nutrient: nutrient = figure × factor. */
 export const EQUIVALENT_FIGURES = {
