@@ -5,7 +5,7 @@ import type { EntryContent } from './logEntry';
 
 /** A sum of one nutrient. With `unknownCount > 0`, `amount` is a lower bound. */
 export interface NutrientTotal {
-  /** null when no entry gives the nutrient. */
+  /** null when no entry gives the nutrient or a lower bound for it. */
   amount: number | null;
   knownCount: number;
   /** Foods that lack the nutrient. Quick entries are not foods and are not counted. */
@@ -34,10 +34,12 @@ export function sumNutrient(entries: readonly EntryContent[], key: NutrientKey):
       sum += amount;
       knownCount += 1;
     } else if (entry.kind === 'food') {
+      const lowerBound = entry.food.nutrientLowerBounds?.[key] ?? 0;
+      sum += lowerBound * getNutrientFactor(entry.food.basis, entry.amount);
       unknownCount += 1;
     }
   }
-  return { amount: knownCount > 0 ? sum : null, knownCount, unknownCount };
+  return { amount: knownCount > 0 || sum > 0 ? sum : null, knownCount, unknownCount };
 }
 
 function getEntryNutrient(entry: EntryContent, key: NutrientKey): number | undefined {

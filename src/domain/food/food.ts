@@ -26,6 +26,8 @@ export const foodDataSchema = z.object({
   /** The amount that `nutrients` describes. `serving` is for foods of unknown weight and volume. */
   basis: z.enum(['100g', '100ml', 'serving']),
   nutrients: nutrientSetSchema,
+  /** For nutrients absent from `nutrients`: a recipe's sum over the ingredients that give them. */
+  nutrientLowerBounds: nutrientSetSchema.optional(),
   /** Household portions, the usual one first. */
   portions: z.array(portionSchema),
 });

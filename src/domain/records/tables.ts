@@ -12,6 +12,8 @@ import { healthTargetSchema } from '../health/targets';
 import { vitalMeasurementSchema, vitalReadingSchema } from '../health/vitals';
 import { weightEntrySchema } from '../health/weightEntry';
 import { profileFieldSchema } from '../profile';
+import { lineCorrectionSchema } from '../recipes/foodLine';
+import { recipeSchema } from '../recipes/recipe';
 import type { Identified } from './identified';
 
 /** Everything that a user creates. A table listed here is stored, synced and backed up. */
@@ -23,10 +25,12 @@ export const TABLE_SCHEMAS = {
   foods: ownFoodSchema,
   goals: goalSchema,
   healthTargets: healthTargetSchema,
+  lineCorrections: lineCorrectionSchema,
   lipidResults: lipidResultSchema,
   logEntries: logEntrySchema,
   medicines: medicineSchema,
   profileFields: profileFieldSchema,
+  recipes: recipeSchema,
   vitalReadings: vitalReadingSchema,
   vitalTargets: vitalMeasurementSchema,
   weightEntries: weightEntrySchema,
