@@ -72,7 +72,7 @@ export const COMPENDIUM: readonly CompendiumGroup[] = [
     ],
   },
   {
-    keywords: 'run jog',
+    keywords: 'run',
     activities: [
       ['12020', 7.5, 'Jogging'],
       ['12150', 8, 'Running'],

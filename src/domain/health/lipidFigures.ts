@@ -17,7 +17,7 @@ function calculateNonHdl({ totalMgDl, hdlMgDl }: MeasuredLipids): number | null 
 }
 
 /** Sampson-NIH equation 2. Returns null outside its range, or if the result is not positive. */
-export function calculateSampsonLdl(lipids: MeasuredLipids): number | null {
+function calculateSampsonLdl(lipids: MeasuredLipids): number | null {
   const { totalMgDl: total, hdlMgDl: hdl, trigMgDl: trig } = lipids;
   const nonHdl = calculateNonHdl(lipids);
   if (total === null || hdl === null || nonHdl === null) return null;

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { FormChoiceField, FormDateField, FormTextField } from '@/components/fields/FormFields';
 import { FormActions } from '@/components/FormActions';
@@ -50,7 +50,8 @@ function LipidPanelForm({ panel }: { panel: LipidResult | null }): ReactNode {
 
   async function submitPanel(): Promise<void> {
     setIsAskingUnit(mismatchedKey !== undefined);
-    if (!mismatchedKey) await savePanel();
+    if (mismatchedKey) Keyboard.dismiss();
+    else await savePanel();
   }
 
   function changeUnit(newUnit: LipidUnit): void {
@@ -58,24 +59,23 @@ function LipidPanelForm({ panel }: { panel: LipidResult | null }): ReactNode {
     clearErrors();
   }
 
-  const footer =
-    isAskingUnit && mismatchedKey ? (
-      <UnitQuestion
-        lipidKey={mismatchedKey}
-        text={texts[mismatchedKey]}
-        unit={unit}
-        onChangeUnit={changeUnit}
-        onSave={savePanel}
-      />
-    ) : (
-      <FormActions
-        onSave={submitPanel}
-        onDelete={
-          panel &&
-          (() => deleteAndClose(t('health.panel.deleted', { date: formatDay(panel.date) })))
-        }
-      />
-    );
+  const deletePanel =
+    panel && (() => deleteAndClose(t('health.panel.deleted', { date: formatDay(panel.date) })));
+
+  const footer = (
+    <>
+      {isAskingUnit && mismatchedKey && (
+        <UnitQuestion
+          lipidKey={mismatchedKey}
+          text={texts[mismatchedKey]}
+          unit={unit}
+          onChangeUnit={changeUnit}
+          onSave={savePanel}
+        />
+      )}
+      <FormActions onSave={submitPanel} onDelete={deletePanel} />
+    </>
+  );
 
   return (
     <Screen

@@ -17,7 +17,7 @@ interface UnitQuestionProps {
   onSave: PressHandler;
 }
 
-/** Replaces the Save button while a typed value looks like the other unit. */
+/** Shown above the Save button when a submitted value looks like the other unit. */
 export function UnitQuestion({
   lipidKey,
   text,
@@ -35,21 +35,19 @@ export function UnitQuestion({
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
-    <View role="alert" className="gap-2">
-      <Notice icon="help-circle-outline" message={message} />
-      <View className="flex-row flex-wrap gap-2">
+    <View role="alert">
+      <Notice icon="help-circle-outline" message={message}>
         <Button
-          variant="secondary"
-          className="grow"
+          variant="text"
           label={t('health.panel.saveAs', { unit: getHealthUnitName(unit) })}
           onPress={onSave}
         />
         <Button
-          className="grow"
+          variant="secondary"
           label={t('health.panel.useUnit', { unit: getHealthUnitName(otherUnit) })}
           onPress={() => onChangeUnit(otherUnit)}
         />
-      </View>
+      </Notice>
     </View>
   );
 }
