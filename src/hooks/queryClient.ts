@@ -25,10 +25,12 @@ export function createQueryClient(database: UserDatabase): QueryClient {
   return queryClient;
 }
 
-/** The `retry` option for a background server call. */
-export function shouldRetryRequest(failureCount: number, error: Error): boolean {
-  return failureCount < MAX_RETRY_COUNT && isTransientError(error);
-}
+/** Options for server calls that nobody waits for. Their state must not outlast a sign-out. */
+export const BACKGROUND_QUERY_OPTIONS = {
+  gcTime: 0,
+  retry: (failureCount: number, error: Error): boolean =>
+    failureCount < MAX_RETRY_COUNT && isTransientError(error),
+};
 
 /** Options for queries of the device's own data, which neither expires nor needs a network. */
 export const LOCAL_QUERY_OPTIONS = {

@@ -6,7 +6,7 @@ import type { CodeChannel } from '@/domain/api/credentials';
 import { i18n } from '@/locales/i18n';
 import { refreshAccount } from '@/workflows/account/entitlement';
 
-import { shouldRetryRequest } from './queryClient';
+import { BACKGROUND_QUERY_OPTIONS } from './queryClient';
 import { useObservable } from './useObservable';
 import { useServices } from './useServices';
 import { showToast } from './useToast';
@@ -39,7 +39,7 @@ export function useCodeChannels(): CodeChannel[] | undefined {
     queryKey: ['signInMethods'],
     queryFn: () => api.sendRequest('getSignInMethods'),
     staleTime: REFRESH_INTERVAL_MS,
-    retry: shouldRetryRequest,
+    ...BACKGROUND_QUERY_OPTIONS,
   }).data?.codeChannels;
 }
 
@@ -52,7 +52,7 @@ export function useAccountRefresh(): void {
     queryFn: () => refreshAccount(session, billing).then(() => null),
     enabled: account !== null,
     refetchInterval: REFRESH_INTERVAL_MS,
-    retry: shouldRetryRequest,
+    ...BACKGROUND_QUERY_OPTIONS,
   });
 
   const hasExpired = useHasSessionExpired();

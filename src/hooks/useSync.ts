@@ -13,7 +13,7 @@ import {
 } from '@/db/syncQueue';
 import type { SyncProgress } from '@/workflows/sync/syncContext';
 
-import { shouldRetryRequest } from './queryClient';
+import { BACKGROUND_QUERY_OPTIONS } from './queryClient';
 import { useAccount } from './useAccount';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useObservable } from './useObservable';
@@ -37,7 +37,7 @@ function useSyncQuery({ isScheduler }: { isScheduler: boolean }): UseQueryResult
     initialDataUpdatedAt: 0,
     enabled: isScheduler && account !== null && (isPremium || !isWebAccess),
     refetchInterval: POLL_INTERVAL_MS,
-    retry: shouldRetryRequest,
+    ...BACKGROUND_QUERY_OPTIONS,
   });
 }
 

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -35,6 +35,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { hasRail } = useLayout();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { key } = useRoute();
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === key);
 
   const column = {
     width: '100%',
@@ -48,7 +50,7 @@ export function Screen({
     paddingLeft: isTab && hasRail ? 0 : insets.left,
     paddingBottom: isTab && !hasRail ? 0 : insets.bottom,
   };
-  const backButton = !isTab && navigation.canGoBack() && (
+  const backButton = !isTab && !isFirstRoute && (
     <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
   );
 
