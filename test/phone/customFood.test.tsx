@@ -42,6 +42,16 @@ test('an impossible figure is named at its field and not saved', async () => {
   expect(await listRecords(database, 'foods')).toEqual([PIE]);
 });
 
+test('a food keeps its figures when it is saved under the other label format', async () => {
+  const { database } = await renderPieForm();
+  await typeText('Weight or volume (g)', '50');
+  await pressControl('US', 'radio');
+  expect(screen.getByLabelText('Cholesterol (mg)')).toHaveDisplayValue('50');
+  await pressControl('Save');
+  await screen.findByText('Saved Pie');
+  expect((await findRecord(database, 'foods', 'pie')).nutrients).toEqual({ cholesterolMg: 100 });
+});
+
 test('editing a food leaves its logged entry unchanged', async () => {
   const { database } = await renderPieForm();
   await typeText('Cholesterol (mg)', '50');

@@ -38,9 +38,7 @@ export function FoodRow({ food, amount, onPress, trailing }: FoodRowProps): Reac
         onPress={onPress}
         className="flex-1 gap-0.5 py-2.5 web:-outline-offset-2"
       >
-        <Text variant="item" numberOfLines={3}>
-          {food.name}
-        </Text>
+        <Text variant="item">{food.name}</Text>
         <Text color="textMuted" numberOfLines={2}>
           {details}
         </Text>

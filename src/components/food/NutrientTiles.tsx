@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { NutrientKey, NutrientSet } from '@/domain/nutrients';
+import { NUTRIENTS, type NutrientKey, type NutrientSet } from '@/domain/nutrients';
 import { useLayout } from '@/hooks/useLayout';
-import { formatNutrient, getNutrientName } from '@/locales/formatNutrient';
+import { formatNutrientValue, getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';
 
 import { Text } from '../Text';
@@ -17,10 +17,16 @@ function NutrientTile(props: { nutrientKey: NutrientKey; amount?: number }): Rea
       accessible
       role="group"
       aria-label={describeNutrient(nutrientKey, amount)}
-      className={`items-center gap-0.5 rounded-row bg-field px-1 py-2.5 ${isCompact ? 'w-full' : 'flex-1'}`}
+      className={`items-center gap-0.5 rounded-row bg-field py-2.5 ${isCompact ? 'w-full flex-row-reverse flex-wrap justify-between px-3' : 'flex-1 px-1'}`}
     >
       <Text variant="figure" className="text-center">
-        {formatNutrient(nutrientKey, amount)}
+        {formatNutrientValue(nutrientKey, amount)}
+        {amount !== undefined && (
+          <Text variant="strong" color="textSecondary">
+            {' '}
+            {NUTRIENTS[nutrientKey].unit}
+          </Text>
+        )}
       </Text>
       <Text variant="label" color={getNutrientColor(nutrientKey)} className="text-center">
         {getNutrientName(nutrientKey)}

@@ -24,6 +24,7 @@ export const customFood = {
   correctionHint: 'This saves your own copy, which its barcode will open from now on.',
   otherNutrients: 'Other nutrients',
   figures: { energyKj: 'Energy', saltG: 'Salt' },
+  notSaved: 'Not saved yet. Check the marked fields.',
   saved: 'Saved {{name}}',
   deleted: 'Deleted {{name}}',
   issues: {

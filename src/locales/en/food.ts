@@ -37,8 +37,8 @@ export const food = {
     otherUnitsLabel: 'Show {{count}} more portions',
   },
   rowFigures: {
-    cholesterolMg: '{{amount}} chol',
-    satFatG: '{{amount}} sat fat',
+    cholesterolMg: '{{amount}} chol.',
+    satFatG: '{{amount}} sat. fat',
     kcal: '{{amount}} kcal',
   },
   unknownNutrient: 'unknown',

@@ -4,7 +4,7 @@ export const scan = {
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
   digits: 'Or type the barcode',
-  digitsPlaceholder: 'The digits under the bars',
+  digitsPlaceholder: '8, 12 or 13 digits',
   lookUp: 'Look up',
   lookingUp: 'Looking it up…',
   barcode: 'Barcode {{digits}}',

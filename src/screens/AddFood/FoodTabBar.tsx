@@ -12,7 +12,7 @@ export type FoodTab = (typeof FOOD_TABS)[number];
 export function FoodTabBar(props: { value: FoodTab; onChange(tab: FoodTab): void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="tablist" className="-mb-px mt-1 flex-row flex-wrap border-b border-hairline px-2">
+    <View role="tablist" className="-mb-px mt-1 flex-row flex-wrap border-b border-hairline px-1">
       {FOOD_TABS.map((tab) => {
         const isSelected = tab === props.value;
         return (
@@ -21,7 +21,7 @@ export function FoodTabBar(props: { value: FoodTab; onChange(tab: FoodTab): void
             role="tab"
             aria-selected={isSelected}
             onPress={() => props.onChange(tab)}
-            className={`min-h-12 grow items-center justify-center border-b-2 px-1 ${isSelected ? 'border-action' : 'border-transparent'}`}
+            className={`min-h-12 grow items-center justify-center border-b-2 px-0.5 ${isSelected ? 'border-action' : 'border-transparent'}`}
           >
             <Text variant="strong" color={isSelected ? 'text' : 'textMuted'}>
               {t(`addFood.tabs.${tab}`)}

@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/fields/FormFields';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { FormActions } from '@/components/FormActions';
 import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
 import type { Meal } from '@/domain/diary/meals';
 import type { Food } from '@/domain/food/food';
 import { LABEL_FORMATS, listMissingFigures, type LabelFormat } from '@/domain/label/figures';
@@ -40,6 +41,7 @@ export function CustomFoodForm({
   const { control, setFocus } = form;
   const format = useWatch({ control, name: 'format' });
 
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
   const missingKeys = original ? listMissingFigures(original) : [];
   const newFoodTitle = t(original ? 'customFood.addFromLabel' : 'customFood.create');
 
@@ -64,7 +66,12 @@ export function CustomFoodForm({
     <Screen
       title={isEditing ? t('customFood.edit') : newFoodTitle}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<FormActions onSave={submitFood} onDelete={deleteFood} />}
+      footer={
+        <>
+          {hasErrors && <Notice isError message={t('customFood.notSaved')} />}
+          <FormActions onSave={submitFood} onDelete={deleteFood} />
+        </>
+      }
     >
       {missingKeys.length > 0 && (
         <MissingFiguresCard

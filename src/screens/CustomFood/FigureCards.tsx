@@ -71,7 +71,7 @@ function FigureFields({
           numeric="decimal"
           autoFocus={autoFocus && index === 0}
           {...getEnterKeyProps(figureKeys[index + 1])}
-          className={`px-1 ${isCompact ? 'w-full' : 'w-1/2'}`}
+          className={`px-1 ${isCompact ? 'w-full' : 'w-1/2 min-w-[150px] grow'}`}
         />
       ))}
     </View>

@@ -10,6 +10,7 @@ import { NutrientList } from '@/components/food/NutrientList';
 import { NutrientTiles } from '@/components/food/NutrientTiles';
 import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import type { Meal } from '@/domain/diary/meals';
 import { calculateNutrients, listAmountUnits, type Amount } from '@/domain/food/amounts';
 import { isRestrictedBarcode } from '@/domain/food/barcodes';
@@ -26,6 +27,9 @@ import { useRecordFoodView } from '@/hooks/useRecentFoods';
 import { DayPreview } from './DayPreview';
 import { FoodDetailActions } from './FoodDetailActions';
 import { MissingFiguresNotice } from './MissingFiguresNotice';
+
+/** The title may cut off a longer name, whose ending often says whether the food is cooked. */
+const MAX_TITLE_LENGTH = 55;
 
 type FoodDetailParams = { foodId: string; meal?: Meal; origin?: 'scan' };
 
@@ -63,6 +67,7 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
       actions={<FoodDetailActions food={food} />}
       footer={<Button label={t('food.addToLog')} onPress={logFood} />}
     >
+      {food.name.length > MAX_TITLE_LENGTH && <Text color="textSecondary">{food.name}</Text>}
       {isUncertainMatch && <Notice message={t('foodDetail.restrictedBarcode')} />}
       <NutrientTiles nutrients={calculateNutrients(entry)} />
       <MissingFiguresNotice food={food} meal={meal} />
