@@ -3,9 +3,6 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { Day } from '@/domain/days';
-import type { DayProgress } from '@/domain/diary/dayProgress';
 import type { NutrientTotal } from '@/domain/diary/totals';
 import { useLayout } from '@/hooks/useLayout';
 import { formatDay } from '@/locales/formatDay';
@@ -13,40 +10,21 @@ import { formatNutrientValue } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 import { getTint, usePalette } from '@/theme/theme';
 
-import { describeDayProgress, STATUS_STYLES } from './dayStatus';
-
-export interface DayButtonProps {
-  progress: DayProgress;
-  isSelected: boolean;
-  isToday: boolean;
-  isDisabled: boolean;
-  onSelect(day: Day): void;
-}
+import { DayButton, type DayProps } from './DayButton';
+import { STATUS_STYLES } from './dayStatus';
 
 function formatCellTotal(total: NutrientTotal): string {
   const amount = formatNutrientValue('cholesterolMg', total.amount);
   return total.unknownCount > 0 ? i18n.t('diary.calendar.lowerBound', { amount }) : amount;
 }
 
-export const CalendarDay = memo(function CalendarDay({
-  progress,
-  isSelected,
-  isToday,
-  isDisabled,
-  onSelect,
-}: DayButtonProps): ReactNode {
+export const CalendarDay = memo(function CalendarDay(props: DayProps): ReactNode {
+  const { progress, isSelected, isToday } = props;
   const { isCompact } = useLayout();
   const palette = usePalette();
   const { color, icon } = STATUS_STYLES[progress.status];
   return (
-    <Touchable
-      aria-label={describeDayProgress(progress)}
-      aria-current={isSelected ? 'date' : undefined}
-      accessibilityState={{ selected: isSelected }}
-      disabled={isDisabled}
-      onPress={() => onSelect(progress.day)}
-      className="w-[14.28%] p-0.5"
-    >
+    <DayButton {...props} className="w-[14.28%] p-0.5">
       <View
         className={`min-h-14 grow items-center rounded-field border-2 py-0.5 ${isSelected ? 'border-action' : 'border-transparent'}`}
         style={{ backgroundColor: icon ? getTint(palette[color]) : 'transparent' }}
@@ -61,6 +39,6 @@ export const CalendarDay = memo(function CalendarDay({
           </Text>
         )}
       </View>
-    </Touchable>
+    </DayButton>
   );
 });

@@ -5,15 +5,14 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { getLoggableRange, isInRange, type Day } from '@/domain/days';
 import type { DayProgress } from '@/domain/diary/dayProgress';
 import { selectDay, useToday } from '@/hooks/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { getTint, usePalette } from '@/theme/theme';
 
-import type { DayButtonProps } from '../Calendar/CalendarDay';
-import { describeDayProgress, STATUS_STYLES } from '../Calendar/dayStatus';
+import { DayButton, type DayProps } from '../Calendar/DayButton';
+import { STATUS_STYLES } from '../Calendar/dayStatus';
 import { WeekdayLabel } from '../Calendar/WeekdayLabel';
 
 const RING_SIZE = 36;
@@ -56,25 +55,16 @@ function DayRing({ progress: { day, status, fill } }: { progress: DayProgress })
   );
 }
 
-const WeekDay = memo(function WeekDay({
-  progress,
-  isSelected,
-  isToday,
-  isDisabled,
-  onSelect,
-}: DayButtonProps): ReactNode {
+const WeekDay = memo(function WeekDay(props: DayProps): ReactNode {
+  const { progress, isSelected, isToday } = props;
   return (
-    <Touchable
-      aria-label={describeDayProgress(progress)}
-      aria-current={isSelected ? 'date' : undefined}
-      accessibilityState={{ selected: isSelected }}
-      disabled={isDisabled}
-      onPress={() => onSelect(progress.day)}
+    <DayButton
+      {...props}
       className={`max-w-16 flex-1 items-center gap-1 rounded-row py-1.5 ${isSelected ? 'bg-raised' : 'bg-page'}`}
     >
       <WeekdayLabel day={progress.day} isEmphasized={isToday} />
       <DayRing progress={progress} />
-    </Touchable>
+    </DayButton>
   );
 });
 

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { Touchable } from '@/components/Touchable';
+import type { Day } from '@/domain/days';
+import type { DayProgress } from '@/domain/diary/dayProgress';
+
+import { describeDayProgress } from './dayStatus';
+
+/** The props of a day in Calendar or in Day Log's week. */
+export interface DayProps {
+  progress: DayProgress;
+  isSelected: boolean;
+  isToday: boolean;
+  isDisabled: boolean;
+  onSelect(day: Day): void;
+}
+
+interface DayButtonProps extends DayProps {
+  className: string;
+  children: ReactNode;
+}
+
+export function DayButton({
+  progress,
+  isSelected,
+  isDisabled,
+  onSelect,
+  className,
+  children,
+}: DayButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={describeDayProgress(progress)}
+      aria-current={isSelected ? 'date' : undefined}
+      accessibilityState={{ selected: isSelected }}
+      disabled={isDisabled}
+      onPress={() => onSelect(progress.day)}
+      className={className}
+    >
+      {children}
+    </Touchable>
+  );
+}
