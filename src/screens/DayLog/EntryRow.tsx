@@ -8,14 +8,20 @@ import { IconDisc } from '@/components/Icon';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { calculateEntryNutrients, type FoodEntry, type LogEntry } from '@/domain/diary/logEntry';
+import type { FoodEntry, LogEntry } from '@/domain/diary/logEntry';
+import { sumNutrient } from '@/domain/diary/totals';
+import type { NutrientKey } from '@/domain/nutrients';
 import { useLayout } from '@/hooks/useLayout';
 import { useDeleteLogEntry } from '@/hooks/useLogEntries';
 import { formatFoodAmount, getEntryName } from '@/locales/formatAmount';
-import { formatNutrient } from '@/locales/formatNutrient';
+import { formatNutrientTotal } from '@/locales/formatNutrient';
 
 function formatPortionAndBrand(entry: FoodEntry): string {
   return [formatFoodAmount(entry), entry.food.brand].filter(Boolean).join(' · ');
+}
+
+function formatEntryNutrient(entry: LogEntry, key: NutrientKey): string {
+  return formatNutrientTotal(key, sumNutrient([entry], key));
 }
 
 export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
@@ -23,13 +29,12 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   const deleteLogEntry = useDeleteLogEntry();
-  const { cholesterolMg, satFatG } = calculateEntryNutrients(entry);
   const isFood = entry.kind === 'food';
   const icon = isFood ? CATEGORY_ICONS[entry.food.category] : 'lightning-bolt';
 
   const content = (
     <View
-      className={`min-h-16 border-t border-hairline bg-card px-4 py-2.5 ${isCompact ? '' : 'flex-row items-center gap-3'}`}
+      className={`min-h-16 border-t border-hairline px-4 py-2.5 ${isCompact ? '' : 'flex-row items-center gap-3'}`}
     >
       {!isCompact && <IconDisc name={icon} />}
       <View className={isCompact ? '' : 'flex-1'}>
@@ -42,11 +47,11 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
           </Text>
         )}
       </View>
-      <View className={isCompact ? '' : 'min-w-20 items-end'}>
-        <Text variant="title">{formatNutrient('cholesterolMg', cholesterolMg)}</Text>
+      <View className={isCompact ? '' : 'min-w-20 max-w-[40%] items-end'}>
+        <Text variant="title">{formatEntryNutrient(entry, 'cholesterolMg')}</Text>
         {isFood && (
           <Text variant="caption" color="satFat">
-            {t('diary.saturatedFatAmount', { amount: formatNutrient('satFatG', satFatG) })}
+            {t('diary.saturatedFatAmount', { amount: formatEntryNutrient(entry, 'satFatG') })}
           </Text>
         )}
       </View>
