@@ -1,6 +1,11 @@
+import {
+  COOKED_CATEGORIES,
+  SPECIALIST_PATTERN,
+  UNCOOKED_PATTERN,
+} from '@/catalog/names/wordClasses';
+
 import type { SourceName } from '../../sourceFood';
 import type { StagedFood } from '../stagedFood';
-import { COOKED_CATEGORIES, SPECIALIST_PATTERN, UNCOOKED_PATTERN } from './wordClasses';
 
 /** On the same scale as the match scores in `src/catalog/search/matchScores.ts`. */
 const SCORES = {

@@ -1,10 +1,10 @@
 import type { Term } from '@/catalog/format/postingCodec';
+import type { NameAnalysis } from '@/catalog/names/analyzeName';
+import { CORPORATE_STEMS } from '@/catalog/names/wordClasses';
 import { splitWords, stemWord } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
-import type { NameAnalysis } from './analyzeName';
 import { getBrandProbability, type Vocabulary } from './vocabulary';
-import { CORPORATE_STEMS } from './wordClasses';
 
 /** The share of a brand's weight that goes only to a product named by the brand alone. */
 const EPONYMOUS_PRODUCT_WEIGHT = 0.25;

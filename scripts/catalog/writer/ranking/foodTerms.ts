@@ -1,12 +1,12 @@
 import type { Term, TermRole, TermUsage } from '@/catalog/format/postingCodec';
+import { analyzeName, type NameAnalysis } from '@/catalog/names/analyzeName';
+import { SIZE_PATTERN } from '@/catalog/names/wordClasses';
 import { splitStems } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
-import { analyzeName, type NameAnalysis } from './analyzeName';
 import { listBrandTerms, listTrademarkTerms } from './brandTerms';
 import { listSynonymTerms, type SynonymRules } from './synonyms';
 import { getBrandProbability, type Vocabulary } from './vocabulary';
-import { SIZE_PATTERN } from './wordClasses';
 
 /** Above this, a word that is in both the name and the brand counts as part of the brand. */
 const BRAND_PROBABILITY_THRESHOLD = 0.5;

@@ -1,6 +1,7 @@
+import { SIGNIFICANCE, type NameWord } from '@/catalog/names/analyzeName';
+
 import { Counter, countValues } from '../counter';
 import type { StagedFood } from '../stagedFood';
-import { SIGNIFICANCE, type NameWord } from './analyzeName';
 import { getBaseScore } from './baseScore';
 import { listTrademarkTerms } from './brandTerms';
 import { analyzeFoodName } from './foodTerms';

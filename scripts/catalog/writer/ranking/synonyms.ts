@@ -1,8 +1,8 @@
 import type { Term, TermRole, TermUsage } from '@/catalog/format/postingCodec';
+import { SYNONYMS } from '@/catalog/names/synonymTable';
 import { splitStems } from '@/domain/search/words';
 
 import type { Compound } from './compounds';
-import { SYNONYMS } from './synonymTable';
 
 /** A food that is named by the typed word precedes one that has it as a synonym. */
 const SYNONYM_WEIGHT_FACTOR = 0.8;

@@ -1,8 +1,8 @@
+import { removeRemarks } from '@/catalog/names/analyzeName';
 import { splitStems } from '@/domain/search/words';
 
 import { Counter } from '../counter';
 import type { StagedFood } from '../stagedFood';
-import { removeRemarks } from './analyzeName';
 
 const GENERIC_USE_WEIGHT = 20;
 

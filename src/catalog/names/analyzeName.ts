@@ -1,6 +1,6 @@
-import type { TermRole } from '@/catalog/format/postingCodec';
 import { splitStems } from '@/domain/search/words';
 
+import type { TermRole } from '../format/postingCodec';
 import {
   CLASSIFIER_PATTERN,
   DEFAULT_FORM_PATTERN,

@@ -1,7 +1,7 @@
 import type { FoodCategory } from '@/domain/food/categories';
 import { splitStems } from '@/domain/search/words';
 
-function createStemSet(words: string): ReadonlySet<string> {
+export function createStemSet(words: string): ReadonlySet<string> {
   return new Set(splitStems(words));
 }
 
