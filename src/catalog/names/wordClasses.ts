@@ -11,7 +11,7 @@ export const CLASSIFIER_PATTERN =
 
 /** USDA phrases that describe the default form of a food, or a distinction that people ignore. */
 export const DEFAULT_FORM_PATTERN =
-  /\b(ns as to .*|no added fat|(without|no) (added )?salt( added)?|trimmed to .*|separable lean and fat|composite of .*|broilers? or fryers|all (grades|classes|types|areas|(commercial )?varieties)|variety meats and by-products|mixed species|year round average|mature seeds|(with|without) added (vitamin|ascorbic).*|prepared with (tap )?water|with (skin|peel)$|flesh and skin|ready-to-(eat|serve|drink|bake or -fry)|solids and liquids?|drained solids|regular (pack|crust)|from (fresh|raw|restaurant or fast food)$|commercially prepared|(dry|moist) heat|salad or cooking|excluding honey roasted|^ ?100%$)/i;
+  /\b(ns as to .*|no added fat|(without|no) (added )?salt( added)?|trimmed to .*|separable lean and fat|composite of .*|broilers? or fryers|all (grades|classes|types|areas|(commercial )?varieties)|variety meats and by-products|mixed species|year round average|mature seeds|(with|without) added (vitamin|ascorbic).*|prepared with (tap )?water|with (skin|peel)$|flesh and skin|ready-to-(eat|serve|drink|bake or -fry)|solids and liquids?|drained solids|regular (pack|crust)|from (fresh|raw|restaurant or fast food)$|commercially prepared|(dry|moist) heat|salad or cooking|french(?= fries)|excluding honey roasted|^ ?100%$)/i;
 
 /** Words that do not distinguish a food from its plain form. */
 export const NEUTRAL_STEMS = createStemSet(`

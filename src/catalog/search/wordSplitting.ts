@@ -2,9 +2,8 @@ import { stemWord } from '@/domain/search/words';
 import { formatPlaceholderRows } from '@/sql/batches';
 import type { SqlReader } from '@/sql/connection';
 
-import { TRUSTED_FREQUENCY } from '../format/spellings';
-
 const MIN_PART_LENGTH = 3;
+const MIN_PART_FREQUENCY = 30;
 
 /** Returns "peanut butter" for "peanutbutter", or null if `word` is not two common words. */
 export async function splitJoinedWord(reader: SqlReader, word: string): Promise<string | null> {
@@ -19,7 +18,7 @@ export async function splitJoinedWord(reader: SqlReader, word: string): Promise<
      FROM (VALUES ${formatPlaceholderRows(splits)})
      CROSS JOIN catalog_spellings AS head ON head.term = column1
      CROSS JOIN catalog_spellings AS tail ON tail.term = column2
-     WHERE lowerFrequency >= ${TRUSTED_FREQUENCY} ORDER BY lowerFrequency DESC LIMIT 1`,
+     WHERE lowerFrequency >= ${MIN_PART_FREQUENCY} ORDER BY lowerFrequency DESC LIMIT 1`,
     splits.flat(),
   );
   return best?.text ?? null;

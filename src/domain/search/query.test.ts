@@ -19,6 +19,20 @@ test('keeps a final stop word, which may be a prefix', () => {
   assert.deepEqual(listWords('green on'), ['green', 'on']);
 });
 
+test('keeps the stop words of a name that starts with a preposition', () => {
+  assert.deepEqual(listWords('In-N-Out'), ['in', 'n', 'out']);
+});
+
+for (const [query, isCount] of [
+  ['2 eggs', true],
+  ['2% milk', false],
+  ['7 up', false],
+]) {
+  test(`isCount is ${isCount} for the number in "${query}"`, () => {
+    assert.equal(parseQuery(query)[0].isCount, isCount);
+  });
+}
+
 test('the head is the final word', () => {
   assert.equal(getHeadWord('chocolate milk'), 'milk');
 });

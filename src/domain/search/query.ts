@@ -4,7 +4,7 @@ import { splitWords, stemWord } from './words';
 const MAX_QUERY_LENGTH = 200;
 const MAX_QUERY_WORD_COUNT = 16;
 
-const LEADING_COUNT_PATTERN = /^(\d{1,2}) (?!%|percent)/;
+const LEADING_COUNT_PATTERN = /^(\d{1,2}) (?!percent)\p{L}{3}/u;
 const PREPOSITIONS = new Set(['with', 'in', 'on']);
 const STOP_WORDS = new Set([...PREPOSITIONS, 'a', 'an', 'and', 'n', 'of', 'or', 'percent', 'the']);
 
@@ -17,7 +17,7 @@ export interface QueryWord {
   isHead: boolean;
   /** Whether this is the final word, which may be incomplete. */
   isLast: boolean;
-  /** Whether this is a leading number that may be a count: "2 eggs", but not "2% milk". */
+  /** Whether this is a leading number that may be a count: "2 eggs", but not "2% milk" or "7 up". */
   isCount: boolean;
 }
 
@@ -28,9 +28,11 @@ export function parseQuery(query: string): QueryWord[] {
   const prepositionIndex = words.slice(0, -1).findIndex((word) => PREPOSITIONS.has(word));
   const headWord = words[prepositionIndex - 1] ?? lastWord;
   const leadingCount = LEADING_COUNT_PATTERN.exec(query)?.[1];
+  // A query that starts with a preposition is a proper name: "in n out".
+  const isProperName = prepositionIndex === 0;
   // A final stop word is kept because it may be a prefix: "green on" for "green onion".
   return [...new Set(words)]
-    .filter((text) => text === lastWord || !STOP_WORDS.has(text))
+    .filter((text) => isProperName || text === lastWord || !STOP_WORDS.has(text))
     .map((text) => ({
       text,
       stem: stemWord(text),
