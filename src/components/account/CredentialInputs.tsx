@@ -36,7 +36,7 @@ export function PasswordInput<Values extends FieldValues>({
   const [isVisible, setIsVisible] = useState(false);
   return (
     <FormTextField
-      label={t('account.fields.password')}
+      label={t(isNew ? 'account.fields.newPassword' : 'account.fields.password')}
       hint={isNew ? t('account.fields.passwordHint', PASSWORD_LENGTH) : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       secureTextEntry={!isVisible}

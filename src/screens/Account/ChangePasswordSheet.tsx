@@ -48,7 +48,6 @@ export function ChangePasswordSheet(): ReactNode {
         isNew
         control={form.control}
         name="newPassword"
-        label={t('account.fields.newPassword')}
         onSubmitEditing={form.submit}
       />
     </Sheet>

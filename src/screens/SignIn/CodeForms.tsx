@@ -102,7 +102,6 @@ function VerificationStep({ title, address, isRecovery, onRequestChange }: StepP
           isNew
           control={form.control}
           name="newPassword"
-          label={t('account.fields.newPassword')}
           onSubmitEditing={form.submit}
         />
       )}

@@ -40,7 +40,13 @@ export function RegisterForm({ onModeChange }: SignInFormProps): ReactNode {
         hint={t('account.fields.usernameHint')}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordInput isNew control={form.control} name="password" onSubmitEditing={form.submit} />
+      <PasswordInput
+        isNew
+        label={t('account.fields.password')}
+        control={form.control}
+        name="password"
+        onSubmitEditing={form.submit}
+      />
     </SignInFrame>
   );
 }
