@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { amountSchema } from '../food/amounts';
+import { amountSchema, getBaseQuantity, type FoodAmount } from '../food/amounts';
 import { foodSchema } from '../food/food';
 
 export const MAX_LINE_LENGTH = 300;
@@ -33,6 +33,7 @@ export const lineCorrectionSchema = z.object({
 export type Doubt = z.infer<typeof doubtSchema>;
 export type FoodLine = z.infer<typeof foodLineSchema>;
 export type WeighedLine = Extract<FoodLine, { status: 'weighed' }>;
+export type FoodEntryContent = FoodAmount & { kind: 'food' };
 export type LineCorrection = z.infer<typeof lineCorrectionSchema>;
 
 export function isWeighedLine(line: FoodLine): line is WeighedLine {
@@ -42,4 +43,14 @@ export function isWeighedLine(line: FoodLine): line is WeighedLine {
 /** Whether `line` names a food that no total includes. */
 export function isUnresolvedLine({ status }: FoodLine): boolean {
   return status === 'unmatched' || status === 'unweighed';
+}
+
+/** Returns the weighed lines as the content of log entries. */
+export function listLineEntries(lines: readonly FoodLine[]): FoodEntryContent[] {
+  return lines.filter(isWeighedLine).map(({ food, amount }) => ({ kind: 'food', food, amount }));
+}
+
+/** Returns null unless the line is weighed and its food is measured by mass. */
+export function getLineGrams(line: FoodLine): number | null {
+  return isWeighedLine(line) && line.food.basis === '100g' ? getBaseQuantity(line.amount) : null;
 }

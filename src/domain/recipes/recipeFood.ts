@@ -1,9 +1,9 @@
-import { sumNutrient, type NutrientTotal } from '../diary/totals';
+import { sumNutrient } from '../diary/totals';
 import { SINGLE_SERVING } from '../food/amounts';
 import type { FoodData } from '../food/food';
 import { NUTRIENT_KEYS, type NutrientKey, type NutrientSet } from '../nutrients';
-import { isWeighedLine, type FoodLine } from './foodLine';
-import type { RecipeData } from './recipe';
+import { listLineEntries, type FoodEntryContent, type FoodLine } from './foodLine';
+import type { Recipe, RecipeData } from './recipe';
 
 function isContributionKnown(line: FoodLine, key: NutrientKey): boolean {
   switch (line.status) {
@@ -24,21 +24,6 @@ export function listLinesLackingNutrient(lines: readonly FoodLine[], key: Nutrie
   return lines.filter((line) => !isContributionKnown(line, key));
 }
 
-/** Sums `key` over `lines` and divides it by `servingCount`. */
-export function sumLineNutrient(
-  lines: readonly FoodLine[],
-  key: NutrientKey,
-  servingCount: number,
-): NutrientTotal {
-  const entries = lines.filter(isWeighedLine).map((line) => ({ kind: 'food' as const, ...line }));
-  const { amount, knownCount } = sumNutrient(entries, key);
-  return {
-    amount: amount === null ? null : amount / servingCount,
-    knownCount,
-    unknownCount: listLinesLackingNutrient(lines, key).length,
-  };
-}
-
 /**
  * Returns the food for one serving. It has no weight, because cooking changes that of the
  * ingredients. A partial sum goes into `nutrientLowerBounds`, never into `nutrients`.
@@ -46,11 +31,12 @@ export function sumLineNutrient(
 export function createRecipeFood({ name, servings, lines }: RecipeData): FoodData {
   const nutrients: NutrientSet = {};
   const nutrientLowerBounds: NutrientSet = {};
+  const entries = listLineEntries(lines);
   for (const key of NUTRIENT_KEYS) {
-    const { amount, unknownCount } = sumLineNutrient(lines, key, servings);
+    const { amount } = sumNutrient(entries, key);
     if (amount === null) continue;
-    if (unknownCount === 0) nutrients[key] = amount;
-    else if (amount > 0) nutrientLowerBounds[key] = amount;
+    if (listLinesLackingNutrient(lines, key).length === 0) nutrients[key] = amount / servings;
+    else if (amount > 0) nutrientLowerBounds[key] = amount / servings;
   }
   return {
     source: 'recipe',
@@ -63,4 +49,9 @@ export function createRecipeFood({ name, servings, lines }: RecipeData): FoodDat
     nutrientLowerBounds,
     portions: [SINGLE_SERVING],
   };
+}
+
+export function createServingEntry(recipe: Recipe): FoodEntryContent {
+  const food = { id: recipe.id, ...createRecipeFood(recipe) };
+  return { kind: 'food', food, amount: { quantity: 1, unit: SINGLE_SERVING } };
 }

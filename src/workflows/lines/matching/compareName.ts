@@ -1,0 +1,86 @@
+import { analyzeName, SIGNIFICANCE, type NameWord } from '@/catalog/names/analyzeName';
+import { SYNONYMS } from '@/catalog/names/synonymTable';
+import { createStemSet } from '@/catalog/names/wordClasses';
+import type { Food } from '@/domain/food/food';
+import { splitStems, stemWord } from '@/domain/search/words';
+
+import { isEssentialWord, type FoodPhrase } from '../parsing/foodPhrase';
+
+/** How a food's name differs from a typed phrase. */
+export interface NameComparison {
+  /** The typed words that the name lacks. */
+  missingWords: string[];
+  /** The words of the name that were not typed. */
+  extraWords: NameWord[];
+  /** Whether a typed word says what the food is: `feta` or `cheese` in "Cheese, feta". */
+  hasTypedHead: boolean;
+  hasUntypedBrand: boolean;
+}
+
+export type NameComparator = (food: Food) => NameComparison;
+
+/** What the sources spell out for the variety that is meant when none is typed. */
+const USUAL_VARIETY_PATTERN =
+  /^wheat(?= flour)|^pork, cured|\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|cultured|baker's|distilled|dry|uncooked|unprepared|pre-sliced|(with|without) calcium \w+|ns as to .*)\b|(?<=, )(white|red|green|yellow|sweet|snap|table|tap)(?=,|$)|(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves)\b/gi;
+
+const SYNONYM_RULES = Object.entries({
+  ...SYNONYMS,
+  'meat only': ['skinless'],
+  'skin not eaten': ['skinless'],
+  'macaroni cheese': ['mac cheese'],
+  'potato french fried': ['fries'],
+  'potato french fries': ['fries'],
+}).flatMap(([source, synonyms]) =>
+  synonyms.map((synonym) => ({ nameStems: splitStems(source), typedStems: splitStems(synonym) })),
+);
+
+/** Returns the stems that form one of `compounds` with a neighbor: "bread crumbs". */
+function listCompoundParts(stems: readonly string[], compounds: ReadonlySet<string>): string[] {
+  return stems.flatMap((stem, index) => {
+    const nextStem = stems[index + 1];
+    return nextStem && compounds.has(stem + nextStem) ? [stem, nextStem, stem + nextStem] : [];
+  });
+}
+
+export function createNameComparator(phrase: FoodPhrase): NameComparator {
+  const typedStems = phrase.words.map(stemWord);
+  const synonymRules = SYNONYM_RULES.filter((rule) =>
+    rule.typedStems.every((stem) => phrase.stems.has(stem)),
+  );
+
+  return ({ name, brand, barcode }) => {
+    const brandStems = new Set(splitStems(brand ?? ''));
+    const nameStems = splitStems(name);
+    const usualStems = splitStems(name.match(USUAL_VARIETY_PATTERN)?.join(' ') ?? '');
+    const { words } = analyzeName(name, new Set([...brandStems, ...usualStems]));
+    const negatedStems = words.filter(({ role }) => role === 'incidental').map(({ stem }) => stem);
+    const equivalentStems = new Set([
+      ...synonymRules
+        .filter((rule) => rule.nameStems.every((stem) => nameStems.includes(stem)))
+        .flatMap((rule) => [...rule.nameStems, ...rule.typedStems]),
+      ...listCompoundParts(typedStems, new Set(nameStems)),
+      ...listCompoundParts(nameStems, phrase.stems),
+    ]);
+    const isInName = (stem: string): boolean =>
+      equivalentStems.has(stem) ||
+      brandStems.has(stem) ||
+      (nameStems.includes(stem) && !negatedStems.includes(stem));
+    const isTyped = ({ stem }: NameWord): boolean =>
+      phrase.stems.has(stem) || equivalentStems.has(stem);
+    const [firstBrandStem] = brandStems;
+    const isBrandTyped = phrase.words.some(
+      (word) => isEssentialWord(word) && stemWord(word) === firstBrandStem,
+    );
+
+    return {
+      missingWords: phrase.words.filter((word) => !isInName(stemWord(word))),
+      extraWords: words.filter((word) => !isTyped(word) && !word.isAlternative),
+      hasTypedHead: words.some((word) => word.role === 'head' && isTyped(word)),
+      hasUntypedBrand: (brand !== null || barcode !== null) && !isBrandTyped,
+    };
+  };
+}
+
+export function hasExtraWord({ extraWords }: NameComparison, minSignificance: number): boolean {
+  return extraWords.some((word) => word.significance >= minSignificance);
+}

@@ -1,0 +1,88 @@
+import { splitStems, splitWords, stemWord } from '@/domain/search/words';
+
+import { applyRewrites } from './rewrites';
+import {
+  COUNT_UNITS,
+  FORM_WORDS,
+  IGNORED_WORDS,
+  REMARK_PATTERN,
+  TERM_REWRITES,
+  VARIETY_WORDS,
+} from './vocabulary';
+
+/** The part of a line that says what the food is. */
+export interface FoodPhrase {
+  /** The words of the food's name, with the head noun last. */
+  words: string[];
+  /** The stems of every word, including those of notes such as "finely chopped". */
+  stems: ReadonlySet<string>;
+  /** A key of `COUNT_UNITS`: `clove` in both "cloves garlic" and "garlic cloves". */
+  countUnit: string | null;
+  /** Whether the line offers a choice of foods, of which `words` names one. */
+  hasAlternative: boolean;
+}
+
+const COUNT_UNITS_BY_STEM = new Map(Object.keys(COUNT_UNITS).map((unit) => [stemWord(unit), unit]));
+
+function findCountUnit(word = ''): string | null {
+  return COUNT_UNITS_BY_STEM.get(stemWord(word)) ?? null;
+}
+
+function isAdjective(word: string): boolean {
+  return FORM_WORDS.has(word) || VARIETY_WORDS.has(word) || /^\d/.test(word);
+}
+
+/** Whether a food's name must contain `word` to be the food that was meant. */
+export function isEssentialWord(word: string): boolean {
+  return !isAdjective(word) && findCountUnit(word) === null;
+}
+
+function listNameWords(text: string): string[] {
+  return splitWords(text).filter((word) => !IGNORED_WORDS.has(word));
+}
+
+/** Takes the first complete alternative: "vegetable stock" in "chicken or vegetable stock". */
+function selectAlternative(segment: string): string[] {
+  const countEssentialWords = (words: string[]): number => words.filter(isEssentialWord).length;
+  return segment
+    .split(' or ')
+    .map(listNameWords)
+    .reduce((best, words) =>
+      countEssentialWords(words) > countEssentialWords(best) ? words : best,
+    );
+}
+
+export function parseFoodPhrase(description: string): FoodPhrase {
+  const text = applyRewrites(description.toLowerCase(), TERM_REWRITES);
+  const nameText = text.replace(/\([^)]*\)?/g, ' ').replace(REMARK_PATTERN, ' ');
+  const segments = nameText
+    .replace(/, or\b.*/, '')
+    .split(',')
+    .map(selectAlternative);
+
+  // "Boneless, skinless chicken" continues past its comma; "rice, brown" means "brown rice".
+  const headIndex = Math.max(
+    segments.findIndex((words) => words.some(isEssentialWord)),
+    0,
+  );
+  const mainWords = segments.slice(0, headIndex + 1).flat();
+  const qualifiers = segments.slice(headIndex + 1).flat();
+
+  const firstNounIndex = mainWords.findIndex((word) => !isAdjective(word));
+  const isFollowedByName = mainWords.slice(firstNounIndex + 1).some((word) => !findCountUnit(word));
+  const leadingUnit = isFollowedByName ? findCountUnit(mainWords[firstNounIndex]) : null;
+  const trailingUnit = mainWords.some(isEssentialWord) ? findCountUnit(mainWords.at(-1)) : null;
+  const words = [
+    ...(leadingUnit === 'can' ? ['canned'] : []),
+    // These are done to the food after it is measured.
+    ...qualifiers.filter((word) => !/^(crushed|mashed|toasted)$/.test(word)),
+    ...mainWords.filter((_, index) => !leadingUnit || index !== firstNounIndex),
+  ];
+
+  return {
+    words,
+    stems: new Set([...splitStems(text.replace(REMARK_PATTERN, ' ')), ...words.map(stemWord)]),
+    countUnit: leadingUnit ?? trailingUnit,
+    hasAlternative: / or +\w/.test(nameText),
+  };
+}

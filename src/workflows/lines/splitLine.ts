@@ -1,0 +1,130 @@
+import { SIGNIFICANCE } from '@/catalog/names/analyzeName';
+import type { Food } from '@/domain/food/food';
+import { searchLibrary } from '@/domain/food/library';
+import { splitStems, splitWords } from '@/domain/search/words';
+
+import type { LineContext, LineSources } from './lineSources';
+import { createNameComparator, hasExtraWord } from './matching/compareName';
+import { findMatch } from './matching/findMatch';
+import { isEssentialWord } from './parsing/foodPhrase';
+import { hasLeadingQuantity, parseLine, type ParsedLine } from './parsing/parseLine';
+
+interface Segment {
+  /** What precedes `text` in the line, such as ", " or " and ". */
+  separator: string;
+  text: string;
+}
+
+/** Matches outside parentheses only, and not a decimal comma. */
+const SEPARATOR_PATTERN =
+  /((?:(?:;|,(?!\d)|(?<!\d),) ?(?:(?:and|with|plus) )?| (?:and|with|plus|on|&|\+) )(?![^(]*\)))/i;
+const CONJUNCTION_PATTERN = /\b(and|with|on|n)\b|&/i;
+
+/** A dish is looked up as up to this many segments: "bacon, egg and cheese biscuit". */
+const MAX_DISH_SEGMENT_COUNT = 3;
+const MAX_DISH_RANK = 8;
+
+function joinSegments(segments: readonly Segment[]): Segment {
+  return segments.reduce((joined, { separator, text }) => ({
+    ...joined,
+    text: joined.text + separator + text,
+  }));
+}
+
+function hasFoodName({ separator, text }: Segment): boolean {
+  // With its separator, "stems removed" or "more for frying" is recognized as a remark.
+  const { words } = parseLine(hasLeadingQuantity(text) ? text : separator + text);
+  return words.some(isEssentialWord);
+}
+
+/** Splits at every separator, except around a part that names no food: "peeled", "a cup". */
+export function listSegments(line: string): Segment[] {
+  const parts = line.split(SEPARATOR_PATTERN);
+  const segments: Segment[] = [];
+  for (let index = 0; index < parts.length; index += 2) {
+    const segment = { separator: parts[index - 1] ?? '', text: parts[index] ?? '' };
+    const previous = segments.pop();
+    if (!previous) segments.push(segment);
+    else if (hasFoodName(previous) && hasFoodName(segment)) segments.push(previous, segment);
+    else segments.push(joinSegments([previous, segment]));
+  }
+  return segments;
+}
+
+/** "Cheese, cheddar" must start like the name, and "mac and cheese" needs a conjunction in it. */
+function hasSameStructure({ name, brand }: Food, line: ParsedLine, firstText: string): boolean {
+  if (CONJUNCTION_PATTERN.test(line.text.slice(firstText.length))) {
+    return CONJUNCTION_PATTERN.test(`${name} ${brand ?? ''}`);
+  }
+  const firstStems = parseLine(firstText).stems;
+  return splitStems(name.replace(/,.*/, '')).every((stem) => firstStems.has(stem));
+}
+
+/** Whether `segments` together are the name of a generic food, a typed brand or a user's food. */
+async function isOneFood(sources: LineSources, segments: readonly Segment[]): Promise<boolean> {
+  const line = parseLine(joinSegments(segments).text);
+  const compareName = createNameComparator(line);
+  const query = line.words.join(' ');
+  const page = await sources.catalog?.searchFoods(query);
+  const foods = [
+    ...searchLibrary(sources.library, query),
+    ...(page?.foods.slice(0, MAX_DISH_RANK) ?? []),
+  ];
+  // "Macaroni and cheese, frozen entree" is that dish, whatever follows the comma.
+  const dishes = foods.map((food) => ({ ...food, name: food.name.replace(/,.*/, '') }));
+
+  return [...dishes, ...foods].some((food) => {
+    const comparison = compareName(food);
+    const isPrefix = (word: string): boolean =>
+      splitWords(food.name).some((nameWord) => nameWord !== word && nameWord.startsWith(word));
+    return (
+      (food.source !== 'bundled' || !comparison.hasUntypedBrand) &&
+      !hasExtraWord(comparison, SIGNIFICANCE.noun) &&
+      comparison.missingWords.filter(isEssentialWord).every(isPrefix) &&
+      hasSameStructure(food, line, segments[0]?.text ?? '')
+    );
+  });
+}
+
+/** Returns how many of `segments`, from the first, name one food. */
+async function countFoodSegments(sources: LineSources, segments: Segment[]): Promise<number> {
+  const amountIndex = segments.findIndex(
+    ({ text }, index) => index > 0 && hasLeadingQuantity(text),
+  );
+  const maxCount = amountIndex < 0 ? segments.length : amountIndex;
+  for (const count of new Set([maxCount, MAX_DISH_SEGMENT_COUNT, 2])) {
+    const isPossible = count > 1 && count <= maxCount;
+    if (isPossible && (await isOneFood(sources, segments.slice(0, count)))) return count;
+  }
+  return 1;
+}
+
+/** In a recipe, free text follows a comma. It is a further food only if it clearly names one. */
+async function isRecipeNote(sources: LineSources, text: string): Promise<boolean> {
+  if (hasLeadingQuantity(text)) return false;
+  if (/^(\w+(ed|ly)|or|from|in)\b/i.test(text) && !/^(red|dried|freshly) /i.test(text)) return true;
+  const match = await findMatch(sources, parseLine(text), 'recipe');
+  return !match || match.isDoubtful;
+}
+
+/** Splits `line` into one parsed line per food. */
+export async function splitLine(
+  sources: LineSources,
+  line: string,
+  context: LineContext,
+): Promise<ParsedLine[]> {
+  const segments = listSegments(line);
+  const parsedLines: ParsedLine[] = [];
+  while (segments.length > 0) {
+    const segmentCount = await countFoodSegments(sources, segments);
+    const { separator, text } = joinSegments(segments.splice(0, segmentCount));
+    const previous = parsedLines.at(-1);
+    const followsComma = previous !== undefined && /[,;]/.test(previous.text + separator);
+    if (context === 'recipe' && followsComma && (await isRecipeNote(sources, text))) {
+      previous.text += separator + text;
+    } else {
+      parsedLines.push(parseLine(text));
+    }
+  }
+  return parsedLines;
+}

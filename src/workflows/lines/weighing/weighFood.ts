@@ -1,0 +1,79 @@
+import {
+  getBaseQuantity,
+  getBaseUnit,
+  getDefaultAmount,
+  getQuantityRange,
+  type Amount,
+} from '@/domain/food/amounts';
+import type { Food } from '@/domain/food/food';
+
+import { convertMeasure, getDimension, type Measure } from '../parsing/measures';
+import type { ParsedLine } from '../parsing/parseLine';
+import { findCountPortion } from './countPortions';
+import { weighVolume } from './weighVolume';
+
+export interface Weighing {
+  amount: Amount;
+  /** Whether the amount rests on something that the line does not say. */
+  isAssumed: boolean;
+}
+
+function isInRange({ quantity, unit }: Amount): boolean {
+  const { min, max } = getQuantityRange(unit);
+  return quantity >= min && quantity <= max;
+}
+
+/** Returns `amount` times `factor` in a unit whose range holds it, or null if there is none. */
+export function scaleAmount(food: Food, amount: Amount, factor: number): Amount | null {
+  const scaled = { ...amount, quantity: amount.quantity * factor };
+  const baseUnit = getBaseUnit(food.basis);
+  const inBaseUnit = baseUnit ? [{ quantity: getBaseQuantity(scaled), unit: baseUnit }] : [];
+  return [scaled, ...inBaseUnit].find(isInRange) ?? null;
+}
+
+function weighMass(food: Food, measure: Measure, line: ParsedLine): Amount | null {
+  const isLiquid = food.basis === '100ml' || food.category === 'drinks';
+  if (isLiquid && measure.unitName === 'ounce') {
+    const hasFluidUnit =
+      food.basis === '100ml' || food.portions.some(({ name }) => name.includes('fl oz'));
+    const amount =
+      hasFluidUnit && weighVolume(food, { ...measure, unitName: 'fluid ounce' }, line.stems);
+    if (amount) return amount;
+  }
+  if (food.basis !== '100g') return null;
+  const unit = measure.unitName === 'ounce' || measure.unitName === 'pound' ? 'oz' : 'g';
+  return { quantity: convertMeasure(measure, unit) ?? 0, unit };
+}
+
+function weighCount(
+  food: Food,
+  { quantity, unitName }: Measure,
+  line: ParsedLine,
+): Weighing | null {
+  const match = findCountPortion(food, unitName, line);
+  if (match) return { amount: { quantity, unit: match.portion }, isAssumed: match.isAssumed };
+
+  // The serving of a menu item or a recipe is the item.
+  const isServedWhole = food.basis === 'serving' || food.category === 'restaurants';
+  if (unitName !== null || !isServedWhole) return null;
+  const amount = scaleAmount(food, getDefaultAmount(food), quantity);
+  return amount && { amount, isAssumed: quantity > 1 };
+}
+
+function weighMeasure(food: Food, measure: Measure, line: ParsedLine): Weighing | null {
+  const dimension = getDimension(measure.unitName);
+  if (dimension !== 'mass' && dimension !== 'volume') return weighCount(food, measure, line);
+  const amount =
+    dimension === 'mass' ? weighMass(food, measure, line) : weighVolume(food, measure, line.stems);
+  return amount && { amount, isAssumed: false };
+}
+
+/** Returns the line's amount of `food`, or null if none of its measures applies to that food. */
+export function weighFood(food: Food, line: ParsedLine): Weighing | null {
+  for (const measure of line.measures) {
+    const weighing = weighMeasure(food, measure, line);
+    const amount = weighing && scaleAmount(food, weighing.amount, 1);
+    if (amount) return { amount, isAssumed: weighing.isAssumed };
+  }
+  return null;
+}
