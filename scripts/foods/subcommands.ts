@@ -4,6 +4,8 @@ import type { Catalog } from '@/catalog/catalog';
 import { parseTypedBarcode } from '@/domain/food/barcodes';
 import type { Food } from '@/domain/food/food';
 
+import { readLineArgument } from './readLineArgument';
+
 export interface SubcommandContext {
   catalog: Catalog;
   catalogPath: string;
@@ -32,6 +34,10 @@ export const SUBCOMMANDS: Record<string, Subcommand> = {
   barcode: {
     argumentName: 'DIGITS',
     run: ({ catalog }, digits) => findProduct(catalog, digits),
+  },
+  line: {
+    argumentName: 'TEXT',
+    run: ({ catalog }, text) => readLineArgument(catalog, text),
   },
   stats: {
     argumentName: null,

@@ -22,6 +22,7 @@ import { FriendsScreen } from '@/screens/Friends/FriendsScreen';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { HealthScreen } from '@/screens/Health/HealthScreen';
 import { HealthTargetsScreen } from '@/screens/HealthTargets/HealthTargetsScreen';
+import { LineEditSheet } from '@/screens/LineEdit/LineEditSheet';
 import { LipidPanelFormScreen } from '@/screens/LipidPanel/LipidPanelFormScreen';
 import { LipidPanelSheet } from '@/screens/LipidPanel/LipidPanelSheet';
 import { MedicineFormScreen } from '@/screens/Medicine/MedicineFormScreen';
@@ -31,6 +32,8 @@ import { NutrientGoalsScreen } from '@/screens/NutrientGoals/NutrientGoalsScreen
 import { PanelComparisonScreen } from '@/screens/PanelComparison/PanelComparisonScreen';
 import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
+import { RecipeBuilderScreen } from '@/screens/RecipeBuilder/RecipeBuilderScreen';
+import { RecipesScreen } from '@/screens/Recipes/RecipesScreen';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { RegisterScreen, SignInScreen } from '@/screens/SignIn/SignInScreen';
@@ -57,6 +60,8 @@ export const SCREENS = {
   Scan: { screen: ScanScreen, linking: 'scan' },
   Calendar: { screen: CalendarScreen, linking: 'calendar' },
   NutrientGoals: { screen: NutrientGoalsScreen, linking: 'nutrient-goals' },
+  Recipes: { screen: RecipesScreen, linking: 'recipes' },
+  RecipeBuilder: { screen: RecipeBuilderScreen, linking: 'recipe-builder' },
   Report: { screen: ReportScreen, linking: 'report' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
@@ -76,6 +81,7 @@ export const SCREENS = {
 export const SHEETS = {
   AddFood: { screen: AddFoodSheet, linking: 'add-food' },
   FoodDetail: { screen: FoodDetailSheet, linking: 'food/:foodId' },
+  LineEdit: { screen: LineEditSheet, linking: 'edit-line' },
   ChartNutrient: { screen: ChartNutrientSheet, linking: 'charts/nutrient' },
   CopyEntries: { screen: CopyEntriesSheet, linking: 'copy' },
   DayNote: { screen: DayNoteSheet, linking: 'note' },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { calculateNutrients, type FoodAmount } from '@/domain/food/amounts';
-import type { NutrientSet } from '@/domain/nutrients';
+import { sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
+import type { FoodAmount } from '@/domain/food/amounts';
 import { formatFoodAmount } from '@/locales/formatAmount';
 import { formatNutrient, formatNutrientValue } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
@@ -18,37 +18,55 @@ interface FoodRowProps extends FoodAmount {
   trailing?: ReactNode;
 }
 
-function formatFigure(
-  key: (typeof HEADLINE_NUTRIENT_KEYS)[number],
-  nutrients: NutrientSet,
-): string {
+type HeadlineKey = (typeof HEADLINE_NUTRIENT_KEYS)[number];
+
+function getTotal({ food, amount }: FoodAmount, key: HeadlineKey): NutrientTotal {
+  return sumNutrient([{ kind: 'food', food, amount }], key);
+}
+
+function formatFigure(key: HeadlineKey, { amount, unknownCount }: NutrientTotal): string {
   const formatAmount = key === 'kcal' ? formatNutrientValue : formatNutrient;
-  return i18n.t(`food.rowFigures.${key}`, { amount: formatAmount(key, nutrients[key]) });
+  const figure = i18n.t(`food.rowFigures.${key}`, { amount: formatAmount(key, amount) });
+  const isLowerBound = amount !== null && unknownCount > 0;
+  return isLowerBound ? i18n.t('nutrients.atLeast', { amount: figure }) : figure;
+}
+
+function formatDetails(selection: FoodAmount): string {
+  return [selection.food.brand, formatFoodAmount(selection)].filter(Boolean).join(' · ');
+}
+
+/** Three lines: the food's name, its brand and amount, and the headline nutrients. */
+export function FoodSummary(selection: FoodAmount): ReactNode {
+  return (
+    <>
+      <Text variant="item">{selection.food.name}</Text>
+      <Text color="textMuted" numberOfLines={2}>
+        {formatDetails(selection)}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-3">
+        {HEADLINE_NUTRIENT_KEYS.map((key) => (
+          <Text key={key} variant="label" color={getNutrientColor(key)}>
+            {formatFigure(key, getTotal(selection, key))}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
 }
 
 /** A food with the headline nutrients in `amount`. It has a top hairline and no side padding. */
-export function FoodRow({ food, amount, onPress, trailing }: FoodRowProps): ReactNode {
-  const nutrients = calculateNutrients({ food, amount });
-  const details = [food.brand, formatFoodAmount({ food, amount })].filter(Boolean).join(' · ');
-  const figures = HEADLINE_NUTRIENT_KEYS.map((key) => describeNutrient(key, nutrients[key]));
+export function FoodRow({ onPress, trailing, ...selection }: FoodRowProps): ReactNode {
+  const figures = HEADLINE_NUTRIENT_KEYS.map((key) =>
+    describeNutrient(key, getTotal(selection, key)),
+  );
   return (
     <View className="flex-row items-center gap-2 border-t border-hairline">
       <Touchable
-        aria-label={[food.name, details, ...figures].join(', ')}
+        aria-label={[selection.food.name, formatDetails(selection), ...figures].join(', ')}
         onPress={onPress}
         className="flex-1 gap-0.5 py-2.5 web:-outline-offset-2"
       >
-        <Text variant="item">{food.name}</Text>
-        <Text color="textMuted" numberOfLines={2}>
-          {details}
-        </Text>
-        <View className="flex-row flex-wrap gap-x-3">
-          {HEADLINE_NUTRIENT_KEYS.map((key) => (
-            <Text key={key} variant="label" color={getNutrientColor(key)}>
-              {formatFigure(key, nutrients)}
-            </Text>
-          ))}
-        </View>
+        <FoodSummary {...selection} />
       </Touchable>
       {trailing}
     </View>

@@ -12,15 +12,18 @@ import { Heading, Text } from '../Text';
 interface NutrientListProps {
   /** A day's entries, or `[{ kind: 'food', food, amount }]` for one food. */
   entries: readonly EntryContent[];
+  /** Says why a total is incomplete, in place of the count of foods without a figure. */
+  describeGap?(key: NutrientKey): string | null;
 }
 
 function NutrientRow({
   entries,
+  describeGap,
   nutrientKey,
 }: NutrientListProps & { nutrientKey: NutrientKey }): ReactNode {
   const total = sumNutrient(entries, nutrientKey);
   const isKnown = total.amount !== null;
-  const note = isKnown ? formatUnknownFoods(total) : null;
+  const note = describeGap?.(nutrientKey) ?? (isKnown ? formatUnknownFoods(total) : null);
   return (
     <View
       accessible
@@ -45,7 +48,7 @@ function NutrientRow({
 }
 
 /** The total of every nutrient in `entries`, by group. */
-export function NutrientList({ entries }: NutrientListProps): ReactNode {
+export function NutrientList(props: NutrientListProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="gap-4">
@@ -56,7 +59,7 @@ export function NutrientList({ entries }: NutrientListProps): ReactNode {
           </Heading>
           <View role="list">
             {listNutrientKeys(group).map((key) => (
-              <NutrientRow key={key} entries={entries} nutrientKey={key} />
+              <NutrientRow key={key} nutrientKey={key} {...props} />
             ))}
           </View>
         </View>

@@ -16,7 +16,8 @@ export const addFood = {
     allFoods: 'All foods',
     prompt: {
       title: 'What did you eat?',
-      message: 'Type at least {{minLength}} letters of a food, a brand or a restaurant.',
+      message:
+        'Type at least {{minLength}} letters of a food, a brand or a restaurant. Or type a whole meal, such as “2 eggs and a banana”.',
     },
     noMatches: {
       title: 'No foods match',

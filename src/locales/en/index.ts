@@ -15,12 +15,14 @@ import { goals } from './goals';
 import { health } from './health';
 import { healthImport } from './healthImport';
 import { intake } from './intake';
+import { lines } from './lines';
 import { measures } from './measures';
 import { nutrientGoals } from './nutrientGoals';
 import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
 import { premium } from './premium';
 import { quickEntry } from './quickEntry';
+import { recipes } from './recipes';
 import { report } from './report';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -47,12 +49,14 @@ export const en = {
   health,
   healthImport,
   intake,
+  lines,
   measures,
   nutrientGoals,
   nutrients,
   onboarding,
   premium,
   quickEntry,
+  recipes,
   report,
   scan,
   settings,

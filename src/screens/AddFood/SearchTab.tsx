@@ -7,6 +7,9 @@ import type { FoodActions } from '@/components/food/FoodList';
 import { FoodSearchList } from '@/components/food/FoodSearchList';
 import type { Meal } from '@/domain/diary/meals';
 import { MAX_FOOD_NAME_LENGTH } from '@/domain/food/food';
+import { useTypedMeal } from '@/hooks/useTypedMeal';
+
+import { LogTypedMealButton, TypedMealReview } from './TypedMealReview';
 
 interface SearchTabProps extends FoodActions {
   meal: Meal;
@@ -16,18 +19,23 @@ interface SearchTabProps extends FoodActions {
 export function SearchTab({ meal, text, ...actions }: SearchTabProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const typedMeal = useTypedMeal(text);
 
   function createFood(): void {
     navigation.navigate('CustomFood', { name: text.trim().slice(0, MAX_FOOD_NAME_LENGTH), meal });
   }
 
   return (
-    <FoodSearchList
-      text={text}
-      noMatchActions={
-        <Button variant="secondary" label={t('customFood.create')} onPress={createFood} />
-      }
-      {...actions}
-    />
+    <>
+      <FoodSearchList
+        text={text}
+        header={typedMeal && <TypedMealReview typedMeal={typedMeal} />}
+        noMatchActions={
+          <Button variant="secondary" label={t('customFood.create')} onPress={createFood} />
+        }
+        {...actions}
+      />
+      {typedMeal && <LogTypedMealButton typedMeal={typedMeal} meal={meal} />}
+    </>
   );
 }

@@ -7,7 +7,6 @@ import { NutrientTiles } from '@/components/food/NutrientTiles';
 import { Sheet } from '@/components/layout/Sheet';
 import { RecordLoader } from '@/components/RecordLoader';
 import type { FoodEntry, QuickEntry } from '@/domain/diary/logEntry';
-import { calculateNutrients } from '@/domain/food/amounts';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
 import { useAmountState } from '@/hooks/useAmountState';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -17,7 +16,6 @@ import { EntryForm } from './EntryForm';
 
 function FoodEntryForm({ entry }: { entry: FoodEntry }): ReactNode {
   const amountState = useAmountState(entry.amount);
-  const nutrients = calculateNutrients({ food: entry.food, amount: amountState.lastValidAmount });
 
   function validateContent(): FoodEntry | null {
     const amount = amountState.validateAmount();
@@ -33,7 +31,7 @@ function FoodEntryForm({ entry }: { entry: FoodEntry }): ReactNode {
       {(submitEntry) => (
         <>
           <AmountEditor food={entry.food} state={amountState} onSubmit={submitEntry} />
-          <NutrientTiles nutrients={nutrients} />
+          <NutrientTiles entries={[{ ...entry, amount: amountState.lastValidAmount }]} />
         </>
       )}
     </EntryForm>

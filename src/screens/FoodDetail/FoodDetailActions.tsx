@@ -21,6 +21,13 @@ export function FoodDetailActions({ food }: { food: Food }): ReactNode {
           onPress={() => navigation.navigate('CustomFood', { foodId: food.id })}
         />
       )}
+      {food.source === 'recipe' && (
+        <IconButton
+          icon="pot-steam-outline"
+          label={t('recipes.open')}
+          onPress={() => navigation.navigate('RecipeBuilder', { id: food.id })}
+        />
+      )}
       <IconButton
         icon={isFavorite ? 'heart' : 'heart-outline'}
         label={t(isFavorite ? 'foodDetail.removeFavorite' : 'foodDetail.addFavorite')}

@@ -12,7 +12,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Meal } from '@/domain/diary/meals';
-import { calculateNutrients, listAmountUnits, type Amount } from '@/domain/food/amounts';
+import { listAmountUnits, type Amount } from '@/domain/food/amounts';
 import { isRestrictedBarcode } from '@/domain/food/barcodes';
 import type { Food } from '@/domain/food/food';
 import { getUsualAmount } from '@/domain/food/history';
@@ -69,7 +69,7 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
     >
       {food.name.length > MAX_TITLE_LENGTH && <Text color="textSecondary">{food.name}</Text>}
       {isUncertainMatch && <Notice message={t('foodDetail.restrictedBarcode')} />}
-      <NutrientTiles nutrients={calculateNutrients(entry)} />
+      <NutrientTiles entries={[entry]} />
       <MissingFiguresNotice food={food} meal={meal} />
       <AmountEditor food={food} state={amountState} autoFocus={isScanned} onSubmit={logFood} />
       <MealControl value={meal} onChange={setMeal} />

@@ -8,12 +8,17 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useRequirePremium } from '@/hooks/usePremium';
 
+import { RecipesRow } from '../Recipes/RecipesRow';
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requirePremium = useRequirePremium();
   return (
     <Screen title={t('shell.tabs.More')}>
+      <ListGroup title={t('recipes.section')}>
+        <RecipesRow />
+      </ListGroup>
       <ListGroup title={t('friends.section')}>
         <ListRow
           icon="account-multiple-outline"

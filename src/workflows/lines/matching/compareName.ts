@@ -1,6 +1,5 @@
-import { analyzeName, SIGNIFICANCE, type NameWord } from '@/catalog/names/analyzeName';
+import { analyzeName, type NameWord } from '@/catalog/names/analyzeName';
 import { SYNONYMS } from '@/catalog/names/synonymTable';
-import { createStemSet } from '@/catalog/names/wordClasses';
 import type { Food } from '@/domain/food/food';
 import { splitStems, stemWord } from '@/domain/search/words';
 

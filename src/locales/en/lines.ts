@@ -1,0 +1,22 @@
+export const lines = {
+  flags: {
+    unmatched: 'Not counted: choose a food',
+    unweighed: 'Not counted: enter an amount',
+    food: 'Check the food',
+    amount: 'Check the amount',
+    both: 'Check the food and the amount',
+  },
+  quoted: '“{{text}}”',
+  edit: {
+    chooseFood: 'Choose a food',
+    changeFood: 'Change food',
+    needsAmount: 'What you typed gives no weight for this food. Please choose an amount.',
+    done: 'Done',
+  },
+  meal: {
+    title: 'Your meal',
+    log_one: 'Log 1 food',
+    log_other: 'Log {{count}} foods',
+    logSome: 'Log {{weighedCount}} of {{foodCount}} foods',
+  },
+} as const;
