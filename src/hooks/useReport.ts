@@ -9,6 +9,7 @@ export function usePrintReport(): UseMutationResult<void, Error, ReportOptions> 
   const { database, printer } = useServices();
   return useMutation({
     networkMode: 'always',
+    gcTime: 0,
     mutationFn: async (options) => printer.printDocument(await buildReport(database, options)),
     onError: (error) => console.warn('Report failed:', error),
   });

@@ -14,11 +14,8 @@ export function formatPercent(percent: number, maxDecimals = 0): string {
 }
 
 /** Returns `3 of 120 foods have no figure`, or says that all or none have one. */
-export function formatCompleteness({
-  knownCount,
-  unknownCount,
-}: Omit<NutrientTotal, 'amount'>): string {
-  if (knownCount === 0) return i18n.t('intake.noFigures');
+export function formatCompleteness({ amount, knownCount, unknownCount }: NutrientTotal): string {
+  if (amount === null) return i18n.t('intake.noFigures');
   if (unknownCount === 0) return i18n.t('intake.complete');
   return i18n.t('intake.incomplete', {
     count: unknownCount,

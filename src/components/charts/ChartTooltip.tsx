@@ -19,7 +19,7 @@ interface ChartTooltipProps {
   date: Day;
 }
 
-/** Rings the points of `date`, and shows their values on the side that has more space. */
+/** Rings the points of `date`, and shows their values above them, clear of the finger. */
 export function ChartTooltip({ chart, plot, date }: ChartTooltipProps): ReactNode {
   const x = plot.getX(date);
   const rows = chart.series.flatMap(({ points, label, color }) =>
@@ -27,10 +27,7 @@ export function ChartTooltip({ chart, plot, date }: ChartTooltipProps): ReactNod
   );
   if (rows.length === 0) return null;
 
-  const placement =
-    x > plot.right / 2
-      ? { right: plot.right - x + POINT_GAP, maxWidth: x - POINT_GAP }
-      : { left: x + POINT_GAP, maxWidth: plot.right - x - POINT_GAP };
+  const highestY = Math.min(...rows.map(({ point }) => plot.getY(point.value)));
 
   return (
     <>
@@ -46,20 +43,27 @@ export function ChartTooltip({ chart, plot, date }: ChartTooltipProps): ReactNod
           }}
         />
       ))}
+      {/* The spacers share the spare width in proportion to `x`, which keeps the tooltip inside. */}
       <View
-        testID="chart-tooltip"
-        className="absolute top-0 rounded-field border border-outline bg-raised px-3 py-2"
-        style={placement}
+        className="absolute inset-x-0 flex-row"
+        style={{ bottom: plot.height - highestY + POINT_GAP }}
       >
-        <Text variant="caption" color="textSecondary">
-          {formatDay(date)}
-        </Text>
-        {rows.map(({ point, label, color }, index) => (
-          <Text key={index} variant="label" color={color}>
-            {chart.series.length > 1 && `${label} `}
-            {formatPointValue(chart, point)}
+        <View style={{ flexGrow: x }} />
+        <View
+          testID="chart-tooltip"
+          className="shrink rounded-field border border-outline bg-raised px-3 py-2"
+        >
+          <Text variant="caption" color="textSecondary">
+            {formatDay(date)}
           </Text>
-        ))}
+          {rows.map(({ point, label, color }, index) => (
+            <Text key={index} variant="label" color={color}>
+              {chart.series.length > 1 && `${label} `}
+              {formatPointValue(chart, point)}
+            </Text>
+          ))}
+        </View>
+        <View style={{ flexGrow: plot.width - x }} />
       </View>
     </>
   );

@@ -18,13 +18,12 @@ export interface ChartSize {
   fontSize: number;
 }
 
-/** The rectangle inside the axis labels, and the scales that map data into it. */
-export interface PlotArea {
+/** A chart's size, the edges of the area inside its axis labels, and the scales into that area. */
+export interface PlotArea extends ChartSize {
   left: number;
   right: number;
   top: number;
   bottom: number;
-  fontSize: number;
   getX(day: Day): number;
   getY(value: number): number;
 }
@@ -49,11 +48,11 @@ export function createPlotArea(range: DayRange, axis: ValueAxis, size: ChartSize
     [left + HORIZONTAL_INSET, width - HORIZONTAL_INSET],
   );
   return {
+    ...size,
     left,
     right: width,
     top,
     bottom,
-    fontSize,
     getX: (day) => scaleTime(Date.parse(day)),
     getY: scaleLinear([axis.min, axis.max], [bottom, top]).clamp(true),
   };

@@ -36,3 +36,9 @@ test('quick entries with the same label are one source', () => {
   const entries = ['Lunch out', 'lunch out'].map((label) => createQuickEntry(100, { label }));
   assert.deepEqual(listShares(entries), [['quick:lunch out', 100]]);
 });
+
+test('a recipe that gives only a lower bound is a partial source', () => {
+  const food = createFood({ nutrientLowerBounds: { cholesterolMg: 90 } });
+  const [{ amount, isPartial }] = listTopSources([createFoodEntry({ food })], 'cholesterolMg');
+  assert.deepEqual({ amount, isPartial }, { amount: 90, isPartial: true });
+});

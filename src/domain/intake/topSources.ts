@@ -10,6 +10,8 @@ export interface NutrientSource {
   entry: EntryContent;
   entryCount: number;
   amount: number;
+  /** `amount` is a lower bound: the food is a recipe with an ingredient that lacks the nutrient. */
+  isPartial: boolean;
   /** The share of the nutrient's known total. */
   percent: number;
 }
@@ -26,15 +28,16 @@ export function listTopSources(
   const sources = new Map<string, Omit<NutrientSource, 'percent'>>();
   let total = 0;
   for (const entry of entries) {
-    const { amount } = sumNutrient([entry], key);
+    const { amount, unknownCount } = sumNutrient([entry], key);
     if (!amount) continue;
     const id = getSourceId(entry);
-    const previous = sources.get(id) ?? { entryCount: 0, amount: 0 };
+    const previous = sources.get(id) ?? { entryCount: 0, amount: 0, isPartial: false };
     sources.set(id, {
       id,
       entry,
       entryCount: previous.entryCount + 1,
       amount: previous.amount + amount,
+      isPartial: previous.isPartial || unknownCount > 0,
     });
     total += amount;
   }

@@ -4,6 +4,7 @@ export const trends = {
   pickerTitle: 'Choose a nutrient',
   average: 'Daily average',
   nothingLogged: 'Nothing logged',
+  noFigures: 'These foods give no figure for this, which is not the same as having none of it.',
   goalDays: { limit: 'Days over goal', minimum: 'Days goal reached' },
   currentGoal: 'Today’s goal is {{amount}}',
   dayFraction: '{{crossedCount}} of {{dayCount}}',
@@ -42,7 +43,7 @@ export const trends = {
   lipids: {
     title: 'Blood lipids',
     range: 'Blood lipid range',
-    latest: 'Latest panel, {{date}}',
+    latest: 'Latest panel, {{date}}, in {{unit}}',
     add: 'Add lipid panel',
   },
   references: {

@@ -10,12 +10,12 @@ import { Statistic, StatisticGrid } from '@/components/Statistic';
 import { Text } from '@/components/Text';
 import { hasTrend } from '@/domain/charts/timeSeries';
 import { calculateLipidFigures } from '@/domain/health/lipidFigures';
-import { LIPID_KEYS, type LipidResult } from '@/domain/health/lipidResult';
+import { getLipidUnit, LIPID_KEYS, type LipidResult } from '@/domain/health/lipidResult';
 import type { Period } from '@/domain/periods';
 import { useLipidHistory } from '@/hooks/useCharts';
 import { useUnitSystem } from '@/hooks/useSettings';
 import { formatDay } from '@/locales/formatDay';
-import { formatLipid, getLipidName } from '@/locales/formatHealth';
+import { formatLipidValue, getHealthUnitName, getLipidName } from '@/locales/formatHealth';
 import { LIPID_COLORS } from '@/theme/seriesColors';
 import type { LipidHistory } from '@/workflows/charts/histories';
 import { createLipidChart } from '@/workflows/charts/lipidChart';
@@ -25,17 +25,20 @@ import { PeriodControl, useCardPeriod } from './PeriodControl';
 function LatestPanel({ panel }: { panel: LipidResult }): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useUnitSystem();
+  const unit = getHealthUnitName(getLipidUnit(unitSystem));
   const figures = calculateLipidFigures(panel);
   return (
     <>
-      <Text color="textMuted">{t('trends.lipids.latest', { date: formatDay(panel.date) })}</Text>
+      <Text color="textMuted">
+        {t('trends.lipids.latest', { date: formatDay(panel.date), unit })}
+      </Text>
       <StatisticGrid>
         {LIPID_KEYS.map((key) => (
           <Statistic
             key={key}
             label={getLipidName(key, figures.isLdlCalculated)}
             labelColor={LIPID_COLORS[key]}
-            value={formatLipid(key, figures[key], unitSystem)}
+            value={formatLipidValue(key, figures[key], unitSystem)}
           />
         ))}
       </StatisticGrid>

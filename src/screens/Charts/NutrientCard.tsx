@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
+import { Notice } from '@/components/Notice';
 import { Statistic, StatisticGrid } from '@/components/Statistic';
 import { isBaseGoalKey, type DailyGoal } from '@/domain/diary/goals';
 import { averageNutrient, sumNutrientByDay } from '@/domain/diary/totals';
@@ -68,6 +69,8 @@ export const NutrientCard = memo(function NutrientCard({
   const getGoal = (day: Day): DailyGoal | null => resolveGoal(goals, nutrientKey, day);
   const currentGoal = getGoal(history.range.end);
   const totals = sumNutrientByDay(history.entries, nutrientKey);
+  const hasKnownDay = totals.some(({ amount }) => amount !== null);
+  const lacksFigures = !hasKnownDay && totals.some(({ unknownCount }) => unknownCount > 0);
 
   return (
     <Card
@@ -84,7 +87,7 @@ export const NutrientCard = memo(function NutrientCard({
     >
       <StatisticGrid>
         <AverageStatistic history={history} nutrientKey={nutrientKey} />
-        {currentGoal && totals.some(({ amount }) => amount !== null) ? (
+        {currentGoal && hasKnownDay ? (
           <Statistic
             label={t(`trends.goalDays.${currentGoal.direction}`)}
             value={t('trends.dayFraction', countGoalDays(totals, getGoal, currentGoal.direction))}
@@ -96,7 +99,11 @@ export const NutrientCard = memo(function NutrientCard({
           <ReferenceStatistic history={history} nutrientKey={nutrientKey} />
         )}
       </StatisticGrid>
-      <TimeSeriesChart chart={createNutrientChart(nutrientKey, totals, goals, history.range)} />
+      {lacksFigures ? (
+        <Notice message={t('trends.noFigures')} />
+      ) : (
+        <TimeSeriesChart chart={createNutrientChart(nutrientKey, totals, goals, history.range)} />
+      )}
       {!isBaseGoalKey(nutrientKey) && (
         <Button
           variant="tonal"

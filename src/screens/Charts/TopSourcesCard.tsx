@@ -5,12 +5,36 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { BarRow } from '@/components/charts/BarRow';
 import { Text } from '@/components/Text';
-import { listTopSources } from '@/domain/intake/topSources';
+import { listTopSources, type NutrientSource } from '@/domain/intake/topSources';
+import type { NutrientKey } from '@/domain/nutrients';
 import { useChartNutrient } from '@/hooks/useCharts';
 import { formatPercent, getSourceName } from '@/locales/formatIntake';
 import { formatNutrient, getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';
 import type { IntakeHistory } from '@/workflows/charts/histories';
+
+function SourceRow({
+  source,
+  nutrientKey,
+}: {
+  source: NutrientSource;
+  nutrientKey: NutrientKey;
+}): ReactNode {
+  const { t } = useTranslation();
+  const amount = formatNutrient(nutrientKey, source.amount);
+  return (
+    <BarRow
+      title={getSourceName(source.entry)}
+      value={formatPercent(source.percent)}
+      fill={source.percent / 100}
+      color={getNutrientColor(nutrientKey)}
+      note={t('trends.sources.detail', {
+        count: source.entryCount,
+        amount: source.isPartial ? t('nutrients.atLeast', { amount }) : amount,
+      })}
+    />
+  );
+}
 
 export const TopSourcesCard = memo(function TopSourcesCard({
   history,
@@ -19,7 +43,6 @@ export const TopSourcesCard = memo(function TopSourcesCard({
 }): ReactNode {
   const { t } = useTranslation();
   const nutrientKey = useChartNutrient();
-  const color = getNutrientColor(nutrientKey);
   const sources = listTopSources(history.entries, nutrientKey);
   if (sources.length === 0) return null;
 
@@ -27,24 +50,14 @@ export const TopSourcesCard = memo(function TopSourcesCard({
     <Card
       title={t('trends.sources.title')}
       action={
-        <Text variant="label" color={color}>
+        <Text variant="label" color={getNutrientColor(nutrientKey)}>
           {getNutrientName(nutrientKey)}
         </Text>
       }
     >
       <View role="list" className="gap-4">
-        {sources.map(({ id, entry, entryCount, amount, percent }) => (
-          <BarRow
-            key={id}
-            title={getSourceName(entry)}
-            value={formatPercent(percent)}
-            fill={percent / 100}
-            color={color}
-            note={t('trends.sources.detail', {
-              count: entryCount,
-              amount: formatNutrient(nutrientKey, amount),
-            })}
-          />
+        {sources.map((source) => (
+          <SourceRow key={source.id} source={source} nutrientKey={nutrientKey} />
         ))}
       </View>
     </Card>

@@ -2,18 +2,17 @@ import { groupByDay } from '@/domain/days';
 import type { DayNote } from '@/domain/diary/dayNote';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { MEALS } from '@/domain/diary/meals';
-import { sumNutrient } from '@/domain/diary/totals';
 import { sortChronologically } from '@/domain/health/chronology';
 import type { LipidResult } from '@/domain/health/lipidResult';
 import { formatFoodAmount } from '@/locales/formatAmount';
 import { formatDay } from '@/locales/formatDay';
 import { getSourceName } from '@/locales/formatIntake';
-import { formatNutrientValue } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 
 import {
   createDateColumn,
   createNutrientColumn,
+  formatTotalCell,
   renderSection,
   renderTable,
   type Column,
@@ -30,7 +29,7 @@ function listDayRows(dayEntries: readonly LogEntry[]): Content[][] {
     entry.meal !== entries[index - 1]?.meal && i18n.t(`common.meals.${entry.meal}`),
     getSourceName(entry),
     entry.kind === 'food' && formatFoodAmount(entry),
-    ...DIARY_KEYS.map((key) => formatNutrientValue(key, sumNutrient([entry], key).amount)),
+    ...DIARY_KEYS.map((key) => formatTotalCell([entry], key)),
   ]);
 }
 

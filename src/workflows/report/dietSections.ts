@@ -1,6 +1,6 @@
 import { countDaysBetween, groupByDay } from '@/domain/days';
 import { getBaseTarget } from '@/domain/diary/goals';
-import { averageNutrient, sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
+import { averageNutrient } from '@/domain/diary/totals';
 import { calculateEnergyShare, FAT_KEYS } from '@/domain/intake/energyShare';
 import { resolveGoal } from '@/domain/intake/nutrientGoals';
 import { listTopSources } from '@/domain/intake/topSources';
@@ -24,6 +24,7 @@ import type { IntakeHistory } from '../charts/histories';
 import {
   createDateColumn,
   createNutrientColumn,
+  formatTotalCell,
   renderNote,
   renderPair,
   renderSection,
@@ -89,12 +90,6 @@ export function renderTopSources(
   );
 }
 
-function formatDailyTotal(key: NutrientKey, { amount, unknownCount }: NutrientTotal): string {
-  const value = formatNutrientValue(key, amount);
-  if (amount === null || unknownCount === 0) return value;
-  return i18n.t('nutrients.atLeast', { amount: `${value}\u00a0[${unknownCount}]` });
-}
-
 export function renderDailyTotals({ entries, goals }: IntakeHistory): Markup {
   const columns: Column[] = [
     createDateColumn(),
@@ -103,7 +98,7 @@ export function renderDailyTotals({ entries, goals }: IntakeHistory): Markup {
   ];
   const rows = [...groupByDay(entries)].map(([day, dayEntries]) => [
     formatDay(day),
-    ...REPORTED_KEYS.map((key) => formatDailyTotal(key, sumNutrient(dayEntries, key))),
+    ...REPORTED_KEYS.map((key) => formatTotalCell(dayEntries, key)),
     formatNutrientValue('cholesterolMg', getBaseTarget(goals, 'cholesterolMg', day)),
   ]);
   return renderSection(

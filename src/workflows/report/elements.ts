@@ -1,5 +1,8 @@
-import { NUTRIENTS } from '@/domain/nutrients';
+import type { EntryContent } from '@/domain/diary/logEntry';
+import { sumNutrient } from '@/domain/diary/totals';
+import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 import type { report } from '@/locales/en/report';
+import { formatNutrientValue } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 
 import { html, type Content, type Markup } from './markup';
@@ -19,6 +22,14 @@ export function createNutrientColumn(key: keyof typeof report.shortNames): Colum
     title: `${i18n.t(`report.shortNames.${key}`)} (${NUTRIENTS[key].unit})`,
     kind: 'number',
   };
+}
+
+/** Returns `186`, a dash, or `at least 186 [2]` when two foods lack the figure. */
+export function formatTotalCell(entries: readonly EntryContent[], key: NutrientKey): string {
+  const { amount, unknownCount } = sumNutrient(entries, key);
+  const value = formatNutrientValue(key, amount);
+  if (amount === null || unknownCount === 0) return value;
+  return i18n.t('nutrients.atLeast', { amount: `${value}\u00a0[${unknownCount}]` });
 }
 
 export function renderNote(text: string): Markup {
