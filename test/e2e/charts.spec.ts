@@ -63,6 +63,16 @@ test('a longer range turns the empty state into a trend @health', async ({ page 
   await expect(card.getByRole('img')).toHaveAccessibleName(/310 mg on .*Goal 300 mg/);
 });
 
+test('tapping a point toggles its tooltip @health', async ({ page }) => {
+  await seedRecords(page, TWO_DAYS);
+  const chart = getCard(page, 'Cholesterol').getByRole('img');
+  await chart.locator('svg').waitFor();
+  await chart.tap({ position: { x: 50, y: 100 } });
+  await expect(page.getByTestId('chart-tooltip')).toContainText('128 mg');
+  await chart.tap({ position: { x: 50, y: 100 } });
+  await expect(page.getByTestId('chart-tooltip')).toBeHidden();
+});
+
 test('dragging across a chart shows the nearest day @health', async ({ page }) => {
   await seedRecords(page, TWO_DAYS);
   await dragByTouch(page, getCard(page, 'Cholesterol').getByRole('img').locator('svg'), 120, 0);

@@ -43,7 +43,6 @@ function InteractivePlot({
       .onUpdate(({ x }) => setSelectedDate(findNearestDate(chart, geometry.plot, x)));
     const tap = Gesture.Tap()
       .runOnJS(true)
-      .withTestId('chart-tap')
       .maxDistance(DRAG_THRESHOLD)
       .onStart(({ x }) => {
         const date = findNearestDate(chart, geometry.plot, x);
