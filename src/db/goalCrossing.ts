@@ -5,15 +5,10 @@ import type { RecordChange } from '@/domain/records/tables';
 import type { SqlReader } from '@/sql/connection';
 
 import { listLogEntries } from './logEntries';
-import { listRecords, selectRecords } from './recordQueries';
+import { findRecordsByIds, listRecords } from './recordQueries';
 
 async function listEntryDays(reader: SqlReader, ids: readonly string[]): Promise<Set<Day>> {
-  const entries = await selectRecords(
-    reader,
-    'logEntries',
-    'AND id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
+  const entries = await findRecordsByIds(reader, 'logEntries', ids);
   return new Set(entries.map((entry) => entry.date));
 }
 

@@ -13,10 +13,25 @@ function getSortKey({ date, createdAt, id }: LogEntry): string {
   return date + createdAt + id;
 }
 
+/** Sorts `entries` in place, by date and then by `createdAt`. */
+export function sortEntries<Entry extends LogEntry>(entries: Entry[]): Entry[] {
+  return entries.sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+}
+
+/** Sets `createdAt` one millisecond apart, so that entries created together keep their order. */
+export function addCreationTimes<Entry>(
+  entries: readonly Entry[],
+  now: Date,
+): (Entry & { createdAt: string })[] {
+  return entries.map((entry, index) => ({
+    ...entry,
+    createdAt: new Date(now.getTime() + index).toISOString(),
+  }));
+}
+
 /** Returns the entries in `range`, ordered by date and then by when they were logged. */
 export async function listLogEntries(reader: SqlReader, range: DayRange): Promise<LogEntry[]> {
-  const entries = await listRecordsInRange(reader, 'logEntries', range);
-  return entries.sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+  return sortEntries(await listRecordsInRange(reader, 'logEntries', range));
 }
 
 /** Logs `entries` under new ids. Returns the changes that undo this. */
@@ -24,13 +39,11 @@ export function addLogEntries(
   transaction: Transaction,
   entries: readonly NewLogEntry[],
 ): Promise<RecordChange[]> {
-  const nowMs = transaction.getCurrentTime().getTime();
   return transaction.applyChanges(
-    entries.map((entry, index) => ({
+    addCreationTimes(entries, transaction.getCurrentTime()).map((data) => ({
       table: 'logEntries',
       id: transaction.createId(),
-      // One millisecond apart, so that entries logged together keep their order.
-      data: { ...entry, createdAt: new Date(nowMs + index).toISOString() },
+      data,
     })),
   );
 }

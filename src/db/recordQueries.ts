@@ -25,6 +25,15 @@ export async function findRecord<Table extends TableName>(
   return record ?? null;
 }
 
+export function findRecordsByIds<Table extends TableName>(
+  reader: SqlReader,
+  table: Table,
+  ids: readonly string[],
+): Promise<StoredRecord<Table>[]> {
+  const clause = 'AND id IN (SELECT value FROM json_each(?))';
+  return selectRecords(reader, table, clause, [JSON.stringify(ids)]);
+}
+
 /** Returns every live record of `table`, oldest date first. */
 export function listRecords<Table extends TableName>(
   reader: SqlReader,

@@ -16,6 +16,8 @@ export const timestampSchema = z.iso.datetime();
 export const EARLIEST_DAY: Day = '1900-01-01';
 export const ALL_DAYS: DayRange = { start: EARLIEST_DAY, end: '9999-12-31' };
 
+export const DAYS_PER_WEEK = 7;
+
 const DAY_FORMAT = 'YYYY-MM-DD';
 const MS_PER_DAY = 86_400_000;
 
@@ -59,6 +61,10 @@ export function listDays({ start, end }: DayRange): Day[] {
 
 export function isInRange(day: Day, { start, end }: DayRange): boolean {
   return day >= start && day <= end;
+}
+
+export function shiftRange({ start, end }: DayRange, dayCount: number): DayRange {
+  return { start: addDays(start, dayCount), end: addDays(end, dayCount) };
 }
 
 /** Returns the `dayCount` days that end on `end`. */

@@ -25,6 +25,10 @@ import { HealthTargetsScreen } from '@/screens/HealthTargets/HealthTargetsScreen
 import { LineEditSheet } from '@/screens/LineEdit/LineEditSheet';
 import { LipidPanelFormScreen } from '@/screens/LipidPanel/LipidPanelFormScreen';
 import { LipidPanelSheet } from '@/screens/LipidPanel/LipidPanelSheet';
+import { AddToPlanSheet } from '@/screens/MealPlanner/AddToPlanSheet';
+import { CopyPlanSheet } from '@/screens/MealPlanner/CopyPlanSheet';
+import { MealPlannerScreen } from '@/screens/MealPlanner/MealPlannerScreen';
+import { PlanItemSheet } from '@/screens/MealPlanner/PlanItemSheet';
 import { MedicineFormScreen } from '@/screens/Medicine/MedicineFormScreen';
 import { MoreScreen } from '@/screens/More/MoreScreen';
 import { NutrientGoalSheet } from '@/screens/NutrientGoals/NutrientGoalSheet';
@@ -36,6 +40,8 @@ import { RecipeBuilderScreen } from '@/screens/RecipeBuilder/RecipeBuilderScreen
 import { RecipesScreen } from '@/screens/Recipes/RecipesScreen';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { ShoppingListScreen } from '@/screens/ShoppingList/ShoppingListScreen';
+import { ShoppingRangeSheet } from '@/screens/ShoppingList/ShoppingRangeSheet';
 import { RegisterScreen, SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { ReportScreen } from '@/screens/Report/ReportScreen';
 import { UpgradeSheet } from '@/screens/Upgrade/UpgradeSheet';
@@ -62,6 +68,8 @@ export const SCREENS = {
   NutrientGoals: { screen: NutrientGoalsScreen, linking: 'nutrient-goals' },
   Recipes: { screen: RecipesScreen, linking: 'recipes' },
   RecipeBuilder: { screen: RecipeBuilderScreen, linking: 'recipe-builder' },
+  MealPlanner: { screen: MealPlannerScreen, linking: 'planner' },
+  ShoppingList: { screen: ShoppingListScreen, linking: 'shopping-list' },
   Report: { screen: ReportScreen, linking: 'report' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
   About: { screen: AboutScreen, linking: 'about' },
@@ -91,6 +99,10 @@ export const SHEETS = {
   NutrientGoal: { screen: NutrientGoalSheet, linking: 'nutrient-goals/:nutrientKey' },
   Profile: { screen: ProfileSheet, linking: 'settings/profile' },
   QuickEntry: { screen: QuickEntrySheet, linking: 'quick-entry' },
+  AddToPlan: { screen: AddToPlanSheet, linking: 'planner/add' },
+  CopyPlan: { screen: CopyPlanSheet, linking: 'planner/copy' },
+  PlanItem: { screen: PlanItemSheet, linking: 'planner/item/:id' },
+  ShoppingRange: { screen: ShoppingRangeSheet, linking: 'shopping-list/days' },
   Upgrade: { screen: UpgradeSheet, linking: 'premium' },
   LipidPanel: { screen: LipidPanelSheet, linking: 'lipid-panels/:id' },
   WeighIn: { screen: WeighInSheet, linking: 'weigh-in' },

@@ -17,6 +17,8 @@ import { devicePrinter } from './printer/devicePrinter';
 import type { Printer } from './printer/printer';
 import { deviceTokenStore } from './session/deviceTokenStore';
 import type { TokenStore } from './session/tokenStore';
+import { deviceTextSharer } from './textSharer/deviceTextSharer';
+import type { TextSharer } from './textSharer/textSharer';
 
 /** The app's access to the outside world. An entry point builds it and passes it to `App`. */
 export interface Services {
@@ -25,6 +27,7 @@ export interface Services {
   catalogAsset: CatalogAsset;
   haptics: Haptics;
   printer: Printer;
+  textSharer: TextSharer;
   /** null in a browser. */
   healthStore: HealthStore | null;
   api: Api;
@@ -42,6 +45,7 @@ export function createDeviceServices(): Services {
     catalogAsset: BUNDLED_CATALOG,
     haptics: deviceHaptics,
     printer: devicePrinter,
+    textSharer: deviceTextSharer,
     healthStore: deviceHealthStore,
     api: createApi({ baseUrl: API_URL, tokenStore: deviceTokenStore }),
     tokenStore: deviceTokenStore,

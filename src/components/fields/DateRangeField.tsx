@@ -28,11 +28,13 @@ interface DateRangeFieldProps {
   onChange(value: RangeSelection): void;
 }
 
-function CustomDateFields({
-  limits,
-  value,
-  onChange,
-}: Pick<DateRangeFieldProps, 'limits' | 'onChange'> & { value: DayRange }): ReactNode {
+interface CustomDateFieldsProps {
+  limits: DayRange;
+  value: DayRange;
+  onChange(value: DayRange): void;
+}
+
+export function CustomDateFields({ limits, value, onChange }: CustomDateFieldsProps): ReactNode {
   const { t } = useTranslation();
   const issues = findRangeIssues(value, limits);
   return RANGE_ENDS.map((key) => (

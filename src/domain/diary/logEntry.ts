@@ -16,7 +16,7 @@ const entryBaseSchema = z.object({
   createdAt: timestampSchema,
 });
 
-const foodEntrySchema = entryBaseSchema.extend({
+export const foodEntrySchema = entryBaseSchema.extend({
   kind: z.literal('food'),
   /** A copy taken when the food was logged, so later edits to the food do not change history. */
   food: foodSchema,

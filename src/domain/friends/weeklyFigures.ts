@@ -1,11 +1,16 @@
 import { z } from 'zod';
 
-import { countDaysBetween, getTrailingRange, isInRange, type Day, type DayRange } from '../days';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getTrailingRange,
+  isInRange,
+  type Day,
+  type DayRange,
+} from '../days';
 import type { LogEntryData } from '../diary/logEntry';
 import { averageNutrient } from '../diary/totals';
 import type { WeightEntryData } from '../health/weightEntry';
-
-const DAYS_PER_WEEK = 7;
 
 /** Everything that a friend can see. */
 export const weeklyFiguresSchema = z.object({

@@ -11,6 +11,12 @@ import { medicineSchema } from '../health/medicine';
 import { healthTargetSchema } from '../health/targets';
 import { vitalMeasurementSchema, vitalReadingSchema } from '../health/vitals';
 import { weightEntrySchema } from '../health/weightEntry';
+import { planItemSchema } from '../planning/planItem';
+import {
+  ownShoppingItemSchema,
+  shoppingCheckSchema,
+  shoppingRangeSchema,
+} from '../planning/shoppingItem';
 import { profileFieldSchema } from '../profile';
 import { lineCorrectionSchema } from '../recipes/foodLine';
 import { recipeSchema } from '../recipes/recipe';
@@ -29,8 +35,12 @@ export const TABLE_SCHEMAS = {
   lipidResults: lipidResultSchema,
   logEntries: logEntrySchema,
   medicines: medicineSchema,
+  planItems: planItemSchema,
   profileFields: profileFieldSchema,
   recipes: recipeSchema,
+  shoppingChecks: shoppingCheckSchema,
+  shoppingItems: ownShoppingItemSchema,
+  shoppingRanges: shoppingRangeSchema,
   vitalReadings: vitalReadingSchema,
   vitalTargets: vitalMeasurementSchema,
   weightEntries: weightEntrySchema,

@@ -20,6 +20,7 @@ import { measures } from './measures';
 import { nutrientGoals } from './nutrientGoals';
 import { nutrients } from './nutrients';
 import { onboarding } from './onboarding';
+import { planner } from './planner';
 import { premium } from './premium';
 import { quickEntry } from './quickEntry';
 import { recipes } from './recipes';
@@ -27,6 +28,7 @@ import { report } from './report';
 import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
+import { shopping } from './shopping';
 import { sync } from './sync';
 import { trends } from './trends';
 import { vitals } from './vitals';
@@ -54,6 +56,7 @@ export const en = {
   nutrientGoals,
   nutrients,
   onboarding,
+  planner,
   premium,
   quickEntry,
   recipes,
@@ -61,6 +64,7 @@ export const en = {
   scan,
   settings,
   shell,
+  shopping,
   sync,
   trends,
   vitals,

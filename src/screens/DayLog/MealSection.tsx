@@ -1,49 +1,30 @@
+import { EntryRow } from '@/components/diary/EntryRow';
+import { MealCard } from '@/components/diary/MealCard';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { Heading, Text } from '@/components/Text';
 import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
-import { sumNutrient } from '@/domain/diary/totals';
 import { useCurrentMeal, useToday } from '@/hooks/useDays';
-import { useLayout } from '@/hooks/useLayout';
-import { useCopyLogEntries } from '@/hooks/useLogEntries';
-import { formatNutrientTotal, formatUnknownFoods } from '@/locales/formatNutrient';
+import { useCopyLogEntries, useDeleteLogEntry } from '@/hooks/useLogEntries';
 
-import { EntryRow } from './EntryRow';
 import { UsualFoods } from './UsualFoods';
 
-function MealSubtotal({ entries }: { entries: readonly LogEntry[] }): ReactNode {
-  const { t } = useTranslation();
-  const cholesterol = sumNutrient(entries, 'cholesterolMg');
-  const saturatedFat = sumNutrient(entries, 'satFatG');
-  const unknownFoods = formatUnknownFoods(cholesterol) ?? formatUnknownFoods(saturatedFat);
-  const amounts = [
-    cholesterol.amount !== null && formatNutrientTotal('cholesterolMg', cholesterol),
-    saturatedFat.amount !== null &&
-      t('diary.saturatedFatAmount', { amount: formatNutrientTotal('satFatG', saturatedFat) }),
-  ];
-  const subtotal = amounts.filter(Boolean).join(' · ');
+const LogEntryRow = memo(function LogEntryRow({ entry }: { entry: LogEntry }): ReactNode {
+  const navigation = useNavigation();
+  const deleteLogEntry = useDeleteLogEntry();
   return (
-    <>
-      {subtotal ? (
-        <Text variant="caption" color="textSecondary">
-          {subtotal}
-        </Text>
-      ) : null}
-      {unknownFoods && (
-        <Text variant="caption" color="textMuted">
-          {unknownFoods}
-        </Text>
-      )}
-    </>
+    <EntryRow
+      entry={entry}
+      onPress={() => navigation.navigate('EntryEdit', { id: entry.id })}
+      onDelete={() => deleteLogEntry(entry)}
+    />
   );
-}
+});
 
 interface MealSectionProps {
   day: Day;
@@ -56,7 +37,6 @@ interface MealSectionProps {
 export function MealSection({ day, meal, entries, previousEntries }: MealSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
   const isToday = useToday() === day;
   const isCurrentMeal = useCurrentMeal() === meal;
   const copyLogEntries = useCopyLogEntries();
@@ -64,48 +44,38 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
   const hasEntries = entries.length > 0;
 
   return (
-    <View
-      role="region"
-      aria-label={mealName}
-      className="overflow-hidden rounded-card border border-hairline bg-card"
-    >
-      <View className="min-h-16 flex-row items-center py-1 pl-5 pr-2">
-        <View
-          className={`flex-1 flex-row items-center justify-between ${isCompact ? 'flex-wrap' : ''}`}
-        >
-          <View className="max-w-full">
-            <Heading>{mealName}</Heading>
-            {hasEntries && <MealSubtotal entries={entries} />}
-          </View>
-          {!hasEntries && previousEntries.length > 0 && (
-            <Button
-              variant="text"
-              className="shrink"
-              label={t(isToday ? 'diary.copy.sameAsYesterday' : 'diary.copy.sameAsDayBefore')}
-              onPress={() => copyLogEntries(previousEntries, { date: day })}
-            />
-          )}
-        </View>
-        {hasEntries && (
+    <MealCard
+      meal={meal}
+      entries={entries}
+      action={
+        !hasEntries &&
+        previousEntries.length > 0 && (
+          <Button
+            variant="text"
+            className="shrink"
+            label={t(isToday ? 'diary.copy.sameAsYesterday' : 'diary.copy.sameAsDayBefore')}
+            onPress={() => copyLogEntries(previousEntries, { date: day })}
+          />
+        )
+      }
+      trailing={
+        hasEntries && (
           <IconButton
             icon="content-copy"
             color="textMuted"
             label={t('diary.copy.meal', { meal: mealName })}
             onPress={() => navigation.navigate('CopyEntries', { meal })}
           />
-        )}
-        <IconButton
-          isFilled
-          icon="plus"
-          label={t('diary.addToMeal', { meal: mealName })}
-          onPress={() => navigation.navigate('AddFood', { meal })}
-        />
-      </View>
+        )
+      }
+      addLabel={t('diary.addToMeal', { meal: mealName })}
+      onAdd={() => navigation.navigate('AddFood', { meal })}
+    >
       {/* Above the entries, so that a new entry does not move the chips. */}
       {isToday && isCurrentMeal && <UsualFoods key={day} day={day} meal={meal} entries={entries} />}
       {entries.map((entry) => (
-        <EntryRow key={entry.id} entry={entry} />
+        <LogEntryRow key={entry.id} entry={entry} />
       ))}
-    </View>
+    </MealCard>
   );
 }

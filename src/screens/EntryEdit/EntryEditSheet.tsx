@@ -2,43 +2,18 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountEditor } from '@/components/food/AmountEditor';
-import { NutrientTiles } from '@/components/food/NutrientTiles';
+import { EntryForm, type EntryEditorProps } from '@/components/diary/EntryForm';
+import { FoodEntryForm } from '@/components/diary/FoodEntryForm';
 import { Sheet } from '@/components/layout/Sheet';
 import { RecordLoader } from '@/components/RecordLoader';
-import type { FoodEntry, QuickEntry } from '@/domain/diary/logEntry';
+import type { QuickEntry } from '@/domain/diary/logEntry';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useAmountState } from '@/hooks/useAmountState';
+import { useDeleteLogEntry, useSaveLogEntry } from '@/hooks/useLogEntries';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { QuickEntryFields, quickEntryFormSchema } from '../QuickEntry/QuickEntryFields';
-import { EntryForm } from './EntryForm';
 
-function FoodEntryForm({ entry }: { entry: FoodEntry }): ReactNode {
-  const amountState = useAmountState(entry.amount);
-
-  function validateContent(): FoodEntry | null {
-    const amount = amountState.validateAmount();
-    return amount && { ...entry, amount };
-  }
-
-  return (
-    <EntryForm
-      entry={entry}
-      hasContentChanges={amountState.amount !== entry.amount}
-      validateContent={validateContent}
-    >
-      {(submitEntry) => (
-        <>
-          <AmountEditor food={entry.food} state={amountState} onSubmit={submitEntry} />
-          <NutrientTiles entries={[{ ...entry, amount: amountState.lastValidAmount }]} />
-        </>
-      )}
-    </EntryForm>
-  );
-}
-
-function QuickEntryForm({ entry }: { entry: QuickEntry }): ReactNode {
+function QuickEntryForm({ entry, ...writes }: EntryEditorProps<QuickEntry>): ReactNode {
   const { control, formState, trigger, getValues } = useSchemaForm(quickEntryFormSchema, {
     quickCholesterolMg: formatFieldNumber(entry.quickCholesterolMg),
     label: entry.label ?? '',
@@ -50,6 +25,7 @@ function QuickEntryForm({ entry }: { entry: QuickEntry }): ReactNode {
 
   return (
     <EntryForm
+      {...writes}
       entry={entry}
       hasContentChanges={formState.isDirty}
       validateContent={validateContent}
@@ -61,6 +37,7 @@ function QuickEntryForm({ entry }: { entry: QuickEntry }): ReactNode {
 
 export function EntryEditSheet({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { t } = useTranslation();
+  const writes = { onSave: useSaveLogEntry(), onDelete: useDeleteLogEntry() };
   return (
     <RecordLoader
       key={route.params.id}
@@ -71,7 +48,11 @@ export function EntryEditSheet({ route }: StaticScreenProps<{ id: string }>): Re
     >
       {(entry) =>
         entry &&
-        (entry.kind === 'food' ? <FoodEntryForm entry={entry} /> : <QuickEntryForm entry={entry} />)
+        (entry.kind === 'food' ? (
+          <FoodEntryForm entry={entry} {...writes} />
+        ) : (
+          <QuickEntryForm entry={entry} {...writes} />
+        ))
       }
     </RecordLoader>
   );

@@ -18,6 +18,18 @@ export function MoreScreen(): ReactNode {
     <Screen title={t('shell.tabs.More')}>
       <ListGroup title={t('recipes.section')}>
         <RecipesRow />
+        <ListRow
+          icon="calendar-week-outline"
+          title={t('planner.title')}
+          subtitle={t('planner.summary')}
+          onPress={() => requirePremium(() => navigation.navigate('MealPlanner'))}
+        />
+        <ListRow
+          icon="cart-outline"
+          title={t('shopping.title')}
+          subtitle={t('shopping.summary')}
+          onPress={() => requirePremium(() => navigation.navigate('ShoppingList'))}
+        />
       </ListGroup>
       <ListGroup title={t('friends.section')}>
         <ListRow

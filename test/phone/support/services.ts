@@ -33,6 +33,7 @@ export async function createTestServices(database, foods) {
     healthStore: null,
     isWebAccess: false,
     printer: { action: 'share', printDocument: jest.fn() },
+    textSharer: { shareText: jest.fn() },
     haptics: { playConfirmation: jest.fn(), playWarning: jest.fn() },
   };
 }

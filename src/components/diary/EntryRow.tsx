@@ -1,20 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS } from '@/components/food/CategoryIcon';
-import { IconDisc } from '@/components/Icon';
-import { SwipeToDelete } from '@/components/SwipeToDelete';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import type { FoodEntry, LogEntry } from '@/domain/diary/logEntry';
 import { sumNutrient } from '@/domain/diary/totals';
 import type { NutrientKey } from '@/domain/nutrients';
 import { useLayout } from '@/hooks/useLayout';
-import { useDeleteLogEntry } from '@/hooks/useLogEntries';
 import { formatFoodAmount, getEntryName } from '@/locales/formatAmount';
 import { formatNutrientTotal } from '@/locales/formatNutrient';
+
+import { CATEGORY_ICONS } from '../food/CategoryIcon';
+import { IconDisc } from '../Icon';
+import { SwipeToDelete } from '../SwipeToDelete';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 function formatPortionAndBrand(entry: FoodEntry): string {
   return [formatFoodAmount(entry), entry.food.brand].filter(Boolean).join(' · ');
@@ -24,11 +23,18 @@ function formatEntryNutrient(entry: LogEntry, key: NutrientKey): string {
   return formatNutrientTotal(key, sumNutrient([entry], key));
 }
 
-export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): ReactNode {
+interface EntryRowProps {
+  entry: LogEntry;
+  onPress(): void;
+  /** Resolves to whether the entry was deleted. */
+  onDelete(): Promise<boolean>;
+  /** Shown beneath the portion. */
+  children?: ReactNode;
+}
+
+export function EntryRow({ entry, onPress, onDelete, children }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isCompact } = useLayout();
-  const deleteLogEntry = useDeleteLogEntry();
   const isFood = entry.kind === 'food';
   const icon = isFood ? CATEGORY_ICONS[entry.food.category] : 'lightning-bolt';
 
@@ -46,6 +52,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
             {formatPortionAndBrand(entry)}
           </Text>
         )}
+        {children}
       </View>
       <View className={isCompact ? '' : 'min-w-20 max-w-[40%] items-end'}>
         <Text variant="title">{formatEntryNutrient(entry, 'cholesterolMg')}</Text>
@@ -59,14 +66,14 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
   );
 
   return (
-    <SwipeToDelete onDelete={() => deleteLogEntry(entry)}>
+    <SwipeToDelete onDelete={onDelete}>
       {(isSwiping) => (
         <Touchable
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && deleteLogEntry(entry)
+            nativeEvent.actionName === 'delete' && onDelete()
           }
-          onPress={() => isSwiping || navigation.navigate('EntryEdit', { id: entry.id })}
+          onPress={() => isSwiping || onPress()}
           className="web:-outline-offset-2"
         >
           {content}
@@ -74,4 +81,4 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogEntry }): 
       )}
     </SwipeToDelete>
   );
-});
+}

@@ -2,40 +2,46 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormDateField } from '@/components/fields/FormFields';
-import { MealControl } from '@/components/fields/MealControl';
-import { FormActions } from '@/components/FormActions';
-import { Sheet } from '@/components/layout/Sheet';
 import { getLoggableRange } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { createDayField } from '@/domain/text/fieldSchemas';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useToday } from '@/hooks/useDays';
-import { useDeleteLogEntry, useSaveLogEntry } from '@/hooks/useLogEntries';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getEntryName } from '@/locales/formatAmount';
 import { formatRelativeDay } from '@/locales/formatDay';
 
-interface EntryFormProps {
-  entry: LogEntry;
+import { FormDateField } from '../fields/FormFields';
+import { MealControl } from '../fields/MealControl';
+import { FormActions } from '../FormActions';
+import { Sheet } from '../layout/Sheet';
+
+/** A log entry or plan item and its writes, each of which resolves to whether it committed. */
+export interface EntryEditorProps<Entry extends LogEntry> {
+  entry: Entry;
+  onSave(entry: Entry, toastMessage: string): Promise<boolean>;
+  onDelete(entry: Entry): Promise<boolean>;
+}
+
+interface EntryFormProps<Entry extends LogEntry> extends EntryEditorProps<Entry> {
   hasContentChanges: boolean;
   /** Returns `entry` with its edited content, or shows the fields' errors and returns null. */
-  validateContent(): LogEntry | null | Promise<LogEntry | null>;
+  validateContent(): Entry | null | Promise<Entry | null>;
   /** Renders the fields for the entry's content. */
   children(submitEntry: () => Promise<void>): ReactNode;
 }
 
-/** The parts of Entry Edit that every kind of entry has: meal, date, Delete and Save. */
-export function EntryForm({
+/** The sheet that edits any kind of entry or a plan item: meal, date, Delete and Save. */
+export function EntryForm<Entry extends LogEntry>({
   entry,
+  onSave,
+  onDelete,
   hasContentChanges,
   validateContent,
   children,
-}: EntryFormProps): ReactNode {
+}: EntryFormProps<Entry>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const saveLogEntry = useSaveLogEntry();
-  const deleteLogEntry = useDeleteLogEntry();
   const closeScreen = useCloseScreen();
   const [meal, setMeal] = useState(entry.meal);
   const range = getLoggableRange(today);
@@ -53,11 +59,11 @@ export function EntryForm({
       date === entry.date
         ? t('diary.entry.saved', { name })
         : t('diary.entry.moved', { name, day: formatRelativeDay(date, today) });
-    if (await saveLogEntry({ ...editedEntry, date, meal }, message)) closeScreen();
+    if (await onSave({ ...editedEntry, date, meal }, message)) closeScreen();
   });
 
   async function deleteEntry(): Promise<void> {
-    if (await deleteLogEntry(entry)) closeScreen();
+    if (await onDelete(entry)) closeScreen();
   }
 
   return (
