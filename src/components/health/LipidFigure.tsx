@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LipidFigures } from '@/domain/health/lipidFigures';
 import { rateLipid } from '@/domain/health/lipidRating';
-import type { LipidFigureKey } from '@/domain/health/lipidResult';
+import { getLipidUnit, type LipidFigureKey } from '@/domain/health/lipidResult';
 import type { HealthTargets } from '@/domain/health/targets';
 import { useLayout } from '@/hooks/useLayout';
 import { useUnitSystem } from '@/hooks/useSettings';
 import {
-  formatLipid,
   formatLipidRating,
   formatLipidTarget,
+  formatLipidValue,
+  getHealthUnitName,
   getLipidName,
 } from '@/locales/formatHealth';
 import { LIPID_COLORS } from '@/theme/seriesColors';
@@ -28,7 +28,6 @@ interface LipidFigureProps {
 
 /** One lipid with its band or target, for use inside `StatisticGrid`. */
 export function LipidFigure({ lipidKey, figures, targets, isHero }: LipidFigureProps): ReactNode {
-  const { t } = useTranslation();
   const { isCompact } = useLayout();
   const unitSystem = useUnitSystem();
   const mgDl = figures[lipidKey];
@@ -40,16 +39,19 @@ export function LipidFigure({ lipidKey, figures, targets, isHero }: LipidFigureP
       <Text variant={isHero ? 'strong' : 'label'} color={LIPID_COLORS[lipidKey]}>
         {getLipidName(lipidKey, figures.isLdlCalculated)}
       </Text>
-      <Text variant={isHero ? 'hero' : 'figure'}>{formatLipid(lipidKey, mgDl, unitSystem)}</Text>
+      <Text variant={isHero ? 'hero' : 'figure'}>
+        {formatLipidValue(lipidKey, mgDl, unitSystem)}{' '}
+        <Text variant={isHero ? 'title' : 'body'} color="textSecondary">
+          {getHealthUnitName(getLipidUnit(unitSystem))}
+        </Text>
+      </Text>
       {rating.kind === 'band' ? (
         <Text color="textSecondary">{formatLipidRating(rating)}</Text>
       ) : (
         <View className="flex-row flex-wrap gap-x-2">
           <TargetStatusLabel status={rating.status} />
           <Text color="textMuted">
-            {t('health.target', {
-              amount: formatLipidTarget(lipidKey, rating.targetMgDl, unitSystem),
-            })}
+            {formatLipidTarget(lipidKey, rating.targetMgDl, unitSystem)}
           </Text>
         </View>
       )}

@@ -21,6 +21,7 @@ export function WeighInRow({ entry, previous }: WeighInRowProps): ReactNode {
   const day = formatRelativeDay(entry.date, useToday());
   return (
     <ListRow
+      icon="scale-bathroom"
       title={formatWeight(entry.kg, unitSystem)}
       subtitle={
         previous ? `${day} · ${formatWeightChange(previous.kg, entry.kg, unitSystem)}` : day

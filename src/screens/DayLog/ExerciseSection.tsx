@@ -33,7 +33,7 @@ function ExerciseEntryRow({ entry }: { entry: ExerciseEntry }): ReactNode {
       {(isSwiping) => (
         <View className="bg-card">
           <ListRow
-            icon={isManual ? 'walk' : 'heart-pulse'}
+            icon={isManual ? 'timer-outline' : 'heart-pulse'}
             title={name}
             subtitle={isManual ? activity : `${activity}\n${t('exercise.imported.summary')}`}
             onPress={() => isSwiping || navigation.navigate('ExerciseEntry', { id: entry.id })}

@@ -50,7 +50,7 @@ export const ExerciseList = memo(function ExerciseList({
       key={searchText}
       sections={listSections(own, searchText)}
       renderSectionHeader={({ section }) => (
-        <Heading variant="overline" color="textMuted" className="pb-2 pt-4">
+        <Heading variant="overline" color="textMuted" className="px-5 pb-2 pt-4">
           {t(`exercise.sections.${section.key}`)}
         </Heading>
       )}
@@ -67,7 +67,6 @@ export const ExerciseList = memo(function ExerciseList({
       stickySectionHeadersEnabled={false}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-5 pb-4"
     />
   );
 });

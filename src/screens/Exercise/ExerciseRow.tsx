@@ -33,7 +33,7 @@ export function ExerciseRow({ exercise, isCustom, weightKg }: ExerciseRowProps):
   }
 
   return (
-    <View className="flex-row items-center border-t border-hairline">
+    <View className="mx-5 flex-row items-center border-t border-hairline">
       <Touchable
         className="min-h-16 flex-1 justify-center py-2"
         onPress={() => navigation.navigate('LogExercise', { exerciseId: exercise.id })}

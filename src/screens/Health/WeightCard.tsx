@@ -43,7 +43,11 @@ export function WeightCard({ weighIns, targetKg }: WeightCardProps): ReactNode {
         <WeighInRow key={entry.id} entry={entry} previous={weighIns[index + 1]} />
       ))}
       {weighIns.length > ROW_COUNT && (
-        <ListRow title={t('health.weighIn.all')} onPress={() => navigation.navigate('WeighIns')} />
+        <ListRow
+          icon="history"
+          title={t('health.weighIn.all')}
+          onPress={() => navigation.navigate('WeighIns')}
+        />
       )}
     </ListCard>
   );

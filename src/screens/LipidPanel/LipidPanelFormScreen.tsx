@@ -80,7 +80,6 @@ function LipidPanelForm({ panel }: { panel: LipidResult | null }): ReactNode {
   return (
     <Screen
       title={t(panel ? 'health.panel.edit' : 'health.panel.add')}
-      subtitle={t('health.panel.valuesHint')}
       hasUnsavedChanges={formState.isDirty || unit !== initialUnit}
       footer={footer}
     >
@@ -92,6 +91,7 @@ function LipidPanelForm({ panel }: { panel: LipidResult | null }): ReactNode {
       />
       <UnitField
         label={t('health.panel.unit')}
+        hint={t('health.panel.valuesHint')}
         units={LIPID_UNITS}
         value={unit}
         onChange={changeUnit}

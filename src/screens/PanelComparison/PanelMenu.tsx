@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { FieldFrame, getFieldBoxClasses } from '@/components/fields/FieldFrame';
@@ -46,14 +47,16 @@ export function PanelMenu({ label, panels, selected, onSelect }: PanelMenuProps)
         anchorPosition="bottom"
         onDismiss={() => setIsOpen(false)}
       >
-        {[...panels].reverse().map(({ id, date }) => (
-          <Menu.Item
-            key={id}
-            title={formatDay(date)}
-            trailingIcon={id === selected.id ? 'check' : undefined}
-            onPress={() => selectPanel(id)}
-          />
-        ))}
+        <View role="menu" aria-label={label}>
+          {[...panels].reverse().map(({ id, date }) => (
+            <Menu.Item
+              key={id}
+              title={formatDay(date)}
+              trailingIcon={id === selected.id ? () => <Icon name="check" /> : undefined}
+              onPress={() => selectPanel(id)}
+            />
+          ))}
+        </View>
       </Menu>
     </FieldFrame>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,7 +9,7 @@ import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { TargetStatusLabel } from '@/components/health/TargetStatusLabel';
 import { Notice } from '@/components/Notice';
-import { Statistic, StatisticGrid } from '@/components/Statistic';
+import { Text } from '@/components/Text';
 import type { VitalHistory } from '@/db/vitalReadings';
 import type { DayRange } from '@/domain/days';
 import { getVitalStatus } from '@/domain/health/vitals';
@@ -68,19 +69,23 @@ export function VitalSummary({ history }: { history: VitalHistory }): ReactNode 
 
   return (
     <Card className="mb-4">
-      <StatisticGrid>
-        <Statistic
-          label={t('vitals.latest')}
-          value={latest ? formatVital(latest, unitSystem) : t('common.unknownValue')}
-          note={latest && formatDay(latest.date)}
-        />
-        <Statistic
-          label={t('vitals.target.title')}
-          value={target ? formatVitalTarget(target, unitSystem) : t('common.notSet')}
-          note={latest && target && !status ? t('vitals.target.otherUnit') : null}
-        />
-      </StatisticGrid>
-      {status ? <TargetStatusLabel status={status} /> : null}
+      <View accessible className="gap-0.5">
+        {latest && (
+          <>
+            <Text color="textMuted">{t('vitals.latest', { date: formatDay(latest.date) })}</Text>
+            <Text variant="heading">{formatVital(latest, unitSystem)}</Text>
+          </>
+        )}
+        {status ? <TargetStatusLabel status={status} /> : null}
+        <Text color="textSecondary">
+          {target
+            ? t('health.target', { amount: formatVitalTarget(target, unitSystem) })
+            : t('vitals.target.none')}
+        </Text>
+        {latest && target && !status && (
+          <Text color="textMuted">{t('vitals.target.otherUnit')}</Text>
+        )}
+      </View>
       {first && latest && (
         <VitalTrend history={history} fullRange={{ start: first.date, end: latest.date }} />
       )}
