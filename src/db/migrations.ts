@@ -37,6 +37,23 @@ const MIGRATIONS: readonly string[] = [
     UNIQUE (date, text)
   );
 
+  CREATE TABLE transfers (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    kind TEXT NOT NULL CHECK (kind IN ('restore', 'import')),
+    file_name TEXT NOT NULL,
+    created_at TEXT NOT NULL
+  );
+
+  -- The safety copy: each record that a transfer wrote, as it was before.
+  CREATE TABLE transfer_records (
+    table_name TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    transfer_id INTEGER NOT NULL,
+    updated_at TEXT NOT NULL, -- of the version that the transfer wrote
+    previous_data TEXT, -- JSON; NULL if the transfer created the record
+    PRIMARY KEY (table_name, record_id)
+  ) WITHOUT ROWID;
+
   CREATE TABLE device_state (
     key TEXT PRIMARY KEY,
     value TEXT NOT NULL -- JSON

@@ -14,10 +14,17 @@ export async function wipeRecords(transaction: Transaction): Promise<void> {
     DELETE FROM sync_queue;
     DELETE FROM replaced_notes;
     DELETE FROM recent_views;
+    DELETE FROM transfers;
+    DELETE FROM transfer_records;
     PRAGMA main.secure_delete = OFF;
   `);
   await writeDeviceState(transaction, 'sync', null);
-  for (const table of [...Object.keys(TABLE_SCHEMAS), 'replacedNotes', 'recentViews']) {
+  for (const table of [
+    ...Object.keys(TABLE_SCHEMAS),
+    'replacedNotes',
+    'recentViews',
+    'transfers',
+  ]) {
     transaction.markChanged(table);
   }
 }

@@ -3,6 +3,7 @@ import {
   type RecordKey,
   type RecordVersion,
 } from '@/domain/records/recordVersion';
+import { TABLE_SCHEMAS, type TableName } from '@/domain/records/tables';
 import { formatPlaceholderRows, splitIntoBatches } from '@/sql/batches';
 import type { SqlConnection, SqlReader } from '@/sql/connection';
 
@@ -32,6 +33,17 @@ export async function hasLiveRecords(reader: SqlReader): Promise<boolean> {
     'SELECT 1 FROM records WHERE coalesce(data, unreadable_data) IS NOT NULL LIMIT 1',
   );
   return rows.length > 0;
+}
+
+/** Returns the keys of up to `limit` stored versions, tombstones included. */
+export function listRecordKeys(reader: SqlReader, limit: number): Promise<RecordKey[]> {
+  return reader.selectRows('SELECT table_name AS "table", id FROM records LIMIT ?', [limit]);
+}
+
+/** A table that this release does not know counts as readable, because no screen queries it. */
+export function isReadable({ table, data }: RecordVersion): boolean {
+  if (data === null || !Object.hasOwn(TABLE_SCHEMAS, table)) return true;
+  return TABLE_SCHEMAS[table as TableName].safeParse(data).success;
 }
 
 interface WriteOptions {

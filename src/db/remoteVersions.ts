@@ -4,18 +4,12 @@ import {
   type RecordKey,
   type RecordVersion,
 } from '@/domain/records/recordVersion';
-import { TABLE_SCHEMAS, type TableName } from '@/domain/records/tables';
 
-import { readRecordVersions, writeRecordVersions } from './recordVersions';
+import { isReadable, readRecordVersions, writeRecordVersions } from './recordVersions';
 import { keepReplacedNote } from './replacedNotes';
 import { dequeueRecords } from './syncQueue';
+import { reconcileUnsentTransfers } from './unsentTransfers';
 import type { Transaction } from './userDatabase';
-
-/** A table that this release does not know counts as readable, because no screen queries it. */
-function isReadable({ table, data }: RecordVersion): boolean {
-  if (data === null || !Object.hasOwn(TABLE_SCHEMAS, table)) return true;
-  return TABLE_SCHEMAS[table as TableName].safeParse(data).success;
-}
 
 /**
  * Stores each of the server's `versions` that is newer than this device's, and dequeues the records
@@ -25,6 +19,7 @@ export async function mergeRemoteVersions(
   transaction: Transaction,
   versions: readonly RecordVersion[],
 ): Promise<RecordVersion[]> {
+  await reconcileUnsentTransfers(transaction, versions);
   const localVersions = await readRecordVersions(transaction, versions);
   const winners: RecordVersion[] = [];
   const settledKeys: RecordKey[] = [];

@@ -13,7 +13,7 @@ export interface RecordEnvironment {
 
 /** The record tables, and the tables that stay on this device. */
 export type ObservableTable =
-  TableName | 'syncQueue' | 'deviceState' | 'replacedNotes' | 'recentViews';
+  TableName | 'syncQueue' | 'deviceState' | 'replacedNotes' | 'recentViews' | 'transfers';
 
 export interface Transaction extends SqlConnection, RecordEnvironment {
   /** Writes the user's `changes` with their SyncQueue rows. Returns the changes that undo them. */

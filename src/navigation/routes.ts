@@ -4,6 +4,7 @@ import { AddressSheet } from '@/screens/Account/AddressSheet';
 import { ChangePasswordSheet } from '@/screens/Account/ChangePasswordSheet';
 import { DeleteAccountSheet } from '@/screens/Account/DeleteAccountSheet';
 import { AddFoodSheet } from '@/screens/AddFood/AddFoodSheet';
+import { BackupScreen } from '@/screens/Backup/BackupScreen';
 import { CalendarScreen } from '@/screens/Calendar/CalendarScreen';
 import { ChartNutrientSheet } from '@/screens/Charts/ChartNutrientSheet';
 import { ChartsScreen } from '@/screens/Charts/ChartsScreen';
@@ -12,17 +13,20 @@ import { CustomFoodScreen } from '@/screens/CustomFood/CustomFoodScreen';
 import { DayLogScreen } from '@/screens/DayLog/DayLogScreen';
 import { DayNoteSheet } from '@/screens/DayNote/DayNoteSheet';
 import { DayNutrientsSheet } from '@/screens/DayNutrients/DayNutrientsSheet';
+import { DeleteDataScreen } from '@/screens/DeleteData/DeleteDataScreen';
 import { EntryEditSheet } from '@/screens/EntryEdit/EntryEditSheet';
 import { CustomExerciseSheet } from '@/screens/Exercise/CustomExerciseSheet';
 import { ExerciseEntrySheet } from '@/screens/Exercise/ExerciseEntrySheet';
 import { ExercisePickerSheet } from '@/screens/Exercise/ExercisePickerSheet';
 import { LogExerciseSheet } from '@/screens/Exercise/LogExerciseSheet';
+import { ExportScreen } from '@/screens/Export/ExportScreen';
 import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
 import { FriendsScreen } from '@/screens/Friends/FriendsScreen';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { HealthScreen } from '@/screens/Health/HealthScreen';
 import { HealthTargetsScreen } from '@/screens/HealthTargets/HealthTargetsScreen';
 import { LineEditSheet } from '@/screens/LineEdit/LineEditSheet';
+import { ImportScreen } from '@/screens/Import/ImportScreen';
 import { LipidPanelFormScreen } from '@/screens/LipidPanel/LipidPanelFormScreen';
 import { LipidPanelSheet } from '@/screens/LipidPanel/LipidPanelSheet';
 import { AddToPlanSheet } from '@/screens/MealPlanner/AddToPlanSheet';
@@ -38,6 +42,7 @@ import { ProfileSheet } from '@/screens/Profile/ProfileSheet';
 import { QuickEntrySheet } from '@/screens/QuickEntry/QuickEntrySheet';
 import { RecipeBuilderScreen } from '@/screens/RecipeBuilder/RecipeBuilderScreen';
 import { RecipesScreen } from '@/screens/Recipes/RecipesScreen';
+import { RestoreScreen } from '@/screens/Restore/RestoreScreen';
 import { ScanScreen } from '@/screens/Scan/ScanScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { ShoppingListScreen } from '@/screens/ShoppingList/ShoppingListScreen';
@@ -72,6 +77,11 @@ export const SCREENS = {
   ShoppingList: { screen: ShoppingListScreen, linking: 'shopping-list' },
   Report: { screen: ReportScreen, linking: 'report' },
   Settings: { screen: SettingsScreen, linking: 'settings' },
+  Export: { screen: ExportScreen, linking: 'export' },
+  Import: { screen: ImportScreen, linking: 'import' },
+  Backup: { screen: BackupScreen, linking: 'backup' },
+  Restore: { screen: RestoreScreen, linking: 'restore' },
+  DeleteData: { screen: DeleteDataScreen, linking: 'delete-data' },
   About: { screen: AboutScreen, linking: 'about' },
   LipidPanelForm: { screen: LipidPanelFormScreen, linking: 'lipid-panel' },
   MedicineForm: { screen: MedicineFormScreen, linking: 'medicine' },

@@ -10,6 +10,8 @@ import { BUNDLED_CATALOG } from './catalog/bundledCatalog';
 import type { CatalogAsset } from './catalog/catalogAsset';
 import { subscribeToConnectivity } from './connectivity';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
+import { deviceFiles } from './files/deviceFiles';
+import type { Files } from './files/files';
 import { deviceHaptics, type Haptics } from './haptics';
 import { deviceHealthStore } from './health/deviceHealthStore';
 import type { HealthStore } from './health/healthStore';
@@ -28,6 +30,7 @@ export interface Services {
   haptics: Haptics;
   printer: Printer;
   textSharer: TextSharer;
+  files: Files;
   /** null in a browser. */
   healthStore: HealthStore | null;
   api: Api;
@@ -46,6 +49,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     printer: devicePrinter,
     textSharer: deviceTextSharer,
+    files: deviceFiles,
     healthStore: deviceHealthStore,
     api: createApi({ baseUrl: API_URL, tokenStore: deviceTokenStore }),
     tokenStore: deviceTokenStore,

@@ -22,6 +22,10 @@ export function getOtherLipidUnit(unit: LipidUnit): LipidUnit {
   return unit === 'mgDl' ? 'mmolL' : 'mgDl';
 }
 
+export function getLikelyLipidUnit(key: LipidKey, value: number): LipidUnit {
+  return value < UNIT_THRESHOLDS[key] ? 'mmolL' : 'mgDl';
+}
+
 /** Returns the first lipid whose typed value looks like the unit other than `unit`. */
 export function findUnitMismatch(
   texts: Record<LipidKey, string>,
@@ -30,8 +34,7 @@ export function findUnitMismatch(
   return LIPID_KEYS.find((key) => {
     const value = parseNumber(texts[key]);
     if (value === null || value <= 0) return false;
-    const likelyUnit: LipidUnit = value < UNIT_THRESHOLDS[key] ? 'mmolL' : 'mgDl';
-    return likelyUnit !== unit;
+    return getLikelyLipidUnit(key, value) !== unit;
   });
 }
 

@@ -3,3 +3,8 @@ export function getEditTimestamp(now: Date, replacedUpdatedAt: string | null): s
   const earliestMs = replacedUpdatedAt === null ? 0 : Date.parse(replacedUpdatedAt) + 1;
   return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }
+
+/** Returns the earliest `updatedAt` that wins over `updatedAt`. */
+export function getNextTimestamp(updatedAt: string): string {
+  return new Date(Date.parse(updatedAt) + 1).toISOString();
+}

@@ -2,9 +2,12 @@ import { about } from './about';
 import { account } from './account';
 import { addFood } from './addFood';
 import { apiErrors } from './apiErrors';
+import { backup } from './backup';
 import { chart } from './chart';
 import { common } from './common';
+import { csv } from './csv';
 import { customFood } from './customFood';
+import { dataImport } from './dataImport';
 import { dateRange } from './dateRange';
 import { diary } from './diary';
 import { exercise } from './exercise';
@@ -32,15 +35,19 @@ import { shopping } from './shopping';
 import { sync } from './sync';
 import { trends } from './trends';
 import { vitals } from './vitals';
+import { yourData } from './yourData';
 
 export const en = {
   about,
   account,
   addFood,
   apiErrors,
+  backup,
   chart,
   common,
+  csv,
   customFood,
+  dataImport,
   dateRange,
   diary,
   exercise,
@@ -68,4 +75,5 @@ export const en = {
   sync,
   trends,
   vitals,
+  yourData,
 } as const;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PremiumStatusRow } from '@/components/account/PremiumStatusRow';
+import { ExportRow } from '@/components/data/ExportRow';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -44,6 +45,7 @@ export function MoreScreen(): ReactNode {
           subtitle={t('report.summary')}
           onPress={() => requirePremium(() => navigation.navigate('Report'))}
         />
+        <ExportRow />
       </ListGroup>
       <ListGroup title={t('settings.appSection')}>
         <ListRow

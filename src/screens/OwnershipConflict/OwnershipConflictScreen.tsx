@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { BackupOffer } from '@/components/data/BackupOffer';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -43,6 +44,7 @@ export function OwnershipConflictScreen(): ReactNode {
       <Card title={t('sync.conflict.cleanTitle')}>
         <Text color="textSecondary">{t('sync.conflict.cleanMessage', { username })}</Text>
         <Notice message={unsentMessage} />
+        <BackupOffer />
         <Button
           variant="secondary"
           label={t('sync.conflict.clean')}

@@ -5,6 +5,7 @@ import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 
 import { AccountSection } from './AccountSection';
+import { DataSection } from './DataSection';
 import { DeviceSection } from './DeviceSection';
 import { HealthImportSection } from './HealthImportSection';
 import { PersonalSection } from './PersonalSection';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
         secondary={
           <>
             <AccountSection />
+            <DataSection />
           </>
         }
       />

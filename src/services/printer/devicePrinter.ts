@@ -1,8 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 
+import { getSharedFile, openShareSheet } from '../files/sharedFiles';
 import type { Printer } from './printer';
 
 /** Page sizes are in points. */
@@ -21,12 +21,8 @@ export const devicePrinter: Printer = {
     const { uri } = await printToFileAsync({ html, margins: IOS_MARGINS, ...pageSize });
 
     // expo-print names its file with a UUID, which the recipient would see.
-    const namedFile = new File(Paths.cache, `${name}.pdf`);
+    const namedFile = getSharedFile(`${name}.pdf`);
     await new File(uri).move(namedFile, { overwrite: true });
-    await shareAsync(namedFile.uri, {
-      mimeType: 'application/pdf',
-      UTI: 'com.adobe.pdf',
-      dialogTitle: name,
-    });
+    await openShareSheet(namedFile, 'pdf');
   },
 };

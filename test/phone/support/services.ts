@@ -34,6 +34,13 @@ export async function createTestServices(database, foods) {
     isWebAccess: false,
     printer: { action: 'share', printDocument: jest.fn() },
     textSharer: { shareText: jest.fn() },
+    files: {
+      action: 'share',
+      pickFile: jest.fn(async () => null),
+      shareFile: jest.fn(async () => 'shareSheet'),
+      mailFile: jest.fn(async () => 'mailComposer'),
+      deleteTemporaryFiles: jest.fn(),
+    },
     haptics: { playConfirmation: jest.fn(), playWarning: jest.fn() },
   };
 }

@@ -1,0 +1,80 @@
+import {
+  formatRecordKey,
+  type RecordKey,
+  type RecordVersion,
+} from '@/domain/records/recordVersion';
+import { getNextTimestamp } from '@/domain/records/timestamps';
+
+import type { Transaction } from './userDatabase';
+
+interface UnsentRecord extends RecordKey {
+  updatedAt: string;
+  transferredAt: string;
+}
+
+/** Returns those of `keys` whose stored version came from a transfer and has not been pushed. */
+async function findUnsentRecords(
+  transaction: Transaction,
+  keys: readonly RecordKey[],
+): Promise<Map<string, UnsentRecord>> {
+  const rows = await transaction.selectRows<UnsentRecord>(
+    `SELECT copy.table_name AS "table", copy.record_id AS id, copy.updated_at AS updatedAt,
+       created_at AS transferredAt
+     FROM json_each(?)
+     CROSS JOIN transfer_records AS copy
+       ON copy.table_name = value ->> 0 AND copy.record_id = value ->> 1
+     CROSS JOIN sync_queue AS queue
+       ON queue.table_name = copy.table_name AND queue.record_id = copy.record_id
+     CROSS JOIN records ON records.table_name = copy.table_name AND records.id = copy.record_id
+     CROSS JOIN transfers ON transfers.id = transfer_id
+     WHERE records.updated_at = copy.updated_at AND op = 'upsert'`,
+    [JSON.stringify(keys.map(({ table, id }) => [table, id]))],
+  );
+  return new Map(rows.map((row) => [formatRecordKey(row), row]));
+}
+
+async function restampAfter(transaction: Transaction, tombstone: RecordVersion): Promise<void> {
+  const parameters = [getNextTimestamp(tombstone.updatedAt), tombstone.table, tombstone.id];
+  await transaction.runStatement(
+    'UPDATE records SET updated_at = ? WHERE table_name = ? AND id = ?',
+    parameters,
+  );
+  await transaction.runStatement(
+    'UPDATE transfer_records SET updated_at = ? WHERE table_name = ? AND record_id = ?',
+    parameters,
+  );
+}
+
+/**
+ * Completes a restore or import that ran without knowledge of the server's `remoteVersions`, as on
+ * a device that signs in afterwards. Call it before merging them.
+ *
+ * - A record that was deleted before the transfer is restamped, so that it outlives the tombstone.
+ * - A record that the account already has leaves the safety copy, so that an undo cannot delete it.
+ */
+export async function reconcileUnsentTransfers(
+  transaction: Transaction,
+  remoteVersions: readonly RecordVersion[],
+): Promise<void> {
+  if (remoteVersions.length === 0) return;
+  const unsentRecords = await findUnsentRecords(transaction, remoteVersions);
+  const accountKeys: [string, string][] = [];
+
+  for (const remote of remoteVersions) {
+    const unsent = unsentRecords.get(formatRecordKey(remote));
+    if (!unsent) continue;
+    if (remote.data !== null) {
+      accountKeys.push([remote.table, remote.id]);
+    } else if (remote.updatedAt > unsent.updatedAt && remote.updatedAt <= unsent.transferredAt) {
+      await restampAfter(transaction, remote);
+    }
+  }
+
+  if (accountKeys.length === 0) return;
+  await transaction.runStatement(
+    `DELETE FROM transfer_records WHERE (table_name, record_id) IN
+       (SELECT CAST(value ->> 0 AS TEXT), CAST(value ->> 1 AS TEXT) FROM json_each(?))`,
+    [JSON.stringify(accountKeys)],
+  );
+  transaction.markChanged('transfers');
+}

@@ -1,0 +1,68 @@
+import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { ApiError } from '@/services/api/api';
+import type { ProgressListener } from '@/workflows/batchProcessing';
+import { RejectedFileError } from '@/workflows/readFileText';
+
+import { describeApiError } from './describeApiError';
+import { describeWriteFailure } from './describeWriteFailure';
+
+/** Progress is rounded to this many steps, so that most batches cause no render. */
+const PROGRESS_STEP_COUNT = 20;
+
+export interface TaskStatus {
+  /** null unless a task is running. */
+  progress: { label: string; fraction: number } | null;
+  /** Why the last task failed, or null. */
+  errorMessage: string | null;
+}
+
+interface TaskOptions {
+  label: string;
+  /** For an unexpected failure. The default is the message for a failed write. */
+  failureMessage?: string;
+}
+
+/** Never rejects. A call made while another task is running is ignored. */
+export type RunTask = (
+  options: TaskOptions,
+  task: (onProgress: ProgressListener) => Promise<void>,
+) => Promise<void>;
+
+async function describeFailure(error: unknown, { failureMessage }: TaskOptions): Promise<string> {
+  if (error instanceof RejectedFileError) return error.message;
+  if (error instanceof ApiError) return describeApiError(error);
+  if (!failureMessage) return describeWriteFailure(error);
+  console.warn('Data task failed:', error);
+  return failureMessage;
+}
+
+/** Runs one long export, backup, restore or import at a time, and reports its progress. */
+export function useDataTask(): { status: TaskStatus; runTask: RunTask } {
+  const isLocked = useRef(false);
+  const [label, setLabel] = useState<string | null>(null);
+  const [fraction, setFraction] = useState(0);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  const runTask: RunTask = async (options, task) => {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setErrorMessage(null);
+    setFraction(0);
+    setLabel(options.label);
+    AccessibilityInfo.announceForAccessibility(options.label);
+    try {
+      await task((value) =>
+        setFraction(Math.floor(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
+      );
+    } catch (error) {
+      setErrorMessage(await describeFailure(error, options));
+    }
+    setLabel(null);
+    isLocked.current = false;
+  };
+
+  const progress = label === null ? null : { label, fraction };
+  return { status: { progress, errorMessage }, runTask };
+}

@@ -1,0 +1,28 @@
+/** The text of an exported file. If a header changes, import must still accept the old one. */
+export const csv = {
+  fileName: 'lipidary-{{start}}-to-{{end}}.csv',
+  dailyTotals: 'Daily totals (at least this much where foods have no figure)',
+  unknownCount: '{{nutrient}}: foods with no figure',
+  columns: {
+    date: 'Date',
+    meal: 'Meal',
+    food: 'Food',
+    brand: 'Brand',
+    quantity: 'Quantity',
+    unit: 'Unit',
+    amount: 'Amount',
+    entryKind: 'Entry type',
+    note: 'Note',
+    dayNote: 'Day note',
+    systolic: 'Systolic',
+    diastolic: 'Diastolic',
+    exercise: 'Exercise',
+    duration: 'Duration',
+    energyBurned: 'Energy burned',
+    met: 'MET',
+    source: 'Source',
+  },
+  entryKinds: { food: 'Food', quick: 'Quick entry' },
+  exerciseSources: { manual: 'Logged by hand', healthStore: 'Health store daily total' },
+  booleans: { true: 'Yes', false: 'No' },
+} as const;

@@ -1,0 +1,73 @@
+export const dataImport = {
+  title: 'Import',
+  summary: 'From another tracker or a spreadsheet',
+  introduction:
+    'Choose a CSV file. You see what it holds before anything is added, nothing is added twice, and you can undo it.',
+  sourcesTitle: 'Files that can be read',
+  kinds: {
+    cronometer: { name: 'Cronometer', files: 'servings.csv and biometrics.csv' },
+    myFitnessPal: { name: 'MyFitnessPal', files: 'Nutrition Summary and Measurement Summary' },
+    loseIt: { name: 'Lose It!', files: 'food-logs.csv, weights.csv and weekly summaries' },
+    lipidary: { name: 'Lipidary export', files: 'A CSV file made by Export' },
+    spreadsheet: {
+      name: 'Lipid results or weights',
+      files: 'Your own spreadsheet, with headers such as Date, LDL, HDL or Weight',
+    },
+  },
+  choose: 'Choose CSV file',
+  reading: 'Reading the file',
+  progress: 'Importing',
+  confirm_one: 'Import {{count}} record',
+  confirm_other: 'Import {{count, number}} records',
+  nothingNew: 'This file has nothing new to import.',
+  questionReason: '{{fileName}} does not say. Your answer applies to the whole file.',
+  unknownCholesterol_one: '{{count}} entry has no cholesterol figure. It counts as unknown, not 0.',
+  unknownCholesterol_other:
+    '{{count, number}} entries have no cholesterol figure. They count as unknown, not 0.',
+  myFitnessPalZeros:
+    'MyFitnessPal gives meal totals, and writes 0 where it has no figure. Its zeros count as unknown, except for calories, fat, carbohydrate and protein.',
+  ignoredColumns: 'Columns not imported: {{columns}}',
+  skippedTitle_one: '{{count}} row will be skipped',
+  skippedTitle_other: '{{count, number}} rows will be skipped',
+  row: 'Row {{row, number}}',
+  finished: 'Import finished',
+  imported_one: '{{count}} record was added.',
+  imported_other: '{{count, number}} records were added.',
+  questions: {
+    dateOrder: 'Which date is {{example}}?',
+    decimalMark: 'Which mark comes before the decimals? The file has the number {{example}}.',
+    lipidUnit: 'Which unit is the lipid result {{example}} in?',
+    weightUnit: 'Which unit is the weight {{example}} in?',
+  },
+  answers: { point: 'Point (1.5)', comma: 'Comma (1,5)' },
+  skipReasons: {
+    duplicate: 'Already in your log.',
+    changed: 'Already in your log with other details, which are kept.',
+    noteExists: 'That day already has a note, which is kept.',
+    deleted: 'It was deleted in Lose It!',
+    exercise: '“{{text}}” is exercise, not food.',
+    unsupportedMetric: '“{{text}}” is not a weight or a lipid result.',
+    emptyCell: '{{column}} is empty.',
+    noFigures: 'It has no figures.',
+    invalidDate: '“{{text}}” is not a date.',
+    dateOutOfRange: '{{text}} is before 1900 or more than a year ahead.',
+    invalidNumber: '{{column}}: “{{text}}” is not a number.',
+    outOfRange: '{{column}}: {{text}} is outside the accepted range.',
+    unsupportedUnit: '{{column}}: the unit of “{{text}}” cannot be converted.',
+    unitMismatch: '{{column}}: {{text}} does not look like a result in this unit.',
+    partAboveTotal: 'LDL or HDL is higher than total cholesterol.',
+    noteTooLong: 'The note is longer than 2,000 characters.',
+    extraCells: 'It has more cells than the header.',
+    truncated: 'The file ends in the middle of this row.',
+    unknownTable: 'The header above it is not one that Lipidary knows.',
+  },
+  errors: {
+    archive:
+      'This is a ZIP or Excel file. Unzip it, or save the sheet as CSV, then choose the CSV file.',
+    unrecognized:
+      'No known header was found. The file must be CSV (UTF-8) from Cronometer, MyFitnessPal, Lose It! or Lipidary, or have a Date column and one such as Total Cholesterol, LDL, HDL, Triglycerides or Weight. For a backup, use Restore.',
+    unclosedQuote:
+      'Row {{row, number}} has a quotation mark that is not closed, so the file may be cut off. Correct it or export it again.',
+    tooManyRows: 'This file has more than {{row, number}} rows. Split it and import each part.',
+  },
+} as const;

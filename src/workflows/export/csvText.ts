@@ -1,0 +1,49 @@
+import Papa from 'papaparse';
+
+/** null is an unknown value, and is written as an empty cell. */
+export type Cell = string | number | null;
+
+export interface CsvColumn<Item> {
+  header: string;
+  getCell(item: Item): Cell;
+}
+
+const NEWLINE = '\r\n';
+
+/** Also matches text that only looks escaped, so that `unescapeFormula` is an exact inverse. */
+const FORMULA_START = /^['\s]*[=+\-@]/;
+
+function formatCsvRows(rows: Cell[][]): string {
+  return rows.length === 0 ? '' : Papa.unparse(rows, { escapeFormulae: FORMULA_START }) + NEWLINE;
+}
+
+/** Removes the apostrophe that keeps a spreadsheet from evaluating `text`. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
+}
+
+export function formatItemRows<Item>(
+  columns: readonly CsvColumn<Item>[],
+  items: readonly Item[],
+): string {
+  return formatCsvRows(items.map((item) => columns.map((column) => column.getCell(item))));
+}
+
+/** Returns the chunks of one table: title, header, `rowChunks` and an empty row. */
+export function formatTable(
+  title: string,
+  columns: readonly { header: string }[],
+  rowChunks: readonly string[],
+): string[] {
+  if (rowChunks.every((chunk) => chunk === '')) return [];
+  return [formatCsvRows([[title], columns.map(({ header }) => header)]), ...rowChunks, NEWLINE];
+}
+
+export function formatHeader(name: string, unit: string): string {
+  return `${name} (${unit})`;
+}
+
+/** Turns the screen's `1,656` into `1656`, which a spreadsheet cannot mistake for a decimal. */
+export function removeGrouping(formattedNumber: string): string {
+  return formattedNumber.replaceAll(',', '');
+}

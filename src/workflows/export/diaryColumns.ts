@@ -1,0 +1,89 @@
+import type { Day } from '@/domain/days';
+import type { FoodEntry, LogEntry } from '@/domain/diary/logEntry';
+import { sumNutrient } from '@/domain/diary/totals';
+import { getBaseQuantity, getBaseUnit } from '@/domain/food/amounts';
+import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
+import { getUnitName } from '@/locales/formatAmount';
+import { formatNutrientValue, getNutrientName } from '@/locales/formatNutrient';
+import { i18n } from '@/locales/i18n';
+
+import { formatHeader, removeGrouping, type Cell, type CsvColumn } from './csvText';
+
+export type LoggedDay = [date: Day, entries: LogEntry[]];
+
+/** Removes floating-point error, yet keeps more digits than rounding for display depends on. */
+const SIGNIFICANT_DIGITS = 14;
+
+/** An entry's figures are not rounded, since rounded rows would not add up to the day's total. */
+function removeFloatingPointError(value: number): number {
+  // Most figures have a few decimals, and for those this is much faster than `toPrecision`.
+  const short = Math.round(value * 1e8) / 1e8;
+  const isShort = Math.abs(short - value) <= value * 10 ** -SIGNIFICANT_DIGITS;
+  return isShort ? short : Number(value.toPrecision(SIGNIFICANT_DIGITS));
+}
+
+function getNutrientHeader(key: NutrientKey): string {
+  return formatHeader(getNutrientName(key), NUTRIENTS[key].unit);
+}
+
+function getEntryFigure(entry: LogEntry, key: NutrientKey): Cell {
+  const { amount, unknownCount } = sumNutrient([entry], key);
+  if (amount === null) return null;
+  const figure = removeFloatingPointError(amount);
+  return unknownCount > 0 ? i18n.t('nutrients.atLeast', { amount: figure }) : figure;
+}
+
+function createFoodColumn(
+  header: string,
+  getCell: (entry: FoodEntry) => Cell,
+): CsvColumn<LogEntry> {
+  return { header, getCell: (entry) => (entry.kind === 'food' ? getCell(entry) : null) };
+}
+
+export function listEntryColumns(): CsvColumn<LogEntry>[] {
+  // Translated once, because a lookup for each cell would take most of a large export's time.
+  const headers = i18n.t('csv.columns', { returnObjects: true });
+  const mealNames = i18n.t('common.meals', { returnObjects: true });
+  const kindNames = i18n.t('csv.entryKinds', { returnObjects: true });
+  return [
+    { header: headers.date, getCell: (entry) => entry.date },
+    { header: headers.meal, getCell: (entry) => mealNames[entry.meal] },
+    {
+      header: headers.food,
+      getCell: (entry) => (entry.kind === 'food' ? entry.food.name : entry.label),
+    },
+    createFoodColumn(headers.brand, ({ food }) => food.brand),
+    createFoodColumn(headers.quantity, ({ amount }) => removeFloatingPointError(amount.quantity)),
+    createFoodColumn(headers.unit, ({ amount }) => getUnitName(amount.unit)),
+    ...['g', 'ml'].map((unit) =>
+      createFoodColumn(formatHeader(headers.amount, unit), ({ food, amount }) =>
+        getBaseUnit(food.basis) === unit ? removeFloatingPointError(getBaseQuantity(amount)) : null,
+      ),
+    ),
+    { header: headers.entryKind, getCell: (entry) => kindNames[entry.kind] },
+    ...NUTRIENT_KEYS.map((key) => ({
+      header: getNutrientHeader(key),
+      getCell: (entry: LogEntry) => getEntryFigure(entry, key),
+    })),
+  ];
+}
+
+/** Each total is rounded as on screen, and is followed by the number of foods that lack it. */
+export function listDailyTotalColumns(): CsvColumn<LoggedDay>[] {
+  return [
+    { header: i18n.t('csv.columns.date'), getCell: ([date]) => date },
+    ...NUTRIENT_KEYS.flatMap((key): CsvColumn<LoggedDay>[] => [
+      {
+        header: getNutrientHeader(key),
+        getCell([, entries]) {
+          const { amount } = sumNutrient(entries, key);
+          return amount === null ? null : removeGrouping(formatNutrientValue(key, amount));
+        },
+      },
+      {
+        header: i18n.t('csv.unknownCount', { nutrient: getNutrientName(key) }),
+        getCell: ([, entries]) => sumNutrient(entries, key).unknownCount,
+      },
+    ]),
+  ];
+}

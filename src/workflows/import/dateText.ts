@@ -1,0 +1,63 @@
+import { addDays, isDay, type Day } from '@/domain/days';
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** The day that a text names under each order; null if it names none. */
+export type DateReadings = Record<DateOrder, Day | null>;
+
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH_NAME = new RegExp(MONTH_NAMES.join('|'));
+const TIME_OF_DAY = /[t\s]\d{1,2}:\d{2}.*$/;
+const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
+
+/** A spreadsheet's unformatted date counts days from this one. */
+const SERIAL_EPOCH: Day = '1899-12-30';
+/** Serial numbers from 1954 to 2064, with any fraction of a day. */
+const SERIAL_DATE = /^[2-5]\d{4}([.,]\d+)?$/;
+
+/** As in POSIX, two-digit years from this one upwards are in the twentieth century. */
+const CENTURY_PIVOT = 69;
+
+function buildDay(year: string, month: string, day: string): Day | null {
+  const century = Number(year) < CENTURY_PIVOT ? '20' : '19';
+  const fullYear = year.length === 2 ? century + year : year;
+  const text = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return isDay(text) ? text : null;
+}
+
+function createSingleReading(day: Day | null): DateReadings {
+  return { dayFirst: day, monthFirst: day };
+}
+
+/** Reads the date as written. A time of day or a time zone after it is ignored. */
+export function parseDateText(cell: string): DateReadings {
+  const text = cell.toLowerCase().replace(TIME_OF_DAY, '').replace(COMPACT_DATE, '$1-$2-$3');
+  if (SERIAL_DATE.test(text)) return createSingleReading(addDays(SERIAL_EPOCH, parseInt(text, 10)));
+
+  const numbers = text.match(/\d+/g) ?? [];
+  const [first = '', second = '', third = ''] = numbers;
+  const monthName = MONTH_NAME.exec(text)?.[0];
+  if (numbers.length !== (monthName ? 2 : 3)) return createSingleReading(null);
+
+  const isYearFirst = first.length === 4;
+  if (monthName) {
+    const month = String(MONTH_NAMES.indexOf(monthName) + 1);
+    return createSingleReading(
+      isYearFirst ? buildDay(first, month, second) : buildDay(second, month, first),
+    );
+  }
+  return isYearFirst
+    ? createSingleReading(buildDay(first, second, third))
+    : { dayFirst: buildDay(third, second, first), monthFirst: buildDay(third, first, second) };
+}
+
+/** Returns the orders that some of `cells` are valid only in. */
+export function findRequiredDateOrders(cells: Iterable<string>): DateOrder[] {
+  const orders = new Set<DateOrder>();
+  for (const cell of cells) {
+    const { dayFirst, monthFirst } = parseDateText(cell);
+    if (dayFirst && !monthFirst) orders.add('dayFirst');
+    if (monthFirst && !dayFirst) orders.add('monthFirst');
+  }
+  return [...orders];
+}

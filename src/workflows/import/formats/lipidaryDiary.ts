@@ -1,0 +1,93 @@
+import { QUICK_CHOLESTEROL_RANGE } from '@/domain/diary/logEntry';
+import { getBaseQuantity } from '@/domain/food/amounts';
+import { NUTRIENT_KEYS, type NutrientSet } from '@/domain/nutrients';
+import type { NumberRange } from '@/domain/text/fieldSchemas';
+import { csv } from '@/locales/en/csv';
+
+import type { Row } from '../row';
+import type { RowRecord, TableFormat } from '../tableFormat';
+import { createFoodRecord, createServing, readMeal, readName, type Serving } from './foodEntries';
+import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrient } from './nutrients';
+
+const LOWER_BOUND_PREFIX = /^at least\s*/i;
+const QUANTITY_RANGE: NumberRange = { min: 1e-6, max: 1e9 };
+const BASE_QUANTITY_TOLERANCE = 1e-6;
+
+/** Gives a portion its weight or volume from the Amount columns. */
+function readServing(row: Row): Serving {
+  const quantity = row.readNumber('quantity', QUANTITY_RANGE);
+  const name = readName(row, 'unit');
+  const serving = createServing(quantity, name);
+  const measure = row.readMeasurement('amount');
+  if (!measure || quantity === null || name === '') return serving;
+
+  const baseQuantity = row.checkRange('amount', measure.value, QUANTITY_RANGE);
+  const basis = measure.unit === 'ml' ? '100ml' : '100g';
+  // A portion may be named like a measure, as a weighed drink's "fl oz" is.
+  const isMeasure =
+    serving.basis === basis &&
+    Math.abs(getBaseQuantity(serving.amount) - baseQuantity) < BASE_QUANTITY_TOLERANCE;
+  if (isMeasure) return serving;
+  return { basis, amount: { quantity, unit: { name, size: baseQuantity / quantity } } };
+}
+
+function readFoodEntry(row: Row): RowRecord {
+  const totals: NutrientSet = {};
+  let lowerBounds: NutrientSet | undefined;
+  for (const key of NUTRIENT_KEYS) {
+    const prefix = LOWER_BOUND_PREFIX.exec(row.readText(key))?.[0] ?? '';
+    const amount = readNutrient(row, key, prefix.length);
+    if (amount === null) continue;
+    if (prefix) lowerBounds = { ...lowerBounds, [key]: amount };
+    else totals[key] = amount;
+  }
+  const names = { name: readName(row, 'name'), brand: readName(row, 'brand') };
+  return createFoodRecord(row, { ...names, ...readServing(row), totals, lowerBounds });
+}
+
+function readQuickEntry(row: Row): RowRecord {
+  const quickCholesterolMg =
+    row.readNumber('cholesterolMg', QUICK_CHOLESTEROL_RANGE) ??
+    row.skip('emptyCell', 'cholesterolMg');
+  const label = readName(row, 'name') || null;
+  return {
+    table: 'logEntries',
+    data: {
+      ...row.readDateFields(),
+      meal: readMeal(row),
+      kind: 'quick',
+      quickCholesterolMg,
+      label,
+    },
+  };
+}
+
+function readEntryRow(row: Row): RowRecord[] {
+  const isQuickEntry = row.hasText('type', csv.entryKinds.quick);
+  return [isQuickEntry ? readQuickEntry(row) : readFoodEntry(row)];
+}
+
+export const LIPIDARY_ENTRIES: TableFormat = {
+  kind: 'lipidary',
+  columns: {
+    meal: [csv.columns.meal],
+    name: [csv.columns.food],
+    brand: [csv.columns.brand],
+    quantity: [csv.columns.quantity],
+    unit: [csv.columns.unit],
+    amount: [csv.columns.amount],
+    type: [csv.columns.entryKind],
+    ...NUTRIENT_COLUMNS,
+  },
+  requiredFields: [['name'], ['meal'], ['type']],
+  acceptsUnit: acceptsNutrientUnit,
+  createRowReader: () => readEntryRow,
+};
+
+/** Daily totals are derived from the entries, so their rows are neither imported nor skipped. */
+export const LIPIDARY_DAILY_TOTALS: TableFormat = {
+  kind: 'lipidary',
+  columns: { unknownCount: ['Cholesterol: foods with no figure'] },
+  requiredFields: [['unknownCount']],
+  createRowReader: () => () => [],
+};

@@ -1,0 +1,50 @@
+import type { Row } from '../row';
+import type { RowRecord, TableFormat } from '../tableFormat';
+import { createFoodRecord, createServing, readName } from './foodEntries';
+import { createWeightRecord } from './measurements';
+import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrients } from './nutrients';
+
+function skipIfDeleted(row: Row): void {
+  if (row.readBoolean('deleted')) row.skip('deleted');
+}
+
+function readFoodRow(row: Row): RowRecord[] {
+  skipIfDeleted(row);
+  if (/^exercises?$/i.test(row.readText('meal'))) row.skip('exercise', 'name');
+  const quantity = row.readMeasurement('quantity')?.value ?? null;
+  const serving = createServing(quantity, readName(row, 'unit'));
+  const name = readName(row, 'name');
+  return [createFoodRecord(row, { name, ...serving, totals: readNutrients(row) })];
+}
+
+/** `food-logs.csv`, and the weekly summary, whose `Type` is a meal or Exercise. */
+export const LOSE_IT_FOODS: TableFormat = {
+  kind: 'loseIt',
+  columns: {
+    name: ['Name'],
+    meal: ['Meal', 'Type'],
+    quantity: ['Quantity'],
+    unit: ['Units'],
+    deleted: ['Deleted'],
+    ...NUTRIENT_COLUMNS,
+  },
+  requiredFields: [['name'], ['meal'], ['quantity'], ['kcal']],
+  acceptsUnit: acceptsNutrientUnit,
+  hasUsDates: true,
+  integerFields: ['kcal'],
+  createRowReader: () => readFoodRow,
+};
+
+export const LOSE_IT_WEIGHTS: TableFormat = {
+  kind: 'loseIt',
+  columns: { weight: ['Weight'], deleted: ['Deleted'] },
+  requiredFields: [['weight'], ['deleted']],
+  hasUsDates: true,
+  createRowReader({ askQuestion }) {
+    return (row) => {
+      skipIfDeleted(row);
+      const weight = row.readMeasurement('weight') ?? row.skip('emptyCell', 'weight');
+      return [createWeightRecord(row, 'weight', weight, askQuestion)];
+    };
+  },
+};

@@ -1,0 +1,94 @@
+import { MAX_NOTE_LENGTH } from '@/domain/diary/dayNote';
+import { getLikelyLipidUnit } from '@/domain/health/lipidInput';
+import { LIPID_KEYS, LIPID_UNITS, type LipidUnit } from '@/domain/health/lipidResult';
+
+import type { Row, TableContext } from '../row';
+import { SkippedRowError } from '../skippedRows';
+import type { RowRecord, TableFormat } from '../tableFormat';
+import {
+  createPanel,
+  createWeightRecord,
+  LIPID_NAMES,
+  type LipidMeasurement,
+} from './measurements';
+
+const WEIGHT_NAMES = ['Weight', 'Body weight', 'Wt', 'kg', 'lb'];
+/** Beside these, "Weight" is a food's. */
+const FOOD_LOG_NAMES = ['Food', 'Food name', 'Meal', 'Exercise'];
+/** Beside these, "Cholesterol" is what was eaten and not a blood result. */
+const DIET_NAMES = ['Calories', 'Energy', 'kcal', 'Fat', 'Protein', 'Saturated fat'];
+
+function readLipids(row: Row): LipidMeasurement[] {
+  return LIPID_KEYS.flatMap((key) => {
+    const measurement = row.readMeasurement(key);
+    return measurement ? [{ ...measurement, key, field: key }] : [];
+  });
+}
+
+function readValidLipids(row: Row): LipidMeasurement[] {
+  try {
+    return readLipids(row);
+  } catch (error) {
+    if (error instanceof SkippedRowError) return [];
+    throw error;
+  }
+}
+
+/** Returns the unit of the values that state none, or null if the table does not determine it. */
+function inferLipidUnit(rows: readonly Row[]): LipidUnit | null {
+  const measurements = rows.flatMap(readValidLipids);
+  const statedUnits = new Set(measurements.flatMap(({ unit }) => unit ?? []));
+  const likelyUnits = new Set(
+    measurements.flatMap(({ key, value, unit }) => (unit ? [] : getLikelyLipidUnit(key, value))),
+  );
+  // No other unit gives numbers this large, whereas small ones could also be g/L.
+  if (!likelyUnits.has('mmolL')) return 'mgDl';
+  if (statedUnits.size !== 1) return null;
+  return LIPID_UNITS.find((unit) => statedUnits.has(unit) && likelyUnits.has(unit)) ?? null;
+}
+
+function createRowReader({ rows, askQuestion }: TableContext): (row: Row) => RowRecord[] {
+  const inferredUnit = inferLipidUnit(rows);
+  const getDefaultUnit = (example: string): LipidUnit =>
+    inferredUnit ?? askQuestion('lipidUnit', example);
+
+  return (row) => {
+    // First, so that a row without a date, such as a sheet's averages, is skipped for that reason.
+    row.readDay();
+    const records: RowRecord[] = [];
+    const lipids = readLipids(row);
+    if (lipids.length > 0) {
+      const note = row.readText('note') || null;
+      if (note && note.length > MAX_NOTE_LENGTH) row.skip('noteTooLong');
+      const panel = createPanel(row, lipids, getDefaultUnit);
+      const data = { ...panel, isFasting: row.readBoolean('fasting'), note };
+      records.push({ table: 'lipidResults', data });
+    }
+    const weight = row.readMeasurement('weight');
+    if (weight) records.push(createWeightRecord(row, 'weight', weight, askQuestion));
+    return records.length > 0 ? records : row.skip('noFigures');
+  };
+}
+
+export const LIPID_SPREADSHEET: TableFormat = {
+  kind: 'spreadsheet',
+  columns: {
+    ...LIPID_NAMES,
+    weight: WEIGHT_NAMES,
+    fasting: ['Fasting', 'Fasted'],
+    note: ['Note', 'Notes', 'Comment', 'Comments'],
+  },
+  requiredFields: [LIPID_KEYS],
+  excludedNames: [...FOOD_LOG_NAMES, ...DIET_NAMES],
+  acceptsUnit: (_field, unit) => unit !== 'mg' && unit !== 'percent',
+  createRowReader,
+};
+
+/** MyFitnessPal's Measurement Summary has this form too. */
+export const WEIGHT_SPREADSHEET: TableFormat = {
+  kind: 'spreadsheet',
+  columns: { weight: WEIGHT_NAMES },
+  requiredFields: [['weight']],
+  excludedNames: FOOD_LOG_NAMES,
+  createRowReader,
+};
