@@ -13,7 +13,14 @@ import { MINUTE_MS, SECOND_MS } from '../../server/durations';
 import { createEmptyRows } from '../backend/memoryStore/rows';
 import { openSimulatedDevice, type SimulatedDevice } from './device';
 import { createChange, EditHistory, indexByKey } from './editHistory';
-import { scenarioArbitrary, type Action, type Edit, type Fault, type Scenario } from './scenario';
+import {
+  DEVICE_COUNT,
+  scenarioArbitrary,
+  type Action,
+  type Edit,
+  type Fault,
+  type Scenario,
+} from './scenario';
 import { START_TIME_MS, startSimulatedServer, type SimulatedServer } from './server';
 
 const USERNAME = 'simulated';
@@ -129,28 +136,26 @@ class Simulation {
   }
 }
 
-async function runScenario(server: SimulatedServer, scenario: Scenario): Promise<void> {
+async function runScenario(
+  server: SimulatedServer,
+  devices: readonly SimulatedDevice[],
+  scenario: Scenario,
+): Promise<void> {
+  for (const device of devices) await wipeDevice(device);
   server.store.restoreSnapshot(createEmptyRows());
   server.clock.nowMs = START_TIME_MS;
-  const devices: SimulatedDevice[] = [];
-  for (const clockErrorMs of scenario.clockErrorsMs) {
-    const device = await openSimulatedDevice(server);
-    device.faults.clockErrorMs = clockErrorMs;
+  for (const [index, device] of devices.entries()) {
+    device.faults.clockErrorMs = scenario.clockErrorsMs[index] ?? 0;
     await signIn(server, device);
-    devices.push(device);
   }
 
-  try {
-    const simulation = new Simulation(server);
-    for (const { deviceIndex, action } of scenario.steps) {
-      const device = devices[deviceIndex];
-      assert(device);
-      await simulation.runAction(device, action);
-    }
-    await simulation.assertConvergence(devices);
-  } finally {
-    await Promise.all(devices.map((device) => device.close()));
+  const simulation = new Simulation(server);
+  for (const { deviceIndex, action } of scenario.steps) {
+    const device = devices[deviceIndex];
+    assert(device);
+    await simulation.runAction(device, action);
   }
+  await simulation.assertConvergence(devices);
 }
 
 /** Runs random scenarios of three devices. It stops at, and shrinks, the first that diverges. */
@@ -159,12 +164,15 @@ export async function checkConvergence(
   seed: number,
 ): Promise<fc.RunDetails<[Scenario]>> {
   const server = await startSimulatedServer();
+  const devices = await Promise.all(
+    Array.from({ length: DEVICE_COUNT }, () => openSimulatedDevice(server)),
+  );
   try {
     const property = fc.asyncProperty(scenarioArbitrary, (scenario) =>
-      runScenario(server, scenario),
+      runScenario(server, devices, scenario),
     );
     return await fc.check(property, { numRuns: runCount, seed });
   } finally {
-    await server.close();
+    await Promise.all([server, ...devices].map((resource) => resource.close()));
   }
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { DAY_MS } from '../../server/durations';
 
-const DEVICE_COUNT = 3;
+export const DEVICE_COUNT = 3;
 /** Few records, so that devices often edit the same one. */
 const RECORD_COUNT = 6;
 
