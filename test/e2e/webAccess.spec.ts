@@ -1,0 +1,113 @@
+import { execFileSync } from 'node:child_process';
+
+import { getLocalDay } from '@/domain/days';
+
+import { buildApp } from '../../scripts/build/buildApp';
+import { buildServer } from '../../scripts/build/buildServer';
+import { startServerProcess } from '../../scripts/server/serverProcess';
+import { createTemporaryDatabase } from '../../scripts/server/temporaryDatabase';
+import { createQuickEntry } from '../support/foods';
+import { createCredentials } from './support/accounts';
+import { getButton, signOut, submitCredentials, waitForSync } from './support/accountScreens';
+import { expect, test } from './support/fixtures';
+import { logFood } from './support/foods';
+
+const BUILD_TIMEOUT_MS = 600_000;
+
+// One worker runs this file, so the production build is made once.
+test.describe.configure({ mode: 'serial' });
+
+let database;
+let serverPath;
+let server;
+
+test.beforeAll(async () => {
+  test.setTimeout(BUILD_TIMEOUT_MS);
+  database = await createTemporaryDatabase();
+  if (!process.env.SKIP_EXPORT) await buildApp('web');
+  serverPath = await buildServer();
+  server = await startServerProcess(serverPath, { DATABASE_URL: database.url });
+});
+
+test.afterAll(async () => {
+  await server?.stop();
+  await database?.drop();
+});
+
+function openWebAccess(openDevice) {
+  return openDevice({
+    server,
+    settings: { isOnboarded: false },
+    viewport: { width: 1280, height: 800 },
+  });
+}
+
+/** Registers as a phone would, and pushes one entry for today. */
+async function createPhoneAccount(page, cholesterolMg) {
+  const credentials = createCredentials();
+  const response = await page.request.post('/auth/register', { data: credentials });
+  const { token, account } = await response.json();
+  const data = createQuickEntry(cholesterolMg, { date: getLocalDay(new Date()) });
+  const record = { table: 'logEntries', id: account.userId, updatedAt: new Date(), data };
+  await page.request.post('/sync/push', {
+    headers: { authorization: `Bearer ${token}` },
+    data: { userId: account.userId, timeZone: 'UTC', records: [record] },
+  });
+  return credentials;
+}
+
+function grantPremium({ username }) {
+  execFileSync(process.execPath, [serverPath, 'grant-premium', username, '2099-01-01'], {
+    env: { ...process.env, DATABASE_URL: database.url },
+  });
+}
+
+async function signInWithPremium(page, cholesterolMg) {
+  const credentials = await createPhoneAccount(page, cholesterolMg);
+  grantPremium(credentials);
+  await submitCredentials(page, 'Sign in', credentials);
+  await expect(page.getByText(`${300 - cholesterolMg} mg remaining`)).toBeVisible();
+}
+
+test('web access explains that it needs Premium, and opens once that is granted @premium', async ({
+  openDevice,
+}) => {
+  const page = await openWebAccess(openDevice);
+  const credentials = await createPhoneAccount(page, 120);
+
+  await submitCredentials(page, 'Sign in', credentials);
+  await expect(page.getByText('Web access needs Premium')).toBeVisible();
+  grantPremium(credentials);
+  await getButton(page, 'Check again').click();
+
+  await expect(page.getByText('180 mg remaining')).toBeVisible();
+});
+
+test('web access logs a food without violating the content security policy @premium', async ({
+  openDevice,
+}) => {
+  const page = await openWebAccess(openDevice);
+  await page.addInitScript(`
+    globalThis.violations = [];
+    addEventListener('securitypolicyviolation', (event) => violations.push(event.blockedURI));
+  `);
+  await page.reload();
+  await signInWithPremium(page, 100);
+
+  await logFood(page);
+
+  await expect(page.getByRole('region', { name: 'Day summary' })).toContainText('14 mg remaining');
+  expect(await page.evaluate('violations')).toEqual([]);
+});
+
+test("signing out of web access clears the browser's copy @premium", async ({ openDevice }) => {
+  const page = await openWebAccess(openDevice);
+  await signInWithPremium(page, 120);
+  await page.goto('/settings');
+  await waitForSync(page);
+
+  await signOut(page);
+
+  // A remaining copy would raise the question of whose diary it is.
+  await signInWithPremium(page, 50);
+});
