@@ -38,6 +38,7 @@ function useHistory<History>(
     tables,
     load: (reader) => readHistory(reader, range),
     keepsPreviousData: true,
+    isLarge: true,
     isSubscribed: useIsFocused(),
   });
 }

@@ -21,6 +21,8 @@ interface DatabaseQuery<Data> {
   keepsPreviousData?: boolean;
   /** While false the query does not rerun, which suits an expensive query on a hidden screen. */
   isSubscribed?: boolean;
+  /** Skips the deep comparison with the previous data, which is slow for thousands of records. */
+  isLarge?: boolean;
 }
 
 export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
@@ -32,5 +34,6 @@ export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResu
     meta: { tables: query.tables },
     placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
     subscribed: query.isSubscribed,
+    structuralSharing: !query.isLarge,
   });
 }

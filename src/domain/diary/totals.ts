@@ -57,14 +57,25 @@ export function sumNutrientByDay(entries: readonly DatedEntry[], key: NutrientKe
     .sort((left, right) => (left.date < right.date ? -1 : 1));
 }
 
-/** Averages over logged days up to `today`. A day with no known figure is a gap; 0 counts. */
+/** Averages one total per logged day. A day with no known figure is a gap; 0 counts. */
+export function averageDailyTotals(totals: readonly NutrientTotal[]): DailyAverage {
+  const sumField = (field: keyof NutrientTotal): number =>
+    totals.reduce((sum, total) => sum + (total[field] ?? 0), 0);
+  const dayCount = totals.filter(({ amount }) => amount !== null).length;
+  return {
+    amount: dayCount > 0 ? sumField('amount') / dayCount : null,
+    knownCount: sumField('knownCount'),
+    unknownCount: sumField('unknownCount'),
+    dayCount,
+  };
+}
+
+/** Averages over the logged days up to `today`. */
 export function averageNutrient(
   entries: readonly DatedEntry[],
   key: NutrientKey,
   today: Day,
 ): DailyAverage {
   const pastEntries = entries.filter((entry) => entry.date <= today);
-  const total = sumNutrient(pastEntries, key);
-  const dayCount = sumNutrientByDay(pastEntries, key).filter((day) => day.amount !== null).length;
-  return { ...total, amount: total.amount === null ? null : total.amount / dayCount, dayCount };
+  return averageDailyTotals(sumNutrientByDay(pastEntries, key));
 }

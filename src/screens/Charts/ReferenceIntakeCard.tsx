@@ -27,8 +27,9 @@ export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
   const navigation = useNavigation();
   const { hasTwoColumns } = useLayout();
   const title = t('trends.references.title');
-  const dayCount = groupByDay(history.entries.filter(({ kind }) => kind === 'food')).size;
-  if (dayCount === 0) {
+  const foodEntries = history.entries.filter(({ kind }) => kind === 'food');
+  const loggedDays = [...groupByDay(foodEntries).values()];
+  if (loggedDays.length === 0) {
     return (
       <Card title={title}>
         <EmptyState icon="food-apple-outline" title={t('trends.references.empty')} />
@@ -39,7 +40,7 @@ export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
   return (
     <Card title={title}>
       <Text color="textMuted" className="-mt-2">
-        {t('trends.references.subtitle', { count: dayCount })}
+        {t('trends.references.subtitle', { count: loggedDays.length })}
       </Text>
       {isReferenceEstimated(history.profile) && (
         <Notice message={t('trends.references.estimatedNotice')}>
@@ -62,7 +63,7 @@ export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
                   key={key}
                   history={history}
                   nutrientKey={key}
-                  loggedDayCount={dayCount}
+                  loggedDays={loggedDays}
                 />
               ))}
             </View>

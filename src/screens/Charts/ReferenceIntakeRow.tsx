@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarRow } from '@/components/charts/BarRow';
+import type { LogEntry } from '@/domain/diary/logEntry';
 import { getDayStatus, type DayStatus } from '@/domain/diary/progress';
-import { averageNutrient } from '@/domain/diary/totals';
+import { averageDailyTotals, sumNutrient } from '@/domain/diary/totals';
 import { calculateReferencePercent, findReferenceIntake } from '@/domain/intake/referenceIntakes';
 import type { NutrientKey } from '@/domain/nutrients';
 import { formatCompleteness, formatPercent, formatReferenceIntake } from '@/locales/formatIntake';
@@ -19,21 +20,23 @@ const LIMIT_COLORS: Partial<Record<DayStatus, ColorName>> = {
 interface ReferenceIntakeRowProps {
   history: IntakeHistory;
   nutrientKey: NutrientKey;
-  /** The days that the card says it covers. The row states its own count if that is lower. */
-  loggedDayCount: number;
+  /** The food entries of each logged day, grouped once for all rows. */
+  loggedDays: readonly LogEntry[][];
 }
 
 export function ReferenceIntakeRow({
   history,
   nutrientKey,
-  loggedDayCount,
+  loggedDays,
 }: ReferenceIntakeRowProps): ReactNode {
   const { t } = useTranslation();
-  const { entries, profile, range } = history;
+  const { profile, range } = history;
   const reference = findReferenceIntake(nutrientKey, profile, range.end);
   if (!reference) return null;
 
-  const average = averageNutrient(entries, nutrientKey, range.end);
+  const average = averageDailyTotals(
+    loggedDays.map((entries) => sumNutrient(entries, nutrientKey)),
+  );
   const isKnown = average.amount !== null;
   const isPartial = average.unknownCount > 0;
   const referenceText = formatReferenceIntake(nutrientKey, reference);
@@ -41,7 +44,7 @@ export function ReferenceIntakeRow({
     isKnown ? `${formatNutrientTotal(nutrientKey, average)} · ${referenceText}` : referenceText,
     isPartial && formatCompleteness(average),
     isKnown &&
-      average.dayCount < loggedDayCount &&
+      average.dayCount < loggedDays.length &&
       t('intake.coveredDays', { count: average.dayCount }),
   ];
   const row = {
