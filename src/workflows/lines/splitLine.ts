@@ -18,7 +18,7 @@ interface Segment {
 /** Matches outside parentheses only, and not a decimal comma. */
 const SEPARATOR_PATTERN =
   /((?:(?:;|,(?!\d)|(?<!\d),) ?(?:(?:and|with|plus) )?| (?:and|with|plus|on|&|\+) )(?![^(]*\)))/i;
-const CONJUNCTION_PATTERN = /\b(and|with|on|n)\b|&/i;
+const CONJUNCTION_PATTERN = /\b(and|with|plus|on|n)\b|[&+]/i;
 
 /** A dish is looked up as up to this many segments: "bacon, egg and cheese biscuit". */
 const MAX_DISH_SEGMENT_COUNT = 3;
@@ -51,13 +51,10 @@ export function listSegments(line: string): Segment[] {
   return segments;
 }
 
-/** "Cheese, cheddar" must start like the name, and "mac and cheese" needs a conjunction in it. */
-function hasSameStructure({ name, brand }: Food, line: ParsedLine, firstText: string): boolean {
-  if (CONJUNCTION_PATTERN.test(line.text.slice(firstText.length))) {
-    return CONJUNCTION_PATTERN.test(`${name} ${brand ?? ''}`);
-  }
-  const firstStems = parseLine(firstText).stems;
-  return splitStems(name.replace(/,.*/, '')).every((stem) => firstStems.has(stem));
+/** "Cheese, cheddar" is one food, but "eggs, toast" is not "Bread, egg, toasted". */
+function isNameStart(text: string, { name }: Food): boolean {
+  const { stems } = parseLine(text);
+  return splitStems(name.replace(/,.*/, '')).every((stem) => stems.has(stem));
 }
 
 /** Whether `segments` together are the name of a generic food, a typed brand or a user's food. */
@@ -70,8 +67,16 @@ async function isOneFood(sources: LineSources, segments: readonly Segment[]): Pr
     ...searchLibrary(sources.library, query),
     ...(page?.foods.slice(0, MAX_DISH_RANK) ?? []),
   ];
-  // "Macaroni and cheese, frozen entree" is that dish, whatever follows the comma.
-  const dishes = foods.map((food) => ({ ...food, name: food.name.replace(/,.*/, '') }));
+  const hasConjunction = CONJUNCTION_PATTERN.test(
+    segments
+      .slice(1)
+      .map(({ separator }) => separator)
+      .join(),
+  );
+  // "Macaroni and cheese, frozen entree" is that dish, whatever its other segments say.
+  const dishes = hasConjunction
+    ? foods.flatMap((food) => food.name.split(',').map((name) => ({ ...food, name })))
+    : [];
 
   return [...dishes, ...foods].some((food) => {
     const comparison = compareName(food);
@@ -79,9 +84,11 @@ async function isOneFood(sources: LineSources, segments: readonly Segment[]): Pr
       splitWords(food.name).some((nameWord) => nameWord !== word && nameWord.startsWith(word));
     return (
       (food.source !== 'bundled' || !comparison.hasUntypedBrand) &&
-      !hasExtraWord(comparison, SIGNIFICANCE.noun) &&
+      !hasExtraWord(comparison, hasConjunction ? SIGNIFICANCE.detail : SIGNIFICANCE.noun) &&
       comparison.missingWords.filter(isEssentialWord).every(isPrefix) &&
-      hasSameStructure(food, line, segments[0]?.text ?? '')
+      (hasConjunction
+        ? CONJUNCTION_PATTERN.test(`${food.name} ${food.brand ?? ''}`)
+        : isNameStart(segments[0]?.text ?? '', food))
     );
   });
 }

@@ -19,11 +19,18 @@ export interface NameComparison {
 export type NameComparator = (food: Food) => NameComparison;
 
 /** What the sources spell out for the variety that is meant when none is typed. */
-const USUAL_VARIETY_PATTERN =
-  /^wheat(?= flour)|^pork, cured|\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|cultured|baker's|distilled|dry|uncooked|unprepared|pre-sliced|(with|without) calcium \w+|ns as to .*)\b|(?<=, )(white|red|green|yellow|sweet|snap|table|tap)(?=,|$)|(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves)\b/gi;
+const USUAL_VARIETY_PATTERNS = [
+  /^(wheat(?= flour)|pork, cured|soup(?=,.* (broth|stock)))/gi,
+  /\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|cultured|baker's|distilled)\b/gi,
+  /\b(includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|dry|uncooked|unprepared|pre-sliced)\b/gi,
+  /\b((with|without) calcium \w+|ns as to .*)/gi,
+  /, (white|red|green|yellow|sweet|snap|table|tap)(?=,|$)/gi,
+  /(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves|weed)\b/gi,
+];
 
 const SYNONYM_RULES = Object.entries({
   ...SYNONYMS,
+  // The search finds these without a synonym, by a prefix or by ignoring the word.
   'meat only': ['skinless'],
   'skin not eaten': ['skinless'],
   'macaroni cheese': ['mac cheese'],
@@ -50,7 +57,9 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
   return ({ name, brand, barcode }) => {
     const brandStems = new Set(splitStems(brand ?? ''));
     const nameStems = splitStems(name);
-    const usualStems = splitStems(name.match(USUAL_VARIETY_PATTERN)?.join(' ') ?? '');
+    const usualStems = splitStems(
+      USUAL_VARIETY_PATTERNS.flatMap((pattern) => name.match(pattern) ?? []).join(' '),
+    );
     const { words } = analyzeName(name, new Set([...brandStems, ...usualStems]));
     const negatedStems = words.filter(({ role }) => role === 'incidental').map(({ stem }) => stem);
     const equivalentStems = new Set([

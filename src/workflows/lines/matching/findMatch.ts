@@ -3,15 +3,14 @@ import type { Food } from '@/domain/food/food';
 import { searchLibrary } from '@/domain/food/library';
 
 import type { LineContext, LineSources } from '../lineSources';
-import { isEssentialWord } from '../parsing/foodPhrase';
+import { isEssentialWord, isFormWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
-import { FORM_WORDS } from '../parsing/vocabulary';
 import { createNameComparator } from './compareName';
 import { getExpectedState, getStateFit, isRawFood } from './foodState';
 import {
   getMissingWordCost,
   getRankCost,
-  isSeasoningAmount,
+  isUnlikelySeasoning,
   rateCandidate,
   type Match,
   type MatchRequest,
@@ -28,7 +27,7 @@ function listQueries({ words }: ParsedLine): string[][] {
   const essentialWords = words.filter(isEssentialWord);
   const queries = [
     words,
-    words.filter((word) => isEssentialWord(word) || FORM_WORDS.has(word)),
+    words.filter((word) => isEssentialWord(word) || isFormWord(word)),
     essentialWords,
     words.slice(-2),
     essentialWords.slice(1),
@@ -68,8 +67,7 @@ function selectBestResult(
 
 /** The search ranks foods as they are eaten. These words bring up the ingredient instead. */
 function listRefinements(best: Match, foods: readonly Food[], request: MatchRequest): string[] {
-  const isUnlikelySeasoning = ['vegetables', 'drinks'].includes(best.food.category);
-  if (isUnlikelySeasoning && isSeasoningAmount(request)) return ['spices'];
+  if (isUnlikelySeasoning(best.food, request)) return ['spices'];
   if (request.expectedState !== 'raw' || isRawFood(best.food)) return [];
   const cookedFood = [best.food, ...foods.slice(0, 2)].find(
     (food) => getStateFit(food, 'raw') !== 'matching',

@@ -43,13 +43,15 @@ export function getStateFit(food: Food, expectedState: ExpectedState): StateFit 
     case 'asEaten':
       return isRaw && needsCooking ? 'conflicting' : 'matching';
     case 'asSold':
-      return isCooked ? 'unstated' : 'matching';
+      return isCooked ? 'conflicting' : 'matching';
     case 'cooked':
       return isRaw ? 'conflicting' : 'matching';
     case 'raw':
       if (isCooked) return 'conflicting';
       // Survey foods such as "Beef, ground" are cooked without saying so.
-      return !isRaw && (needsCooking || category === 'vegetables') ? 'unstated' : 'matching';
+      return !isRaw && (needsCooking || ['vegetables', 'cereals'].includes(category))
+        ? 'unstated'
+        : 'matching';
   }
 }
 

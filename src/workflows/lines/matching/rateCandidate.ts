@@ -2,9 +2,9 @@ import { SIGNIFICANCE } from '@/catalog/names/analyzeName';
 import { createStemSet } from '@/catalog/names/wordClasses';
 import type { Food } from '@/domain/food/food';
 
-import { isEssentialWord } from '../parsing/foodPhrase';
+import { isEssentialWord, isFormWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
-import { FORM_WORDS } from '../parsing/vocabulary';
+import { UNMEASURED_PATTERN } from '../parsing/vocabulary';
 import { weighFood, type Weighing } from '../weighing/weighFood';
 import { hasExtraWord, type NameComparator, type NameComparison } from './compareName';
 import { getStateFit, isImpliedWord, type ExpectedState } from './foodState';
@@ -40,6 +40,7 @@ const COSTS = {
   outlier: 0.9,
   perExtraSignificance: 0.6,
   extraHeadWord: 1.2,
+  extraProcessing: 0.7,
   missingHeadWord: 4.5,
   missingEssentialWord: 3,
   missingFormWord: 1.5,
@@ -50,13 +51,19 @@ const COSTS = {
   untypedRestaurant: 1.5,
   unknownWeight: 0.5,
   unknownCholesterol: 0.7,
-  vegetableAsSeasoning: 1.6,
+  unlikelySeasoning: 1.6,
+  notSpooned: 0.6,
   unweighed: 1.8,
-  assumedAmount: 0.7,
+  assumedAmount: 0.9,
   familiar: -1.5,
   state: { matching: 0, unstated: 0.9, conflicting: 2.2 },
 };
 
+const FRESH_STEMS = createStemSet('fresh chopped grated minced juice');
+const PROCESSING_STEMS = createStemSet(`
+  frozen canned dehydrated parboiled instant pickled whipped sweetened whole low reduced nonfat
+  lowfat free meatless imitation
+`);
 const VARIANT_STEMS = createStemSet('nonfat lowfat skim low reduced fat free light brown wheat');
 
 export function getRankCost(rank: number): number {
@@ -65,7 +72,7 @@ export function getRankCost(rank: number): number {
 
 export function getMissingWordCost(word: string, { words }: ParsedLine): number {
   if (!isEssentialWord(word)) {
-    return FORM_WORDS.has(word) ? COSTS.missingFormWord : COSTS.missingVarietyWord;
+    return isFormWord(word) ? COSTS.missingFormWord : COSTS.missingVarietyWord;
   }
   return word === words.at(-1) ? COSTS.missingHeadWord : COSTS.missingEssentialWord;
 }
@@ -80,6 +87,10 @@ function getExtraWordCost(comparison: NameComparison): number {
 
 function getNameCost(comparison: NameComparison, candidate: Candidate, line: ParsedLine): number {
   let cost = getExtraWordCost(comparison);
+  const isProcessed = comparison.extraWords.some(
+    ({ stem, significance }) => significance > 0 && PROCESSING_STEMS.has(stem),
+  );
+  if (isProcessed) cost += COSTS.extraProcessing;
   // "Pumpkin" is closer to "pumpkin puree" than "Prune puree" is.
   const replacementCost = hasExtraWord(comparison, SIGNIFICANCE.noun) ? COSTS.replacedWord : 0;
   for (const word of comparison.missingWords) {
@@ -90,17 +101,24 @@ function getNameCost(comparison: NameComparison, candidate: Candidate, line: Par
   return cost;
 }
 
-/** "1 tsp pepper" and "pepper to taste" mean the spice. */
-export function isSeasoningAmount({ line, expectedState }: MatchRequest): boolean {
+/** "1 tsp pepper" and "pepper to taste" mean the spice, not the vegetable or the soft drink. */
+export function isUnlikelySeasoning(
+  { category }: Food,
+  { line, expectedState }: MatchRequest,
+): boolean {
+  if (category !== 'vegetables' && category !== 'drinks') return false;
+  if ([...FRESH_STEMS].some((stem) => line.stems.has(stem))) return false;
   const [measure] = line.measures;
-  if (['fresh', 'chopped', 'grated', 'minced'].some((stem) => line.stems.has(stem))) return false;
-  if (!measure) return expectedState === 'raw' || /\bto taste\b/i.test(line.text);
+  if (!measure) return expectedState === 'raw' || UNMEASURED_PATTERN.test(line.text);
   return ['teaspoon', 'pinch', 'dash'].includes(measure.unitName ?? '');
 }
 
 function getAmountCost(food: Food, weighing: Weighing | null, request: MatchRequest): number {
-  const isUnlikely = food.category === 'vegetables' && isSeasoningAmount(request);
-  const cost = isUnlikely ? COSTS.vegetableAsSeasoning : 0;
+  let cost = isUnlikelySeasoning(food, request) ? COSTS.unlikelySeasoning : 0;
+  // Vanilla by the teaspoon is the extract, which has that portion, and not the ice cream.
+  const isByTeaspoon = request.line.measures[0]?.unitName === 'teaspoon';
+  if (isByTeaspoon && !food.portions.some(({ name }) => /^tb?sp/.test(name)))
+    cost += COSTS.notSpooned;
   if (weighing) return cost + (weighing.isAssumed ? COSTS.assumedAmount : 0);
   return cost + (request.line.measures.length > 0 ? COSTS.unweighed : 0);
 }
@@ -153,6 +171,6 @@ export function rateCandidate(candidate: Candidate, request: MatchRequest): Matc
       stateFit === 'conflicting' ||
       (comparison.hasUntypedBrand && !isFamiliar) ||
       isOtherKind(comparison) ||
-      comparison.missingWords.some((word) => isEssentialWord(word) || FORM_WORDS.has(word)),
+      comparison.missingWords.some((word) => isEssentialWord(word) || isFormWord(word)),
   };
 }

@@ -28,8 +28,13 @@ function findCountUnit(word = ''): string | null {
   return COUNT_UNITS_BY_STEM.get(stemWord(word)) ?? null;
 }
 
+/** A number is a percentage of fat or the like. */
+export function isFormWord(word: string): boolean {
+  return FORM_WORDS.has(word) || /^\d/.test(word);
+}
+
 function isAdjective(word: string): boolean {
-  return FORM_WORDS.has(word) || VARIETY_WORDS.has(word) || /^\d/.test(word);
+  return isFormWord(word) || VARIETY_WORDS.has(word);
 }
 
 /** Whether a food's name must contain `word` to be the food that was meant. */

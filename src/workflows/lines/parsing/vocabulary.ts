@@ -35,7 +35,7 @@ export const FORM_WORDS: ReadonlySet<string> = new Set([
   ...PRESERVED_WORDS,
   ...splitWords(`
     red green yellow white black brown dark light lite low reduced non nonfat lowfat fat free full
-    sodium sweetened skinless mashed fresh
+    sodium sweetened skinless mashed fresh greek
   `),
 ]);
 
@@ -43,8 +43,8 @@ export const FORM_WORDS: ReadonlySet<string> = new Set([
 export const VARIETY_WORDS = createWordSet(`
   whole plain ground crushed toasted salted unsalted unsweetened boneless lean baby mini young
   virgin kosher sea flaky sharp mild mature aged natural regular unbleached wild active instant
-  hot soft hard firm creamy smooth crunchy runny seedless flat italian english greek french
-  old fashioned quick cooking range golden new skin strong big side mixed
+  hot soft hard firm creamy smooth crunchy runny seedless flat italian english french
+  old fashioned quick elbow golden new skin strong big side mixed
 `);
 
 /** Each count unit with the portions that can stand in for it, which makes an amount doubtful. */
@@ -120,7 +120,7 @@ export const SERVING_UNITS = createWordSet('bowl plate glass mug serving portion
 
 /** Clauses that give a purpose or an instruction. Their nouns are not foods. */
 export const REMARK_PATTERN =
-  /\b(for|to (taste|serve|garnish|finish)|such as|like|preferably|ideally|cut (in|into)|(torn|broken|sliced|chopped) into|plus (more|extra)|picked over|patted|soaked|dissolved)\b[^,]*|,[^,]*\b(removed|discarded|reserved|intact)\b/g;
+  /\b(for|to (taste|serve|garnish|finish)|such as|like|preferably|ideally|cut (in|into)|(torn|broken|sliced|chopped) into|plus (more|extra)|picked over|patted|soaked|dissolved)\b[^,]*|,[^,]*\b(removed|discarded|reserved|intact|parts?)\b/g;
 
 export const UNMEASURED_PATTERN = /\b(to taste|as (needed|desired|required))\b/i;
 
@@ -130,6 +130,9 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\bminced (?=beef|chicken|lamb|meat|pork|turkey|veal)/g, 'ground '],
   [/\b(\w+), (juice|zest)e?d\b/g, '$1 $2'],
   [/\bfresh(?=[ -](ground|cracked|grated))/g, 'freshly'],
+  [/\b(?:(?:light|dark|soft) )+brown\b/g, 'brown'],
+  [/\b(quick)[ -]cooking\b|\bfree[ -]range\b/g, '$1'],
+  [/\bdry mustard\b|\bmustard powder\b/g, 'ground mustard'],
   [/\bzest\b/g, 'peel'],
   [/\bchil(e|li)(e?s)?\b/g, 'chili'],
   [/\b(crushed )?(red pepper|chili) flakes\b|\bcrushed red pepper\b/g, 'cayenne pepper'],

@@ -12,7 +12,9 @@ export interface PortionMatch {
   isAssumed: boolean;
 }
 
-const SIZE_STEMS = createStemSet('small medium large extra jumbo thin thick mini miniature baby');
+const SIZE_STEMS = createStemSet(
+  'small medium large extra jumbo thin thick mini miniature baby cherry grape plum',
+);
 const USUAL_SIZE_STEMS = createStemSet('medium regular');
 const WHOLE_ITEM_STEMS = createStemSet('regular whole item each unit fruit berry nut link patty');
 
@@ -20,6 +22,8 @@ const WHOLE_ITEM_STEMS = createStemSet('regular whole item each unit fruit berry
 const IMPLIED_UNITS = 'slice piece fillet container can bar spear stalk clove ear head cube'.split(
   ' ',
 );
+
+const MORSEL_G = 10;
 
 const MEASURE_PATTERN = /\b(cup|tbsp|tsp|oz|ml|lb|pint|quart|inch)\b/;
 const MENU_SIZE_PATTERN = /\b(serving|order|\w+ drink)\b/;
@@ -63,7 +67,10 @@ function isWholeItem(portion: Portion, { nameStems, typedSizes }: ItemWords): bo
 /** Scores above 1 for the typed size, 1 for an ordinary one and 0 for one such as "mini bagel". */
 function scoreSize(portion: Portion, food: Food, { nameStems, typedSizes }: ItemWords): number {
   const stems = splitStems(portion.name);
-  const sizes = listSizes(stems);
+  // `cherry` is a size of tomato, but not of cherries.
+  const sizes = listSizes(stems).filter(
+    (size) => typedSizes.includes(size) || !nameStems.includes(size),
+  );
   const matchingCount = sizes.filter((size) => typedSizes.includes(size)).length;
   if (matchingCount > 0) return 1 + matchingCount + matchingCount / sizes.length;
 
@@ -80,7 +87,9 @@ function selectSize(portions: Portion[], food: Food, words: ItemWords): PortionM
   const portion = selectPortion(portions, (candidate) => scoreSize(candidate, food, words));
   if (!portion) return null;
   const score = scoreSize(portion, food, words);
-  const isSizeMissing = score <= 1 && words.typedSizes.some((size) => size !== 'medium');
+  // An item of no stated size is a medium one, unless it is a morsel: "medium fries" is not a fry.
+  const isSizeMissing =
+    score <= 1 && words.typedSizes.some((size) => size !== 'medium' || portion.size < MORSEL_G);
   return { portion, isAssumed: score === 0 || isSizeMissing };
 }
 

@@ -18,6 +18,8 @@ export interface Weighing {
   isAssumed: boolean;
 }
 
+const MAX_RETAIL_FILLET_G = 300;
+
 function isInRange({ quantity, unit }: Amount): boolean {
   const { min, max } = getQuantityRange(unit);
   return quantity >= min && quantity <= max;
@@ -31,13 +33,16 @@ export function scaleAmount(food: Food, amount: Amount, factor: number): Amount 
   return [scaled, ...inBaseUnit].find(isInRange) ?? null;
 }
 
+function isDrink({ basis, category, portions }: Food): boolean {
+  return (
+    basis === '100ml' ||
+    (category === 'drinks' && portions.some(({ name }) => name.includes('fl oz')))
+  );
+}
+
 function weighMass(food: Food, measure: Measure, line: ParsedLine): Amount | null {
-  const isLiquid = food.basis === '100ml' || food.category === 'drinks';
-  if (isLiquid && measure.unitName === 'ounce') {
-    const hasFluidUnit =
-      food.basis === '100ml' || food.portions.some(({ name }) => name.includes('fl oz'));
-    const amount =
-      hasFluidUnit && weighVolume(food, { ...measure, unitName: 'fluid ounce' }, line.stems);
+  if (measure.unitName === 'ounce' && isDrink(food)) {
+    const amount = weighVolume(food, { ...measure, unitName: 'fluid ounce' }, line.stems);
     if (amount) return amount;
   }
   if (food.basis !== '100g') return null;
@@ -51,6 +56,10 @@ function weighCount(
   line: ParsedLine,
 ): Weighing | null {
   const match = findCountPortion(food, unitName, line);
+  // The sources' fillet of a large fish is a whole side, of which shops sell a part.
+  if (match && unitName === 'fillet' && match.portion.size > MAX_RETAIL_FILLET_G) {
+    return { amount: { quantity: quantity / 2, unit: match.portion }, isAssumed: true };
+  }
   if (match) return { amount: { quantity, unit: match.portion }, isAssumed: match.isAssumed };
 
   // The serving of a menu item or a recipe is the item.

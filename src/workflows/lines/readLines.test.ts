@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { foodLineSchema, getLineGrams } from '@/domain/recipes/foodLine';
+
+import { openStarterCatalog } from '../../../test/support/starterCatalog';
+import { createCatalogSources } from './lineSources';
+import { readLines } from './readLines';
+import { readTypedMeal } from './typedMeal';
+
+const sourcesPromise = openStarterCatalog().then(({ catalog }) => createCatalogSources(catalog));
+
+async function readRecipe(text) {
+  return readLines(await sourcesPromise, text, 'recipe');
+}
+
+async function readMeal(text) {
+  return readTypedMeal(await sourcesPromise, text);
+}
+
+for (const [text, expectedName, expectedGrams] of [
+  ['2 large eggs', /^Egg, whole, raw/, 100],
+  ['1½ cups skim milk', /^Milk, nonfat, fluid/, 367.5],
+  ['1 tbsp olive oil', /^Oil, olive/, 13.5],
+  ['200g salmon, skin off', /^Fish, salmon.*raw/, 200],
+  ['1 (15 oz) can black beans, drained', /^Beans, black.*canned/, 425.2],
+  ['2-3 cloves garlic, minced', /^Garlic, raw/, 7.5],
+  ['half a banana', /^Bananas, raw/, 59],
+  ['1 cup rice', /^Rice, white.*raw/, 185],
+  ['1 cup cooked rice', /^Rice, white.*cooked/, 158],
+  ['100 ml whole milk', /^Milk, whole/, 103.1],
+  ['1 tsp pepper', /^Spices, pepper, black/, 2.3],
+  ['10 cherry tomatoes', /^Tomatoes, red/, 170],
+]) {
+  test(`"${text}" is ${expectedGrams} g of ${expectedName}`, async () => {
+    const [line, ...otherLines] = await readRecipe(text);
+    assert.match(line.food.name, expectedName);
+    assert.equal(Number(getLineGrams(line).toFixed(1)), expectedGrams);
+    assert.deepEqual(otherLines, []);
+  });
+}
+
+for (const [text, expectedStatuses] of [
+  ['2 cups xqzzyv', ['unmatched']],
+  ['salt and pepper to taste', ['unweighed', 'unweighed']],
+  ['1 bunch butter', ['unweighed']],
+  ['0 eggs', ['unweighed']],
+  ['999999 kg butter', ['unweighed']],
+  ['For the sauce:\n\n• 1 egg\n2. 1 tbsp butter', ['heading', 'weighed', 'weighed']],
+  ['1 onion, peeled and cut into 8 wedges', ['weighed']],
+]) {
+  test(`${JSON.stringify(text)} is ${expectedStatuses.join(', ')}`, async () => {
+    assert.deepEqual(
+      (await readRecipe(text)).map(({ status }) => status),
+      expectedStatuses,
+    );
+  });
+}
+
+test('a line past the length limit is flagged without being read', async () => {
+  const [line] = await readRecipe('1 egg, '.repeat(1000));
+  assert.equal(line.status, 'unmatched');
+});
+
+test('a match that lacks a typed word is doubtful', async () => {
+  const [line] = await readRecipe('1 cup xqzzyv milk');
+  assert.deepEqual(line.doubts, ['food']);
+});
+
+test('any line gives at least one valid result', async () => {
+  const fragment = fc.constantFrom(
+    '2',
+    '1/0',
+    '½',
+    '1e9',
+    'cup',
+    'g',
+    '(',
+    ')',
+    ',',
+    'and',
+    'or',
+    'half',
+    'can',
+    '"',
+    '%',
+    'constructor',
+  );
+  const lineText = fc.array(fc.oneof(fragment, fc.string({ maxLength: 4 })), { maxLength: 6 });
+  await fc.assert(
+    fc.asyncProperty(lineText, async (fragments) => {
+      const lines = await readRecipe(`${fragments.join(' ')} egg`);
+      foodLineSchema.array().min(1).parse(lines);
+    }),
+    { seed: 6, numRuns: 150 },
+  );
+});
+
+for (const [text, expectedTexts] of [
+  ['170 g greek yogurt, 2 tsp honey', ['170 g greek yogurt', '2 tsp honey']],
+  ['2 eggs and a slice of toast with butter', ['2 eggs', 'a slice of toast', 'butter']],
+  ['1 cup mac and cheese and an apple', ['1 cup mac and cheese', 'an apple']],
+  ['spaghetti and meatballs, 1,5 cups milk', ['spaghetti and meatballs', '1,5 cups milk']],
+  ['two and a half cups of milk', ['two and a half cups of milk']],
+  ['coffee with half and half', ['coffee', 'half and half']],
+  ['eggs and bacon', ['eggs', 'bacon']],
+  ['2 eggs, toast', ['2 eggs', 'toast']],
+  ['2 eggs, scrambled', ['2 eggs, scrambled']],
+]) {
+  test(`the meal "${text}" has ${expectedTexts.length} food(s)`, async () => {
+    assert.deepEqual(
+      (await readMeal(text)).map((line) => line.text),
+      expectedTexts,
+    );
+  });
+}
+
+for (const query of [
+  'egg, whole, raw',
+  '2% milk',
+  '7 up',
+  '3 musketeers',
+  'mac and cheese',
+  'cheese, cheddar',
+  '6" sub',
+]) {
+  test(`the search "${query}" is not a meal`, async () => {
+    assert.deepEqual(await readMeal(query), []);
+  });
+}
+
+test("a meal's rice is cooked", async () => {
+  const [line] = await readMeal('1 cup rice');
+  assert.match(line.food.name, /^Rice.*cooked/);
+});
+
+test("a meal's food without an amount is marked as assumed", async () => {
+  const [, butter] = await readMeal('1 bagel with butter');
+  assert.deepEqual(butter.doubts, ['amount']);
+});
