@@ -34,6 +34,15 @@ test('barcode prints null for an unknown or invalid code', async () => {
   assert.deepEqual(await collectOutput('barcode', '011110201065', 'egg'), [null, null]);
 });
 
+test('line prints the food and grams of each item, with null for what it cannot read', async () => {
+  assert.deepEqual(await collectOutput('line', '2 eggs and 1 zzz'), [
+    [
+      { food: EGG, grams: 100 },
+      { food: null, grams: null },
+    ],
+  ]);
+});
+
 test('stats prints the food count, barcode count and file size', async () => {
   const bytes = statSync(await catalogPathPromise).size;
   assert.deepEqual(await collectOutput('stats'), [{ foods: 2, barcodes: 1, bytes }]);

@@ -1,17 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { openTestCatalog } from '../../../test/support/catalog';
-import { readSr28Foods } from '../readers/sr28';
-
-async function openStarterCatalog() {
-  const sourceFoods = [];
-  for await (const sourceFood of readSr28Foods()) sourceFoods.push(sourceFood);
-  const catalog = await openTestCatalog(
-    sourceFoods.map(({ food, ...rest }) => ({ ...food, ...rest })),
-  );
-  return { catalog, foods: sourceFoods.map(({ food }) => food) };
-}
+import { openStarterCatalog } from '../../../test/support/starterCatalog';
 
 const starterPromise = openStarterCatalog();
 

@@ -27,8 +27,9 @@ export const SYNONYMS: Record<string, string[]> = {
   rutabaga: ['swede'],
   snowpeas: ['mangetout'],
   'peas podded': ['mangetout', 'snow peas', 'snap peas'],
+  spearmint: ['mint'],
   tangerine: ['satsuma', 'mandarin'],
-  'tomatoes raw': ['cherry tomatoes', 'plum tomatoes'],
+  'tomatoes raw': ['cherry tomatoes', 'plum tomatoes', 'grape tomatoes', 'roma tomatoes'],
   'onions raw': ['red onions', 'white onions', 'yellow onions'],
   'salad greens': ['garden salad', 'side salad'],
   zucchini: ['courgette'],
@@ -41,6 +42,8 @@ export const SYNONYMS: Record<string, string[]> = {
   'milk reduced fat': ['semi skimmed milk'],
   'milk whole': ['full fat milk'],
   'butter without salt': ['unsalted butter'],
+  'butter oil anhydrous': ['ghee'],
+  'cheese monterey': ['monterey jack cheese'],
   omelet: ['omelette'],
   yogurt: ['yoghurt'],
 
@@ -57,10 +60,11 @@ export const SYNONYMS: Record<string, string[]> = {
   ham: ['gammon'],
   hamburger: ['burger', 'beefburger'],
   kabob: ['kebab'],
-  shrimp: ['prawns'],
+  shrimp: ['prawns', 'king prawns'],
 
   // Grains and baking
   'baking soda': ['bicarbonate soda'],
+  'bread crumbs dry': ['panko'],
   cookie: ['biscuit'],
   cornstarch: ['cornflour'],
   doughnut: ['donut'],
@@ -114,6 +118,7 @@ export const SYNONYMS: Record<string, string[]> = {
   'coffee brewed': ['black coffee', 'filter coffee'],
   decaffeinated: ['decaf'],
   'water carbonated': ['sparkling water'],
+  'vinegar distilled': ['white vinegar'],
   whiskey: ['whisky'],
   'yeast extract': ['marmite'],
 

@@ -15,10 +15,10 @@ interface Segment {
   text: string;
 }
 
-/** Matches outside parentheses only, and not a decimal comma. */
+/** Matches outside parentheses only, and neither a decimal comma nor within "half and half". */
 const SEPARATOR_PATTERN =
-  /((?:(?:;|,(?!\d)|(?<!\d),) ?(?:(?:and|with|plus) )?| (?:and|with|plus|on|&|\+) )(?![^(]*\)))/i;
-const CONJUNCTION_PATTERN = /\b(and|with|plus|on|n)\b|[&+]/i;
+  /((?:(?:;|,(?!\d)|(?<!\d),) ?(?:(?:and|with|plus) )?| (?!(?<=half )(?:and|&) half)(?:and|with|plus|on|&|\+) )(?![^(]*\)))/i;
+const CONJUNCTION_PATTERN = /\b(and|with(?! (added )?salt)|plus|on|n)\b|[&+]/i;
 
 /** A dish is looked up as up to this many segments: "bacon, egg and cheese biscuit". */
 const MAX_DISH_SEGMENT_COUNT = 3;
@@ -34,7 +34,9 @@ function joinSegments(segments: readonly Segment[]): Segment {
 function hasFoodName({ separator, text }: Segment): boolean {
   // With its separator, "stems removed" or "more for frying" is recognized as a remark.
   const { words } = parseLine(hasLeadingQuantity(text) ? text : separator + text);
-  return words.some(isEssentialWord);
+  // In "chicken and 2 wedges" the unit is the food.
+  const isCounted = CONJUNCTION_PATTERN.test(separator) && hasLeadingQuantity(text);
+  return words.some((word) => isCounted || isEssentialWord(word));
 }
 
 /** Splits at every separator, except around a part that names no food: "peeled", "a cup". */
@@ -57,6 +59,12 @@ function isNameStart(text: string, { name }: Food): boolean {
   return splitStems(name.replace(/,.*/, '')).every((stem) => stems.has(stem));
 }
 
+/** Shortens "Macaroni and cheese, frozen entree" to the segment with the conjunction. */
+function removeDishDetails(food: Food): Food {
+  const commaIndex = food.name.indexOf(',', food.name.search(CONJUNCTION_PATTERN));
+  return commaIndex < 0 ? food : { ...food, name: food.name.slice(0, commaIndex) };
+}
+
 /** Whether `segments` together are the name of a generic food, a typed brand or a user's food. */
 async function isOneFood(sources: LineSources, segments: readonly Segment[]): Promise<boolean> {
   const line = parseLine(joinSegments(segments).text);
@@ -73,19 +81,16 @@ async function isOneFood(sources: LineSources, segments: readonly Segment[]): Pr
       .map(({ separator }) => separator)
       .join(),
   );
-  // "Macaroni and cheese, frozen entree" is that dish, whatever its other segments say.
-  const dishes = hasConjunction
-    ? foods.flatMap((food) => food.name.split(',').map((name) => ({ ...food, name })))
-    : [];
 
-  return [...dishes, ...foods].some((food) => {
+  return [...(hasConjunction ? foods.map(removeDishDetails) : []), ...foods].some((food) => {
     const comparison = compareName(food);
-    const isPrefix = (word: string): boolean =>
+    const isUnfinished = (word: string): boolean =>
+      !hasConjunction &&
       splitWords(food.name).some((nameWord) => nameWord !== word && nameWord.startsWith(word));
     return (
       (food.source !== 'bundled' || !comparison.hasUntypedBrand) &&
       !hasExtraWord(comparison, hasConjunction ? SIGNIFICANCE.detail : SIGNIFICANCE.noun) &&
-      comparison.missingWords.filter(isEssentialWord).every(isPrefix) &&
+      comparison.missingWords.filter(isEssentialWord).every(isUnfinished) &&
       (hasConjunction
         ? CONJUNCTION_PATTERN.test(`${food.name} ${food.brand ?? ''}`)
         : isNameStart(segments[0]?.text ?? '', food))

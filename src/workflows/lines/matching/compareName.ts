@@ -1,5 +1,6 @@
 import { analyzeName, type NameWord } from '@/catalog/names/analyzeName';
 import { SYNONYMS } from '@/catalog/names/synonymTable';
+import { CORPORATE_STEMS } from '@/catalog/names/wordClasses';
 import type { Food } from '@/domain/food/food';
 import { splitStems, stemWord } from '@/domain/search/words';
 
@@ -20,11 +21,11 @@ export type NameComparator = (food: Food) => NameComparison;
 
 /** What the sources spell out for the variety that is meant when none is typed. */
 const USUAL_VARIETY_PATTERNS = [
-  /^(wheat(?= flour)|pork, cured|soup(?=,.* (broth|stock)))/gi,
+  /^(wheat(?= flour)|pork, cured|restaurant, family style|soup(?=,.* (broth|stock)))/gi,
   /\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|cultured|baker's|distilled)\b/gi,
   /\b(includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|dry|uncooked|unprepared|pre-sliced)\b/gi,
   /\b((with|without) calcium \w+|ns as to .*)/gi,
-  /, (white|red|green|yellow|sweet|snap|table|tap)(?=,|$)/gi,
+  /, (white|red|yellow|sweet|snap|table|tap)(?=,|$)|(?<=peas|snap|sweet), green/gi,
   /(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves|weed)\b/gi,
 ];
 
@@ -75,10 +76,10 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
       (nameStems.includes(stem) && !negatedStems.includes(stem));
     const isTyped = ({ stem }: NameWord): boolean =>
       phrase.stems.has(stem) || equivalentStems.has(stem);
-    const [firstBrandStem] = brandStems;
-    const isBrandTyped = phrase.words.some(
-      (word) => isEssentialWord(word) && stemWord(word) === firstBrandStem,
-    );
+    // One word of a longer brand, such as "Apple & Eve", is more likely to be the food.
+    const brandStart = [...brandStems].filter((stem) => !CORPORATE_STEMS.has(stem)).slice(0, 2);
+    const isBrandTyped =
+      brandStart.length > 0 && brandStart.every((stem) => phrase.stems.has(stem));
 
     return {
       missingWords: phrase.words.filter((word) => !isInName(stemWord(word))),

@@ -7,8 +7,8 @@ import { isEssentialWord, isFormWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
 import { createNameComparator } from './compareName';
 import { getExpectedState, getStateFit, isRawFood } from './foodState';
+import { getMissingWordCost } from './nameCost';
 import {
-  getMissingWordCost,
   getRankCost,
   isUnlikelySeasoning,
   rateCandidate,

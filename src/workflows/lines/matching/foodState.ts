@@ -33,7 +33,7 @@ export function isRawFood({ name }: Food): boolean {
 export function getStateFit(food: Food, expectedState: ExpectedState): StateFit {
   const { name, category } = food;
   // A recipe's stock or coffee is the liquid, not the powder.
-  if (category === 'soups' || category === 'drinks') {
+  if ((category === 'soups' || category === 'drinks') && expectedState !== 'asSold') {
     return UNCOOKED_PATTERN.test(name) ? 'unstated' : 'matching';
   }
   const isCooked = COOKED_NAME_PATTERN.test(name);
@@ -53,6 +53,11 @@ export function getStateFit(food: Food, expectedState: ExpectedState): StateFit 
         ? 'unstated'
         : 'matching';
   }
+}
+
+/** A recipe's "1 cup black beans" is read as dry, but cooks as often mean cooked. */
+export function isStateAmbiguous(food: Food, { words }: FoodPhrase): boolean {
+  return food.name.includes('mature seeds, raw') && !words.some((word) => RAW_WORDS.has(word));
 }
 
 /** Whether the typed `word` holds for `food`, although its name lacks that word. */

@@ -6,8 +6,10 @@ import { isEssentialWord, isFormWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
 import { UNMEASURED_PATTERN } from '../parsing/vocabulary';
 import { weighFood, type Weighing } from '../weighing/weighFood';
-import { hasExtraWord, type NameComparator, type NameComparison } from './compareName';
-import { getStateFit, isImpliedWord, type ExpectedState } from './foodState';
+import { type NameComparator, type NameComparison } from './compareName';
+import { COSTS } from './costs';
+import { getStateFit, isImpliedWord, isStateAmbiguous, type ExpectedState } from './foodState';
+import { getNameCost } from './nameCost';
 
 export interface MatchRequest {
   line: ParsedLine;
@@ -35,78 +37,20 @@ export interface Match {
   isDoubtful: boolean;
 }
 
-const COSTS = {
-  perRankDoubling: 0.35,
-  outlier: 0.9,
-  perExtraSignificance: 0.6,
-  extraHeadWord: 1.2,
-  extraProcessing: 0.7,
-  missingHeadWord: 4.5,
-  missingEssentialWord: 3,
-  missingFormWord: 1.5,
-  missingVarietyWord: 0.6,
-  inexactWord: 1,
-  replacedWord: 2,
-  untypedBrand: 2.2,
-  untypedRestaurant: 1.5,
-  unknownWeight: 0.5,
-  unknownCholesterol: 0.7,
-  unlikelySeasoning: 1.6,
-  notSpooned: 0.6,
-  unweighed: 1.8,
-  assumedAmount: 0.9,
-  familiar: -1.5,
-  state: { matching: 0, unstated: 0.9, conflicting: 2.2 },
-};
-
 const FRESH_STEMS = createStemSet('fresh chopped grated minced juice');
-const PROCESSING_STEMS = createStemSet(`
-  frozen canned dehydrated parboiled instant pickled whipped sweetened whole low reduced nonfat
-  lowfat free meatless imitation
-`);
 const VARIANT_STEMS = createStemSet('nonfat lowfat skim low reduced fat free light brown wheat');
 
 export function getRankCost(rank: number): number {
   return COSTS.perRankDoubling * Math.log2(1 + rank);
 }
 
-export function getMissingWordCost(word: string, { words }: ParsedLine): number {
-  if (!isEssentialWord(word)) {
-    return isFormWord(word) ? COSTS.missingFormWord : COSTS.missingVarietyWord;
-  }
-  return word === words.at(-1) ? COSTS.missingHeadWord : COSTS.missingEssentialWord;
-}
-
-/** Words after the most significant one count half, since the sources' names are verbose. */
-function getExtraWordCost(comparison: NameComparison): number {
-  const significances = comparison.extraWords.map((word) => word.significance);
-  const total = significances.reduce((sum, significance) => sum + significance, 0);
-  const headCost = hasExtraWord(comparison, SIGNIFICANCE.headSegment) ? COSTS.extraHeadWord : 0;
-  return headCost + (COSTS.perExtraSignificance * (total + Math.max(0, ...significances))) / 2;
-}
-
-function getNameCost(comparison: NameComparison, candidate: Candidate, line: ParsedLine): number {
-  let cost = getExtraWordCost(comparison);
-  const isProcessed = comparison.extraWords.some(
-    ({ stem, significance }) => significance > 0 && PROCESSING_STEMS.has(stem),
-  );
-  if (isProcessed) cost += COSTS.extraProcessing;
-  // "Pumpkin" is closer to "pumpkin puree" than "Prune puree" is.
-  const replacementCost = hasExtraWord(comparison, SIGNIFICANCE.noun) ? COSTS.replacedWord : 0;
-  for (const word of comparison.missingWords) {
-    if (!isEssentialWord(word)) cost += getMissingWordCost(word, line);
-    else if (candidate.queryWords.includes(word)) cost += COSTS.inexactWord;
-    else cost += getMissingWordCost(word, line) + replacementCost;
-  }
-  return cost;
-}
-
 /** "1 tsp pepper" and "pepper to taste" mean the spice, not the vegetable or the soft drink. */
 export function isUnlikelySeasoning(
-  { category }: Food,
+  { name, category }: Food,
   { line, expectedState }: MatchRequest,
 ): boolean {
-  if (category !== 'vegetables' && category !== 'drinks') return false;
+  const isVegetable = category === 'vegetables' || name.endsWith(', raw');
+  if (!isVegetable && category !== 'drinks') return false;
   if ([...FRESH_STEMS].some((stem) => line.stems.has(stem))) return false;
   const [measure] = line.measures;
   if (!measure) return expectedState === 'raw' || UNMEASURED_PATTERN.test(line.text);
@@ -134,6 +78,7 @@ function getSourceCost(candidate: Candidate, comparison: NameComparison): number
   const { food, rank, isFamiliar, isOutlier } = candidate;
   let cost = getRankCost(rank);
   if (isFamiliar) return cost + (isVariant(comparison) ? COSTS.familiar : COSTS.outlier);
+  if (food.name.includes('variety meats')) cost += COSTS.offal;
   if (isOutlier) cost += COSTS.outlier;
   if (food.nutrients.cholesterolMg === undefined) cost += COSTS.unknownCholesterol;
   if (!comparison.hasUntypedBrand) return cost;
@@ -164,12 +109,13 @@ export function rateCandidate(candidate: Candidate, request: MatchRequest): Matc
     weighing,
     cost:
       getSourceCost(candidate, comparison) +
-      getNameCost(comparison, candidate, request.line) +
+      getNameCost(comparison, candidate.queryWords, request.line) +
       getAmountCost(food, weighing, request) +
       COSTS.state[stateFit],
     isDoubtful:
       stateFit === 'conflicting' ||
       (comparison.hasUntypedBrand && !isFamiliar) ||
+      isStateAmbiguous(food, request.line) ||
       isOtherKind(comparison) ||
       comparison.missingWords.some((word) => isEssentialWord(word) || isFormWord(word)),
   };

@@ -133,6 +133,7 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\b(?:(?:light|dark|soft) )+brown\b/g, 'brown'],
   [/\b(quick)[ -]cooking\b|\bfree[ -]range\b/g, '$1'],
   [/\bdry mustard\b|\bmustard powder\b/g, 'ground mustard'],
+  [/\bhalf[ -]?(and|&)[ -]?half( cream)?\b/g, 'cream half'],
   [/\bzest\b/g, 'peel'],
   [/\bchil(e|li)(e?s)?\b/g, 'chili'],
   [/\b(crushed )?(red pepper|chili) flakes\b|\bcrushed red pepper\b/g, 'cayenne pepper'],

@@ -1,0 +1,11 @@
+import { readSr28Foods } from '../../scripts/catalog/readers/sr28';
+import { openTestCatalog } from './catalog';
+
+export async function openStarterCatalog() {
+  const sourceFoods = [];
+  for await (const sourceFood of readSr28Foods()) sourceFoods.push(sourceFood);
+  const catalog = await openTestCatalog(
+    sourceFoods.map(({ food, ...rest }) => ({ ...food, ...rest })),
+  );
+  return { catalog, foods: sourceFoods.map(({ food }) => food) };
+}
