@@ -7,7 +7,7 @@ import { expect, seedRecords, test } from './support/fixtures';
 import { getFoodRows, logFood } from './support/foods';
 
 async function openRecipes(page) {
-  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('link', { name: 'More' }).click();
   await page.getByRole('button', { name: /Recipe Builder/ }).click();
 }
 

@@ -70,6 +70,7 @@ export const SYNONYMS: Record<string, string[]> = {
   doughnut: ['donut'],
   donut: ['doughnut'],
   'flour all purpose': ['plain flour'],
+  'cereals oats water': ['oatmeal', 'porridge'],
   oatmeal: ['porridge'],
   oats: ['porridge oats', 'rolled oats', 'steel cut oats'],
   'pasta cooked': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],

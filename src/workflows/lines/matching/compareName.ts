@@ -4,7 +4,7 @@ import { CORPORATE_STEMS } from '@/catalog/names/wordClasses';
 import type { Food } from '@/domain/food/food';
 import { splitStems, stemWord } from '@/domain/search/words';
 
-import { isEssentialWord, type FoodPhrase } from '../parsing/foodPhrase';
+import type { FoodPhrase } from '../parsing/foodPhrase';
 
 /** How a food's name differs from a typed phrase. */
 export interface NameComparison {
@@ -24,8 +24,8 @@ const USUAL_VARIETY_PATTERNS = [
   /^(wheat(?= flour)|pork, cured|restaurant, family style|soup(?=,.* (broth|stock)))/gi,
   /\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|cultured|baker's|distilled)\b/gi,
   /\b(includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|dry|uncooked|unprepared|pre-sliced)\b/gi,
-  /\b((with|without) calcium \w+|ns as to .*)/gi,
-  /, (white|red|yellow|sweet|snap|table|tap)(?=,|$)|(?<=peas|snap|sweet), green/gi,
+  /\b((with|without) calcium \w+|canned or bottled|ns as to .*)/gi,
+  /(?<!egg), (white|red|yellow|sweet|snap|table|tap)(?=,|$)|(?<=peas|snap|sweet), green/gi,
   /(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves|weed)\b/gi,
 ];
 

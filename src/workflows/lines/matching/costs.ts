@@ -8,7 +8,7 @@ export const COSTS = {
   extraProcessing: 0.7,
   missingHeadWord: 4.5,
   missingEssentialWord: 3,
-  missingFormWord: 1.5,
+  missingFormWord: 2,
   missingVarietyWord: 0.6,
   inexactWord: 1,
   replacedWord: 2,

@@ -59,7 +59,14 @@ function selectBestResult(
   for (const [rank, food] of foods.entries()) {
     if (best && getRankCost(rank) >= best.cost) break;
     const isOutlier = hasMajority && countCategory(food) <= 1;
-    const candidate = { food, rank, queryWords, isFamiliar: false, isOutlier };
+    const candidate = {
+      food,
+      rank,
+      queryWords,
+      isFamiliar: false,
+      isOutlier,
+      firstResult: foods[0] ?? food,
+    };
     best = selectBetterMatch(best, rateCandidate(candidate, request));
   }
   return best;
@@ -108,7 +115,14 @@ export async function findMatch(
   const request = { line, expectedState, compareName: createNameComparator(line) };
 
   let best = searchLibrary(library, line.words.join(' '))
-    .map((food, rank) => ({ food, rank, queryWords: [], isFamiliar: true, isOutlier: false }))
+    .map((food, rank) => ({
+      food,
+      rank,
+      queryWords: [],
+      isFamiliar: true,
+      isOutlier: false,
+      firstResult: food,
+    }))
     .map((candidate) => rateCandidate(candidate, request))
     .reduce(selectBetterMatch, null);
 

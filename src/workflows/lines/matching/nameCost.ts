@@ -13,7 +13,7 @@ const MAX_TYPO_DISTANCE = 1.5;
 
 const PROCESSING_STEMS = createStemSet(`
   frozen canned dehydrated parboiled instant pickled whipped sweetened whole low reduced
-  meatless imitation
+  mix white meatless imitation
 `);
 
 export function getMissingWordCost(word: string, { words }: ParsedLine): number {

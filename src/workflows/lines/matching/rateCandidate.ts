@@ -1,6 +1,7 @@
 import { SIGNIFICANCE } from '@/catalog/names/analyzeName';
 import { createStemSet } from '@/catalog/names/wordClasses';
 import type { Food } from '@/domain/food/food';
+import { splitStems } from '@/domain/search/words';
 
 import { isEssentialWord, isFormWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
@@ -27,6 +28,8 @@ export interface Candidate {
   isFamiliar: boolean;
   /** Whether no other leading result has its category, as with rice wine among kinds of rice. */
   isOutlier: boolean;
+  /** The first search result, which `food` would displace. */
+  firstResult: Food;
 }
 
 export interface Match {
@@ -95,6 +98,13 @@ function isOtherKind({ extraWords, hasTypedHead }: NameComparison): boolean {
   );
 }
 
+/** Whether the food adds a variety to the first result: "Radishes, oriental" for "Radishes". */
+function isOtherVariety({ extraWords }: NameComparison, { food, firstResult }: Candidate): boolean {
+  if (food.category !== firstResult.category) return false;
+  const varietyWords = extraWords.filter(({ significance }) => significance >= SIGNIFICANCE.noun);
+  return varietyWords.some(({ stem }) => !splitStems(firstResult.name).includes(stem));
+}
+
 export function rateCandidate(candidate: Candidate, request: MatchRequest): Match {
   const { food, isFamiliar } = candidate;
   const { missingWords, ...differences } = request.compareName(food);
@@ -117,6 +127,7 @@ export function rateCandidate(candidate: Candidate, request: MatchRequest): Matc
       (comparison.hasUntypedBrand && !isFamiliar) ||
       isStateAmbiguous(food, request.line) ||
       isOtherKind(comparison) ||
+      isOtherVariety(comparison, candidate) ||
       comparison.missingWords.some((word) => isEssentialWord(word) || isFormWord(word)),
   };
 }

@@ -134,6 +134,8 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\b(quick)[ -]cooking\b|\bfree[ -]range\b/g, '$1'],
   [/\bdry mustard\b|\bmustard powder\b/g, 'ground mustard'],
   [/\bhalf[ -]?(and|&)[ -]?half( cream)?\b/g, 'cream half'],
+  [/\b(crab|lobster|clam|chicken|turkey) ?meat\b/g, '$1'],
+  [/\bcooking (?=oil|apple|salt)/g, ''],
   [/\bzest\b/g, 'peel'],
   [/\bchil(e|li)(e?s)?\b/g, 'chili'],
   [/\b(crushed )?(red pepper|chili) flakes\b|\bcrushed red pepper\b/g, 'cayenne pepper'],

@@ -50,7 +50,8 @@ function scorePortion(portion: Portion, measure: Measure, stems: ReadonlySet<str
   const cuts = qualifiers.flatMap((stem) => SIMILAR_CUTS.find((cut) => cut.includes(stem)) ?? []);
   const unitScore = isPortionOfUnit(portion, measure) ? 1 : 0;
   if (qualifiers.length > 0 && qualifiers.every((stem) => stems.has(stem))) return unitScore + 4;
-  if (cuts.some((stem) => stems.has(stem))) return unitScore + 2;
+  const isShelled = portion.name.includes('without shell');
+  if (isShelled || cuts.some((stem) => stems.has(stem))) return unitScore + 2;
   return INDIRECT_PORTION_PATTERN.test(portion.name) ? -1 : unitScore;
 }
 
