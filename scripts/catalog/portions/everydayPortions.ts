@@ -42,6 +42,8 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '01117': [['container (6 oz)', 170], ['cup', 245], ['tbsp', 15.31]], // Yogurt, plain, low fat, 12 grams protein per 8 ounce
   '01118': [['container (6 oz)', 170], ['cup', 245], ['tbsp', 15.31]], // Yogurt, plain, skim milk, 13 grams protein per 8 ounce
   '01256': [['container', 170]], // Yogurt, Greek, plain, nonfat
+  '01023': [['slice', 28], ['cup, shredded', 108], ['cup, diced', 132]], // Cheese, gruyere
+  '01025': [['slice', 28], ['cup, shredded', 113], ['cup, diced', 132]], // Cheese, monterey
 
   // Herbs, spices and vinegar
   '02047': [['tsp', 6, 0.25], ['tbsp', 18], ['dash', 0.4], ['cup', 292]], // Salt, table
@@ -103,6 +105,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '15088': [['can', 92], ['sardine', 12], ['cup, drained', 149]], // Fish, sardine, Atlantic, canned in oil
   '15149': [['serving (3 oz)', 85], ['small', 5], ['medium', 6], ['large', 7]], // Crustaceans, shrimp, mixed species, raw
   '15151': [['serving (3 oz)', 85], ['large', 5.5]], // Crustaceans, shrimp, mixed species, cooked
+  '15002': [['fillet', 4, 5], ['can', 45]], // Fish, anchovy, european, canned in oil
 
   // Soups and sauces
   '06194': [['cup', 249]], // Soup, chicken broth, ready-to-serve
@@ -149,6 +152,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '09016': [['cup', 248], ['fl oz', 31], ['drink box', 262]], // Apple juice, canned or bottled, unsweetened, without added ascorbic acid
   '09019': [['cup', 244, 0.5]], // Applesauce, canned, unsweetened, without added ascorbic acid
   '09193': [['large', 4.4, 5], ['small', 3.2], ['tbsp', 8.4]], // Olives, ripe, canned
+  '09089': [['medium', 50], ['small', 40], ['large', 64]], // Figs, raw
 
   // Vegetables
   '11282': [['medium', 110], ['small', 70], ['large', 150], ['cup, chopped', 160], ['cup, sliced', 115], ['tbsp, chopped', 10], ['slice', 14]], // Onions, raw
@@ -199,6 +203,8 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '11165': [['cup', 16, 0.25], ['sprig', 2.22]], // Coriander leaves, raw
   '11935': [['tbsp', 17], ['packet', 9], ['cup', 240]], // Catsup
   '11937': [['spear', 35], ['slice', 7], ['large', 135], ['cup, chopped', 143]], // Pickles, cucumber, dill or kosher dill
+  '11429': [['medium', 4.5], ['small', 2], ['large', 9], ['cup, sliced', 116]], // Radishes, raw
+  '11564': [['medium', 122], ['small', 61], ['large', 183], ['cup, cubed', 130]], // Turnips, raw
 
   // Nuts, seeds and legumes
   '12061': [['serving (1 oz)', 28.35], ['almond', 1.2], ['cup, whole', 143], ['cup, sliced', 92], ['cup, slivered', 108], ['cup, ground', 95]], // Nuts, almonds
@@ -241,6 +247,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '08120': [['cup', 81, 0.5]], // Cereals, oats, regular and quick, not fortified
   '08121': [['cup', 234], ['tbsp', 14.6]], // Cereals, oats, regular and quick, unenriched
   '18069': [['slice', 29], ['slice, thin', 20], ['cup, crumbs', 45], ['cup, cubed', 35]], // Bread, white, commercially prepared
+  '18070': [['slice', 22], ['slice, large', 27], ['slice, thin', 17]], // Bread, white, commercially prepared, toasted
   '18075': [['slice', 32]], // Bread, whole-wheat, commercially prepared
   '18064': [['slice', 29]], // Bread, wheat
   '18060': [['slice', 32], ['slice, thin', 25]], // Bread, rye

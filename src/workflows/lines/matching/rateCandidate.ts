@@ -127,7 +127,7 @@ export function rateCandidate(candidate: Candidate, request: MatchRequest): Matc
       (comparison.hasUntypedBrand && !isFamiliar) ||
       isStateAmbiguous(food, request.line) ||
       isOtherKind(comparison) ||
-      isOtherVariety(comparison, candidate) ||
+      (weighing !== null && isOtherVariety(comparison, candidate)) ||
       comparison.missingWords.some((word) => isEssentialWord(word) || isFormWord(word)),
   };
 }

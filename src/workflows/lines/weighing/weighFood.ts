@@ -62,9 +62,14 @@ function weighCount(
   }
   if (match) return { amount: { quantity, unit: match.portion }, isAssumed: match.isAssumed };
 
+  if (unitName !== null) return null;
+
+  const half = food.portions.find(({ name }) => name === 'half');
+  if (half) return { amount: { quantity: 2 * quantity, unit: half }, isAssumed: false };
+
   // The serving of a menu item or a recipe is the item.
   const isServedWhole = food.basis === 'serving' || food.category === 'restaurants';
-  if (unitName !== null || !isServedWhole) return null;
+  if (!isServedWhole) return null;
   const amount = scaleAmount(food, getDefaultAmount(food), quantity);
   return amount && { amount, isAssumed: quantity > 1 };
 }
