@@ -27,3 +27,12 @@ export function useReturnToDayLog(): () => void {
   const navigation = useNavigation();
   return () => navigation.dispatch(markAfterSave(StackActions.popTo('Tabs', { screen: 'DayLog' })));
 }
+
+/** Returns a function that closes a deleted food's form, and its detail if that is beneath. */
+export function useCloseDeletedFood(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const isAboveDetail = navigation.getState()?.routes.at(-2)?.name === 'FoodDetail';
+    navigation.dispatch(markAfterSave(StackActions.pop(isAboveDetail ? 2 : 1)));
+  };
+}

@@ -35,6 +35,18 @@ function formatDetails(selection: FoodAmount): string {
   return [selection.food.brand, formatFoodAmount(selection)].filter(Boolean).join(' · ');
 }
 
+export function HeadlineFigures(selection: FoodAmount): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      {HEADLINE_NUTRIENT_KEYS.map((key) => (
+        <Text key={key} variant="label" color={getNutrientColor(key)}>
+          {formatFigure(key, getTotal(selection, key))}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 /** Three lines: the food's name, its brand and amount, and the headline nutrients. */
 export function FoodSummary(selection: FoodAmount): ReactNode {
   return (
@@ -43,13 +55,7 @@ export function FoodSummary(selection: FoodAmount): ReactNode {
       <Text color="textMuted" numberOfLines={2}>
         {formatDetails(selection)}
       </Text>
-      <View className="flex-row flex-wrap gap-x-3">
-        {HEADLINE_NUTRIENT_KEYS.map((key) => (
-          <Text key={key} variant="label" color={getNutrientColor(key)}>
-            {formatFigure(key, getTotal(selection, key))}
-          </Text>
-        ))}
-      </View>
+      <HeadlineFigures {...selection} />
     </>
   );
 }

@@ -55,3 +55,8 @@ export function createServingEntry(recipe: Recipe): FoodEntryContent {
   const food = { id: recipe.id, ...createRecipeFood(recipe) };
   return { kind: 'food', food, amount: { quantity: 1, unit: SINGLE_SERVING } };
 }
+
+/** Returns one serving of unsaved `lines`, for showing their totals. */
+export function createPreviewEntry(lines: FoodLine[], servingCount = 1): FoodEntryContent {
+  return createServingEntry({ id: '', name: '', servings: servingCount, lines });
+}

@@ -24,6 +24,7 @@ export const recipes = {
     fieldForMore: 'More ingredient lines',
     placeholder: '2 large eggs\n1½ cups skim milk\n1 tbsp olive oil',
     hint: 'Type or paste one ingredient on each line, with its amount.',
+    editHint: 'Tap one to change its food or amount.',
     add: 'Add ingredients',
     remove: 'Remove {{text}}',
     removed: 'Removed {{text}}',

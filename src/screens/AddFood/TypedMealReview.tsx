@@ -8,6 +8,7 @@ import { NutrientTiles } from '@/components/food/NutrientTiles';
 import { Heading } from '@/components/Text';
 import type { Meal } from '@/domain/diary/meals';
 import { listLineEntries } from '@/domain/recipes/foodLine';
+import { createPreviewEntry } from '@/domain/recipes/recipeFood';
 import { useReturnToDayLog } from '@/hooks/useCloseScreen';
 import { useSelectedDay } from '@/hooks/useDays';
 import { useOpenLineEditor } from '@/hooks/useLineEditor';
@@ -18,7 +19,6 @@ export function TypedMealReview({ typedMeal }: { typedMeal: TypedMeal }): ReactN
   const { t } = useTranslation();
   const openLineEditor = useOpenLineEditor();
   const { lines, replaceLine } = typedMeal;
-  const entries = listLineEntries(lines);
   return (
     <View role="region" aria-label={t('lines.meal.title')} className="pb-3">
       <Heading variant="overline" color="textMuted" className="pb-2 pt-4">
@@ -37,9 +37,9 @@ export function TypedMealReview({ typedMeal }: { typedMeal: TypedMeal }): ReactN
           }
         />
       ))}
-      {entries.length > 1 && (
+      {lines.length > 1 && (
         <View className="pt-1">
-          <NutrientTiles entries={entries} />
+          <NutrientTiles entries={[createPreviewEntry(lines)]} />
         </View>
       )}
     </View>

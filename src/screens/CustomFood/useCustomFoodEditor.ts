@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Meal } from '@/domain/diary/meals';
 import type { Food } from '@/domain/food/food';
 import type { RecordData } from '@/domain/records/tables';
-import { markAfterSave, useCloseScreen } from '@/hooks/useCloseScreen';
+import { markAfterSave, useCloseDeletedFood, useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDeleteRecord, useSaveRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 
@@ -21,6 +21,7 @@ export function useCustomFoodEditor(food: Food | null, meal: Meal | undefined): 
   const navigation = useNavigation();
   const { database } = useServices();
   const closeScreen = useCloseScreen();
+  const closeDeletedFood = useCloseDeletedFood();
   const saveRecord = useSaveRecord('foods');
   const deleteRecord = useDeleteRecord('foods');
   const [foodId] = useState(() => food?.id ?? database.createId());
@@ -36,9 +37,7 @@ export function useCustomFoodEditor(food: Food | null, meal: Meal | undefined): 
   }
 
   async function deleteFood({ id, name }: Food): Promise<void> {
-    if (!(await deleteRecord(id, t('customFood.deleted', { name })))) return;
-    const isAboveDetail = navigation.getState()?.routes.at(-2)?.name === 'FoodDetail';
-    navigation.dispatch(markAfterSave(StackActions.pop(isAboveDetail ? 2 : 1)));
+    if (await deleteRecord(id, t('customFood.deleted', { name }))) closeDeletedFood();
   }
 
   return { saveFood, deleteFood: food && (() => deleteFood(food)) };

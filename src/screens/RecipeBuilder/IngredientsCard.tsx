@@ -27,6 +27,11 @@ export function IngredientsCard({ lines, actions }: IngredientsCardProps): React
   );
   return (
     <Card title={t('recipes.ingredients.title')} action={flagSummary}>
+      {actions && (
+        <Text color="textMuted" className="-mt-2">
+          {t('recipes.ingredients.editHint')}
+        </Text>
+      )}
       <View className="-mb-2">
         {lines.map((line, index) => (
           <FoodLineRow

@@ -13,13 +13,14 @@ import { Screen } from '@/components/layout/Screen';
 import { MAX_FOOD_NAME_LENGTH } from '@/domain/food/food';
 import { SERVING_COUNT_RANGE, type Recipe, type RecipeData } from '@/domain/recipes/recipe';
 import { createNumberField, createTextField } from '@/domain/text/fieldSchemas';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useCloseDeletedFood, useCloseScreen } from '@/hooks/useCloseScreen';
 import { useLayout } from '@/hooks/useLayout';
 import { useRequirePremium } from '@/hooks/usePremium';
 import { useWriteRecipe } from '@/hooks/useRecipes';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { IngredientsCard } from './IngredientsCard';
+import { ServingSummary } from './ServingSummary';
 import { TotalsCard } from './TotalsCard';
 import { useIngredients } from './useIngredients';
 
@@ -35,17 +36,20 @@ export function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactNode {
   const writeRecipe = useWriteRecipe();
   const requirePremium = useRequirePremium();
   const closeScreen = useCloseScreen();
+  const closeDeletedFood = useCloseDeletedFood();
   const ingredients = useIngredients(recipe?.lines);
   const { control, formState, handleSubmit, watch } = useSchemaForm(formSchema, {
     name: recipe?.name ?? '',
     servings: String(recipe?.servings ?? 1),
   });
   const { lines, text } = ingredients;
+  const servingCount = servingsField.safeParse(watch('servings')).data;
   const hasUnreadText = text.trim() !== '';
 
   function writeAndClose(data: RecipeData | null, toastMessage: string): void {
+    const close = data ? closeScreen : closeDeletedFood;
     requirePremium(async () => {
-      if (await writeRecipe({ id: recipe?.id, data }, toastMessage)) closeScreen();
+      if (await writeRecipe({ id: recipe?.id, data }, toastMessage)) close();
     });
   }
 
@@ -63,7 +67,10 @@ export function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactNode {
       onPress={ingredients.addTypedLines}
     />
   ) : (
-    <FormActions onSave={saveRecipe} onDelete={deleteRecipe} />
+    <>
+      {servingCount !== undefined && <ServingSummary lines={lines} servingCount={servingCount} />}
+      <FormActions onSave={saveRecipe} onDelete={deleteRecipe} />
+    </>
   );
 
   const fields = (
@@ -111,12 +118,7 @@ export function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactNode {
     >
       <Columns
         primary={fields}
-        secondary={
-          <TotalsCard
-            lines={lines}
-            servingCount={servingsField.safeParse(watch('servings')).data}
-          />
-        }
+        secondary={<TotalsCard lines={lines} servingCount={servingCount} />}
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { NutrientTiles } from '@/components/food/NutrientTiles';
 import { Notice } from '@/components/Notice';
 import type { NutrientKey } from '@/domain/nutrients';
 import { isUnresolvedLine, isWeighedLine, type FoodLine } from '@/domain/recipes/foodLine';
-import { createServingEntry, listLinesLackingNutrient } from '@/domain/recipes/recipeFood';
+import { createPreviewEntry, listLinesLackingNutrient } from '@/domain/recipes/recipeFood';
 import { quoteLines } from '@/locales/formatLines';
 import { getNutrientName } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
@@ -42,9 +42,7 @@ export const TotalsCard = memo(function TotalsCard({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const title = t(servingCount ? 'recipes.totals.title' : 'recipes.totals.wholeRecipe');
-  const entries = [
-    createServingEntry({ id: 'preview', name: title, servings: servingCount ?? 1, lines }),
-  ];
+  const entries = [createPreviewEntry(lines, servingCount)];
   const gaps = describeGaps(lines);
 
   function describeGap(key: NutrientKey): string | null {

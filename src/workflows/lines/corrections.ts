@@ -1,5 +1,6 @@
 import { findRecord } from '@/db/recordQueries';
 import type { Transaction } from '@/db/userDatabase';
+import { MAX_RECORD_ID_LENGTH } from '@/domain/api/limits';
 import { isSameUnit, listAmountUnits, type Amount, type FoodAmount } from '@/domain/food/amounts';
 import type { LineCorrection } from '@/domain/recipes/foodLine';
 import type { RecordChange } from '@/domain/records/tables';
@@ -18,8 +19,11 @@ export interface CorrectedLine {
 }
 
 /** The same for every amount of a food, so "2 eggs" also corrects "an egg". */
-export function getCorrectionId({ words }: ParsedLine, context: LineContext): string {
-  return `${context}:${words.map(stemWord).join(' ')}`;
+export function getCorrectionId(text: string, context: LineContext): string {
+  return `${context}:${parseLine(text).words.map(stemWord).join(' ')}`.slice(
+    0,
+    MAX_RECORD_ID_LENGTH,
+  );
 }
 
 /** Returns `bowl`, `large bowl`, or `item` for a bare count. */
@@ -59,7 +63,7 @@ export async function saveLineCorrection(
 ): Promise<RecordChange[]> {
   const parsedLine = parseLine(text);
   if (parsedLine.words.length === 0) return [];
-  const id = getCorrectionId(parsedLine, context);
+  const id = getCorrectionId(text, context);
   const { food } = selection;
   const previous = await findRecord(transaction, 'lineCorrections', id);
   const previousAmounts = previous?.food.id === food.id ? previous.unitAmounts : [];

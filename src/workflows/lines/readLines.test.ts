@@ -3,7 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { foodLineSchema, getLineGrams } from '@/domain/recipes/foodLine';
+import { MAX_RECORD_BYTES } from '@/domain/api/limits';
+import { foodLineSchema, getLineGrams, MAX_LINE_LENGTH } from '@/domain/recipes/foodLine';
+import { MAX_RECIPE_LINE_COUNT } from '@/domain/recipes/recipe';
 
 import { openStarterCatalog } from '../../../test/support/starterCatalog';
 import { createCatalogSources } from './lineSources';
@@ -62,6 +64,12 @@ for (const [text, expectedStatuses] of [
 test('a line past the length limit is flagged without being read', async () => {
   const [line] = await readRecipe('1 egg, '.repeat(1000));
   assert.equal(line.status, 'unmatched');
+});
+
+test('a recipe of the maximum length fits in a synced record', async () => {
+  const [line] = await readRecipe('1 tomato');
+  const lines = Array(MAX_RECIPE_LINE_COUNT).fill({ ...line, text: '€'.repeat(MAX_LINE_LENGTH) });
+  assert.ok(Buffer.byteLength(JSON.stringify(lines)) < MAX_RECORD_BYTES);
 });
 
 test('a match that lacks a typed word is doubtful', async () => {

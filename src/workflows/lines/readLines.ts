@@ -1,6 +1,6 @@
+import { getDefaultAmount } from '@/domain/food/amounts';
 import type { Food } from '@/domain/food/food';
 import { getUsualAmount } from '@/domain/food/history';
-import { getDefaultAmount } from '@/domain/food/amounts';
 import { MAX_LINE_LENGTH, type Doubt, type FoodLine } from '@/domain/recipes/foodLine';
 import { splitWords } from '@/domain/search/words';
 
@@ -22,7 +22,7 @@ function findCorrectedMatch(
   line: ParsedLine,
   context: LineContext,
 ): Omit<Match, 'cost'> | null {
-  const correction = corrections.get(getCorrectionId(line, context));
+  const correction = corrections.get(getCorrectionId(line.text, context));
   if (!correction) return null;
   const { food } = correction;
   const amount = findCorrectedAmount(correction, line);
