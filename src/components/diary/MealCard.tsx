@@ -74,7 +74,7 @@ export function MealCard({
         <View
           className={`flex-1 flex-row items-center justify-between ${isCompact ? 'flex-wrap' : ''}`}
         >
-          <View className="max-w-full">
+          <View className={entries.length > 0 ? 'shrink' : 'max-w-full'}>
             <Heading>{mealName}</Heading>
             {entries.length > 0 && <MealSubtotal entries={entries} />}
           </View>

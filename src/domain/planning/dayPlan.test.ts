@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createFoodEntry } from '../../../test/support/foods';
 import { createCholesterolGoalRecord } from '../../../test/support/logEntries';
 import { createEggItem } from '../../../test/support/plans';
-import { buildDayPlans } from './dayPlan';
+import { buildDayPlans, findMainItem } from './dayPlan';
 
 const WEEK = { start: '2027-01-04', end: '2027-01-10' };
 
@@ -34,6 +34,11 @@ test('a food without a cholesterol figure makes the total a lower bound', () => 
   const [monday] = buildWeek([createEggItem(1), createFoodEntry({ meal: 'lunch' })]);
   assert.deepEqual(monday.total, { amount: 186, knownCount: 1, unknownCount: 1 });
   assert.equal(monday.status, 'partial');
+});
+
+test('the main item of a meal is the one with the most energy', () => {
+  const items = [createEggItem(1), createEggItem(3), createFoodEntry()];
+  assert.equal(findMainItem(items), items[1]);
 });
 
 test('a meal is logged only when all of its items are', () => {

@@ -2,6 +2,7 @@ import { listDays, type DayRange } from '../days';
 import { calculateDayProgress, type DayProgress } from '../diary/dayProgress';
 import type { Goal } from '../diary/goals';
 import { MEALS } from '../diary/meals';
+import { sumNutrient } from '../diary/totals';
 import type { MealSlot, PlanItem } from './planItem';
 
 export interface MealPlan {
@@ -33,6 +34,12 @@ function buildMealPlan(slot: MealSlot, records: PlanRecords): MealPlan {
   const items = records.items.filter(({ date, meal }) => date === slot.date && meal === slot.meal);
   const loggedItemIds = items.map(({ id }) => id).filter((id) => records.loggedItemIds.has(id));
   return { slot, items, loggedItemIds, status: getMealStatus(items.length, loggedItemIds.length) };
+}
+
+/** Returns the item that supplies the most energy, which represents the meal in the week grid. */
+export function findMainItem(items: readonly PlanItem[]): PlanItem | undefined {
+  const getKcal = (item: PlanItem): number => sumNutrient([item], 'kcal').amount ?? 0;
+  return [...items].sort((left, right) => getKcal(right) - getKcal(left))[0];
 }
 
 /** Returns one plan for every day of `range`, each with all four meals. */

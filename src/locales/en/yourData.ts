@@ -16,6 +16,8 @@ export const yourData = {
     foods: 'Your foods',
     favorites: 'Favourites',
     recipes: 'Recipes',
+    planItems: 'Planned foods',
+    shoppingItems: 'Your shopping items',
     goals: 'Goals',
   },
   otherTables: 'Other records',

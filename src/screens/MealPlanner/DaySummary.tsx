@@ -8,28 +8,32 @@ import { IconButton } from '@/components/IconButton';
 import { Heading, Text } from '@/components/Text';
 import { sumNutrient } from '@/domain/diary/totals';
 import type { DayPlan } from '@/domain/planning/dayPlan';
-import type { PlanItem } from '@/domain/planning/planItem';
 import { useToday } from '@/hooks/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { formatNutrientTotal, formatUnknownFoods, getNutrientName } from '@/locales/formatNutrient';
+import { getNutrientColor } from '@/theme/seriesColors';
 
-function SecondaryTotals({ items }: { items: readonly PlanItem[] }): ReactNode {
+const SECONDARY_NUTRIENT_KEYS = ['satFatG', 'kcal'] as const;
+
+function SecondaryTotals({ dayPlan: { items, total } }: { dayPlan: DayPlan }): ReactNode {
   const { t } = useTranslation();
-  const saturatedFat = sumNutrient(items, 'satFatG');
-  const energy = sumNutrient(items, 'kcal');
-  const saturatedFatText = t('diary.saturatedFatAmount', {
-    amount: formatNutrientTotal('satFatG', saturatedFat),
-  });
-  const energyText =
-    energy.amount === null ? getNutrientName('kcal') : formatNutrientTotal('kcal', energy);
   return (
     <View className="flex-row flex-wrap gap-x-3">
-      <Text variant="label" color="satFat">
-        {[saturatedFatText, formatUnknownFoods(saturatedFat)].filter(Boolean).join(', ')}
-      </Text>
-      <Text variant="label" color="calories">
-        {[energyText, formatUnknownFoods(energy)].filter(Boolean).join(', ')}
-      </Text>
+      {SECONDARY_NUTRIENT_KEYS.map((key) => {
+        const nutrientTotal = sumNutrient(items, key);
+        if (nutrientTotal.amount === null) return null;
+        const amount = formatNutrientTotal(key, nutrientTotal);
+        const parts = [
+          key === 'satFatG' ? t('diary.saturatedFatAmount', { amount }) : amount,
+          // `CholesterolBar` already states an equal count.
+          nutrientTotal.unknownCount !== total.unknownCount && formatUnknownFoods(nutrientTotal),
+        ];
+        return (
+          <Text key={key} variant="label" color={getNutrientColor(key)}>
+            {parts.filter(Boolean).join(', ')}
+          </Text>
+        );
+      })}
     </View>
   );
 }
@@ -68,7 +72,7 @@ export function DaySummary({ dayPlan }: { dayPlan: DayPlan }): ReactNode {
         />
       </View>
       <CholesterolBar title={getNutrientName('cholesterolMg')} progress={dayPlan} />
-      <SecondaryTotals items={items} />
+      <SecondaryTotals dayPlan={dayPlan} />
     </View>
   );
 }

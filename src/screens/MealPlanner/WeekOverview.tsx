@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/domain/days';
 import { MEALS } from '@/domain/diary/meals';
 import { NUTRIENTS } from '@/domain/nutrients';
-import type { DayPlan, MealPlan } from '@/domain/planning/dayPlan';
+import { findMainItem, type DayPlan, type MealPlan } from '@/domain/planning/dayPlan';
 import { useToday } from '@/hooks/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { formatNutrientValue } from '@/locales/formatNutrient';
@@ -46,9 +46,9 @@ function describeDayPlan(dayPlan: DayPlan): string {
 }
 
 function MealCell({ mealPlan: { items, status } }: { mealPlan: MealPlan }): ReactNode {
-  const [firstItem] = items;
-  if (!firstItem) return <View className={`${CELL_CLASSES} rounded-mark border border-hairline`} />;
-  const icon = status === 'logged' ? 'check-circle' : CATEGORY_ICONS[firstItem.food.category];
+  const mainItem = findMainItem(items);
+  if (!mainItem) return <View className={`${CELL_CLASSES} rounded-mark border border-hairline`} />;
+  const icon = status === 'logged' ? 'check-circle' : CATEGORY_ICONS[mainItem.food.category];
   return (
     <View className={`${CELL_CLASSES} rounded-mark bg-raised`}>
       <Icon name={icon} color={status === 'logged' ? 'action' : 'textSecondary'} size={16} />
