@@ -110,4 +110,10 @@ export const REPORT_STYLES = html`<style>
   .details {
     break-before: page;
   }
+  /* The document loads off screen before it prints; laying out its long tables there is wasted. */
+  @media screen {
+    .details {
+      content-visibility: auto;
+    }
+  }
 </style>`;
