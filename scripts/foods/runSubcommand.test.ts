@@ -43,6 +43,10 @@ test('line prints the food and grams of each item, with null for what it cannot 
   ]);
 });
 
+test('swaps prints an empty array for a food without swaps and for no match', async () => {
+  assert.deepEqual(await collectOutput('swaps', 'eggs', 'zzz'), [[], []]);
+});
+
 test('stats prints the food count, barcode count and file size', async () => {
   const bytes = statSync(await catalogPathPromise).size;
   assert.deepEqual(await collectOutput('stats'), [{ foods: 2, barcodes: 1, bytes }]);

@@ -4,6 +4,7 @@ import type { Catalog } from '@/catalog/catalog';
 import { parseTypedBarcode } from '@/domain/food/barcodes';
 import type { Food } from '@/domain/food/food';
 
+import { findSwapsByQuery } from './findSwapsByQuery';
 import { readLineArgument } from './readLineArgument';
 
 export interface SubcommandContext {
@@ -38,6 +39,10 @@ export const SUBCOMMANDS: Record<string, Subcommand> = {
   line: {
     argumentName: 'TEXT',
     run: ({ catalog }, text) => readLineArgument(catalog, text),
+  },
+  swaps: {
+    argumentName: 'QUERY',
+    run: ({ catalog }, query) => findSwapsByQuery(catalog, query),
   },
   stats: {
     argumentName: null,

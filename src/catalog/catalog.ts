@@ -14,6 +14,12 @@ export interface Subcategory {
   foodCount: number;
 }
 
+export interface RankedFood {
+  food: Food;
+  /** From 0 to 255; higher for a more common food. */
+  staticScore: number;
+}
+
 export interface CatalogInfo {
   version: string;
   foodCount: number;
@@ -33,4 +39,11 @@ export interface Catalog {
   findFoodByBarcode(barcode: string): Promise<Food | null>;
   listSubcategories(): Promise<Subcategory[]>;
   browseFoods(category: FoodCategory, subcategory: string, cursor?: string): Promise<FoodPage>;
+  /** Returns the commonest generic foods that have any of `stems`, favoring `preferredStems`. */
+  listGenericFoods(
+    stems: readonly string[],
+    preferredStems: readonly string[],
+  ): Promise<RankedFood[]>;
+  /** Returns the commonest items of a chain's menu, favoring those with `preferredStems`. */
+  listChainFoods(chain: string, preferredStems: readonly string[]): Promise<RankedFood[]>;
 }

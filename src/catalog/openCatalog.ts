@@ -4,6 +4,7 @@ import { browseFoods, listSubcategories } from './browse';
 import type { Catalog } from './catalog';
 import { readCatalogFile } from './catalogFile';
 import { findFoodByBarcode, findFoodsByIds } from './foodQueries';
+import { listChainFoods, listGenericFoods } from './relatedFoods';
 import { searchFoods } from './search/searchFoods';
 
 /**
@@ -20,5 +21,7 @@ export async function openCatalog(reader: SqlReader): Promise<Catalog> {
     listSubcategories: () => listSubcategories(file),
     browseFoods: (category, subcategory, cursor) =>
       browseFoods(file, category, subcategory, cursor),
+    listGenericFoods: (stems, preferredStems) => listGenericFoods(file, stems, preferredStems),
+    listChainFoods: (chain, preferredStems) => listChainFoods(file, chain, preferredStems),
   };
 }

@@ -32,6 +32,7 @@ import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
 import { shopping } from './shopping';
+import { swaps } from './swaps';
 import { sync } from './sync';
 import { trends } from './trends';
 import { vitals } from './vitals';
@@ -72,6 +73,7 @@ export const en = {
   settings,
   shell,
   shopping,
+  swaps,
   sync,
   trends,
   vitals,

@@ -13,6 +13,8 @@ import { formatNutrient, getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';
 import type { IntakeHistory } from '@/workflows/charts/histories';
 
+import { SourceSwaps } from './SourceSwaps';
+
 function SourceRow({
   source,
   nutrientKey,
@@ -60,6 +62,7 @@ export const TopSourcesCard = memo(function TopSourcesCard({
           <SourceRow key={source.id} source={source} nutrientKey={nutrientKey} />
         ))}
       </View>
+      <SourceSwaps sources={sources} nutrientKey={nutrientKey} />
     </Card>
   );
 });

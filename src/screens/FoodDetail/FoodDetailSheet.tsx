@@ -12,6 +12,7 @@ import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Meal } from '@/domain/diary/meals';
+import { parseAmountParams, type AmountParams } from '@/domain/food/amountParams';
 import { listAmountUnits, type Amount } from '@/domain/food/amounts';
 import { isRestrictedBarcode } from '@/domain/food/barcodes';
 import type { Food } from '@/domain/food/food';
@@ -26,12 +27,13 @@ import { useRecordFoodView } from '@/hooks/useRecentFoods';
 
 import { DayPreview } from './DayPreview';
 import { FoodDetailActions } from './FoodDetailActions';
+import { FoodSwaps } from './FoodSwaps';
 import { MissingFiguresNotice } from './MissingFiguresNotice';
 
 /** The title may cut off a longer name, whose ending often says whether the food is cooked. */
 const MAX_TITLE_LENGTH = 55;
 
-type FoodDetailParams = { foodId: string; meal?: Meal; origin?: 'scan' };
+type FoodDetailParams = AmountParams & { foodId: string; meal?: Meal; origin?: 'scan' };
 
 interface FoodDetailProps {
   food: Food;
@@ -74,6 +76,7 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
       <AmountEditor food={food} state={amountState} autoFocus={isScanned} onSubmit={logFood} />
       <MealControl value={meal} onChange={setMeal} />
       <DayPreview entry={entry} />
+      <FoodSwaps original={entry} meal={meal} />
       <NutrientList entries={[entry]} />
     </Sheet>
   );
@@ -93,7 +96,9 @@ export function FoodDetailSheet({ route }: StaticScreenProps<FoodDetailParams>):
             // An edit that changes the food's units makes the chosen amount meaningless.
             key={JSON.stringify([food.id, listAmountUnits(food)])}
             food={food}
-            initialAmount={getUsualAmount(food, history.data ?? [])}
+            initialAmount={
+              parseAmountParams(food, route.params) ?? getUsualAmount(food, history.data ?? [])
+            }
             params={route.params}
           />
         )
