@@ -3,6 +3,7 @@ import { isMinimumTarget, type LipidRating } from '@/domain/health/lipidRating';
 import {
   convertLipidFromMgDl,
   getLipidUnit,
+  LIPID_DECIMALS,
   type LipidFigureKey,
 } from '@/domain/health/lipidResult';
 import type { MedicineData, MedicineEvent } from '@/domain/health/medicine';
@@ -21,7 +22,6 @@ import type { measures } from './en/measures';
 import { formatDay } from './formatDay';
 import { i18n } from './i18n';
 
-const LIPID_DECIMALS: Record<UnitSystem, number> = { us: 0, metric: 2 };
 const WEIGHT_DECIMALS = 1;
 
 export type HealthUnit = keyof typeof measures.units;
@@ -51,8 +51,8 @@ export function formatLipidValue(
   unitSystem: UnitSystem,
 ): string {
   if (mgDl === null) return i18n.t('common.unknownValue');
-  const value = convertLipidFromMgDl(key, mgDl, getLipidUnit(unitSystem));
-  return formatFixed(value, LIPID_DECIMALS[unitSystem]);
+  const unit = getLipidUnit(unitSystem);
+  return formatFixed(convertLipidFromMgDl(key, mgDl, unit), LIPID_DECIMALS[unit]);
 }
 
 /** Returns `200 mg/dL` or `5.17 mmol/L`, or a dash for a missing value. */
@@ -75,7 +75,7 @@ export function formatLipidChange(
   const unit = getLipidUnit(unitSystem);
   const before = convertLipidFromMgDl(key, beforeMgDl, unit);
   const after = convertLipidFromMgDl(key, afterMgDl, unit);
-  return `${formatDifference(before, after, LIPID_DECIMALS[unitSystem])} ${getHealthUnitName(unit)}`;
+  return `${formatDifference(before, after, LIPID_DECIMALS[unit])} ${getHealthUnitName(unit)}`;
 }
 
 export function formatLipidRatio(ratio: number | null): string {

@@ -30,10 +30,11 @@ interface LipidFigureProps {
 export function LipidFigure({ lipidKey, figures, targets, isHero }: LipidFigureProps): ReactNode {
   const { isCompact } = useLayout();
   const unitSystem = useUnitSystem();
+  const unit = getLipidUnit(unitSystem);
   const mgDl = figures[lipidKey];
   if (mgDl === null) return null;
 
-  const rating = rateLipid(lipidKey, mgDl, targets);
+  const rating = rateLipid(lipidKey, mgDl, targets, unit);
   return (
     <View accessible className={`gap-0.5 pr-2 ${isCompact || isHero ? 'w-full' : 'w-1/2'}`}>
       <Text variant={isHero ? 'strong' : 'label'} color={LIPID_COLORS[lipidKey]}>
@@ -42,7 +43,7 @@ export function LipidFigure({ lipidKey, figures, targets, isHero }: LipidFigureP
       <Text variant={isHero ? 'hero' : 'figure'}>
         {formatLipidValue(lipidKey, mgDl, unitSystem)}{' '}
         <Text variant={isHero ? 'title' : 'body'} color="textSecondary">
-          {getHealthUnitName(getLipidUnit(unitSystem))}
+          {getHealthUnitName(unit)}
         </Text>
       </Text>
       {rating.kind === 'band' ? (

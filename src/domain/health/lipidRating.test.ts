@@ -21,13 +21,13 @@ const CUT_POINTS = [
 
 for (const [key, cutPoint, lowerBand, upperBand] of CUT_POINTS) {
   test(`${key} changes from ${lowerBand} to ${upperBand} at ${cutPoint}`, () => {
-    assert.equal(rateLipid(key, cutPoint - 0.6, {}).band, lowerBand);
-    assert.equal(rateLipid(key, cutPoint, {}).band, upperBand);
+    assert.equal(rateLipid(key, cutPoint - 0.6, {}, 'mgDl').band, lowerBand);
+    assert.equal(rateLipid(key, cutPoint, {}, 'mgDl').band, upperBand);
   });
 }
 
 test('a personal target outranks an optimal band', () => {
-  assert.deepEqual(rateLipid('ldlMgDl', 95, { ldlMgDl: 70 }), {
+  assert.deepEqual(rateLipid('ldlMgDl', 95, { ldlMgDl: 70 }, 'mgDl'), {
     kind: 'target',
     targetMgDl: 70,
     status: 'above',
@@ -35,11 +35,29 @@ test('a personal target outranks an optimal band', () => {
 });
 
 test('the HDL target is a minimum', () => {
-  assert.equal(rateLipid('hdlMgDl', 49, { hdlMgDl: 50 }).status, 'below');
-  assert.equal(rateLipid('hdlMgDl', 80, { hdlMgDl: 50 }).status, 'within');
+  assert.equal(rateLipid('hdlMgDl', 49, { hdlMgDl: 50 }, 'mgDl').status, 'below');
+  assert.equal(rateLipid('hdlMgDl', 80, { hdlMgDl: 50 }, 'mgDl').status, 'within');
 });
 
 test('a derived value that equals its target is within it despite floating-point error', () => {
   const nonHdlMgDl = 4.2 * 38.67 - 1.6 * 38.67;
-  assert.equal(rateLipid('nonHdlMgDl', nonHdlMgDl, { nonHdlMgDl: 2.6 * 38.67 }).status, 'within');
+  assert.equal(
+    rateLipid('nonHdlMgDl', nonHdlMgDl, { nonHdlMgDl: 2.6 * 38.67 }, 'mmolL').status,
+    'within',
+  );
+});
+
+test('an LDL displayed as 70 mg/dL is within a target of 70', () => {
+  assert.equal(rateLipid('ldlMgDl', 70.3, { ldlMgDl: 70 }, 'mgDl').status, 'within');
+});
+
+test('an LDL displayed as 190 mg/dL is in the band that starts at 190', () => {
+  assert.equal(rateLipid('ldlMgDl', 189.6, {}, 'mgDl').band, 'veryHigh');
+});
+
+test('an LDL of 1.81 mmol/L is above a target of 1.80', () => {
+  assert.equal(
+    rateLipid('ldlMgDl', 1.81 * 38.67, { ldlMgDl: 1.8 * 38.67 }, 'mmolL').status,
+    'above',
+  );
 });

@@ -1,5 +1,10 @@
 import { roundToDecimals } from '../text/formatNumber';
-import type { LipidFigureKey } from './lipidResult';
+import {
+  convertLipidFromMgDl,
+  LIPID_DECIMALS,
+  type LipidFigureKey,
+  type LipidUnit,
+} from './lipidResult';
 import type { HealthTargets } from './targets';
 
 export type LipidBand =
@@ -54,31 +59,38 @@ export type TargetStatus = 'within' | 'above' | 'below';
 export type LipidRating =
   { kind: 'band'; band: LipidBand } | { kind: 'target'; targetMgDl: number; status: TargetStatus };
 
-/** Keeps floating-point error from moving a converted or subtracted value across a boundary. */
-const COMPARISON_DECIMALS = 6;
-
 /** HDL's target is a minimum; every other lipid's is a maximum. Both are inclusive. */
 export function isMinimumTarget(key: LipidFigureKey): boolean {
   return key === 'hdlMgDl';
 }
 
-function getTargetStatus(key: LipidFigureKey, mgDl: number, targetMgDl: number): TargetStatus {
-  const difference = roundToDecimals(mgDl - targetMgDl, COMPARISON_DECIMALS);
-  if (isMinimumTarget(key)) return difference < 0 ? 'below' : 'within';
-  return difference > 0 ? 'above' : 'within';
+function roundForDisplay(key: LipidFigureKey, mgDl: number, unit: LipidUnit): number {
+  return roundToDecimals(convertLipidFromMgDl(key, mgDl, unit), LIPID_DECIMALS[unit]);
 }
 
-function getLipidBand(key: LipidFigureKey, mgDl: number): LipidBand {
-  const value = roundToDecimals(mgDl, COMPARISON_DECIMALS);
-  const row = LIPID_BANDS[key].find(([, upperBound]) => value < upperBound);
-  if (!row) throw new RangeError(`mgDl must be finite, got ${mgDl}`);
-  return row[0];
+function getTargetStatus(key: LipidFigureKey, value: number, target: number): TargetStatus {
+  if (isMinimumTarget(key)) return value < target ? 'below' : 'within';
+  return value > target ? 'above' : 'within';
 }
 
-/** Rates `mgDl` against the user's target for `key`, or by the general band if there is none. */
-export function rateLipid(key: LipidFigureKey, mgDl: number, targets: HealthTargets): LipidRating {
+/**
+ * Rates `mgDl` against the user's target for `key`, or by the general band if there is none.
+ * Both sides are compared as displayed in `unit`, so that a rating never contradicts its figure.
+ */
+export function rateLipid(
+  key: LipidFigureKey,
+  mgDl: number,
+  targets: HealthTargets,
+  unit: LipidUnit,
+): LipidRating {
+  const value = roundForDisplay(key, mgDl, unit);
   const targetMgDl = targets[key];
-  return targetMgDl === undefined
-    ? { kind: 'band', band: getLipidBand(key, mgDl) }
-    : { kind: 'target', targetMgDl, status: getTargetStatus(key, mgDl, targetMgDl) };
+  if (targetMgDl !== undefined) {
+    const status = getTargetStatus(key, value, roundForDisplay(key, targetMgDl, unit));
+    return { kind: 'target', targetMgDl, status };
+  }
+
+  const row = LIPID_BANDS[key].find(([, bound]) => value < roundForDisplay(key, bound, unit));
+  if (!row) throw new RangeError(`mgDl must be finite, got ${mgDl}`);
+  return { kind: 'band', band: row[0] };
 }

@@ -15,6 +15,8 @@ export type LipidFigureKey = (typeof LIPID_FIGURE_KEYS)[number];
 export const LIPID_UNITS = ['mgDl', 'mmolL'] as const;
 export type LipidUnit = (typeof LIPID_UNITS)[number];
 
+export const LIPID_DECIMALS: Record<LipidUnit, number> = { mgDl: 0, mmolL: 2 };
+
 export const LIPID_RANGE_MG_DL: NumberRange = { min: 1, max: 1000 };
 
 const lipidValueSchema = z.number().positive().nullable();
