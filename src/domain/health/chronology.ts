@@ -5,9 +5,14 @@ interface Dated {
   createdAt: string;
 }
 
-/** Returns a copy of `records`, ordered by date and then by creation time. */
+function compareChronologically(left: Dated, right: Dated): number {
+  const leftKey = left.date + left.createdAt;
+  const rightKey = right.date + right.createdAt;
+  if (leftKey === rightKey) return 0;
+  return leftKey < rightKey ? -1 : 1;
+}
+
+/** Returns a copy of `records`, ordered by date and then by creation time. Ties keep their order. */
 export function sortChronologically<Item extends Dated>(records: readonly Item[]): Item[] {
-  return [...records].sort((left, right) =>
-    left.date + left.createdAt < right.date + right.createdAt ? -1 : 1,
-  );
+  return [...records].sort(compareChronologically);
 }

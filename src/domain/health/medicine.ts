@@ -28,12 +28,13 @@ export function isTakenInRange({ startDate, stopDate }: MedicineData, range: Day
   return startDate <= range.end && (stopDate === null || stopDate >= range.start);
 }
 
-/** Returns the starts and stops that fall in `range`, oldest first. */
+/** Returns the starts and stops in `range` by date, and within a date by start of course. */
 export function listMedicineEvents(
   medicines: readonly Medicine[],
   range: DayRange,
 ): MedicineEvent[] {
-  return medicines
+  return [...medicines]
+    .sort((left, right) => Date.parse(left.startDate) - Date.parse(right.startDate))
     .flatMap((medicine): MedicineEvent[] => {
       const start: MedicineEvent = { date: medicine.startDate, type: 'started', medicine };
       if (medicine.stopDate === null) return [start];

@@ -83,3 +83,15 @@ test('medicines are split into those that changed and those taken throughout', (
     ['throughout'],
   );
 });
+
+test('a change of dose lists the stop before the start', () => {
+  const medicines = [
+    createMedicine({ id: 'a', dose: '40 mg', startDate: '2026-04-01' }),
+    createMedicine({ id: 'b', dose: '20 mg', startDate: '2025-01-01', stopDate: '2026-04-01' }),
+  ];
+  const { events } = compareMedicines(medicines, '2026-02-01', PANEL_DATE);
+  assert.deepEqual(
+    events.map(({ type }) => type),
+    ['stopped', 'started'],
+  );
+});
