@@ -24,6 +24,7 @@ import { FoodDetailSheet } from '@/screens/FoodDetail/FoodDetailSheet';
 import { FriendsScreen } from '@/screens/Friends/FriendsScreen';
 import { GoalsSheet } from '@/screens/Goals/GoalsSheet';
 import { HealthScreen } from '@/screens/Health/HealthScreen';
+import { HealthPrivacyScreen } from '@/screens/HealthPrivacy/HealthPrivacyScreen';
 import { HealthTargetsScreen } from '@/screens/HealthTargets/HealthTargetsScreen';
 import { LineEditSheet } from '@/screens/LineEdit/LineEditSheet';
 import { ImportScreen } from '@/screens/Import/ImportScreen';
@@ -91,6 +92,7 @@ export const SCREENS = {
   Account: { screen: AccountScreen, linking: 'account' },
   Register: { screen: RegisterScreen, linking: 'register' },
   SignIn: { screen: SignInScreen, linking: 'sign-in' },
+  HealthPrivacy: { screen: HealthPrivacyScreen, linking: 'health-privacy' },
   HealthTargets: { screen: HealthTargetsScreen, linking: 'health-targets' },
   Vitals: { screen: VitalsScreen, linking: 'vitals' },
   Vital: { screen: VitalScreen, linking: 'vitals/:vital' },

@@ -50,3 +50,8 @@ test('the import is paused without Premium', async () => {
   expect(await screen.findByText(/^Paused without Premium/)).toBeOnTheScreen();
   expect(healthStore.readActivity).not.toHaveBeenCalled();
 });
+
+test('the path of the Health Connect privacy link opens the privacy screen', async () => {
+  await renderApp('health-privacy');
+  expect(await screen.findByText('What Lipidary reads')).toBeOnTheScreen();
+});

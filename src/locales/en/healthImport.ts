@@ -20,4 +20,26 @@ export const healthImport = {
     healthConnect:
       'Nothing was found in Health Connect. Check that your fitness app shares exercise and active calories with it.',
   },
+  privacy: {
+    title: 'Health data privacy',
+    summary: 'What is read, and where it goes',
+    topics: {
+      access: {
+        title: 'What Lipidary reads',
+        text: 'Each day’s active calories and exercise minutes, when you open the app with the import turned on. It writes nothing to your health app.',
+      },
+      purpose: {
+        title: 'What it is for',
+        text: 'The totals appear in your Day Log, and in the reports, exports and backups that you make. They are not used for adverts or analytics, and friends do not see them.',
+      },
+      storage: {
+        title: 'Where it is kept',
+        text: 'On this device. If you sign in, it also syncs to your account on Lipidary’s server.',
+      },
+      removal: {
+        title: 'How to stop or delete it',
+        text: 'Turn the import off in Settings. Earlier imports stay until you delete them in Day Log. Deleting your account removes them from the server.',
+      },
+    },
+  },
 } as const;

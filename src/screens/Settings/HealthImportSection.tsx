@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { IMPORT_DAY_COUNT } from '@/workflows/health/importActivity';
 
 export function HealthImportSection(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isPremium = useIsPremium();
   const requirePremium = useRequirePremium();
   const healthImport = useHealthImport();
@@ -52,6 +54,12 @@ export function HealthImportSection(): ReactNode {
           <Notice {...result} />
         </View>
       )}
+      <ListRow
+        icon="shield-lock-outline"
+        title={t('healthImport.privacy.title')}
+        subtitle={t('healthImport.privacy.summary')}
+        onPress={() => navigation.navigate('HealthPrivacy')}
+      />
     </ListGroup>
   );
 }
