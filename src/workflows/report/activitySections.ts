@@ -1,4 +1,4 @@
-import type { ExerciseEntry } from '@/domain/exercise/exerciseEntry';
+import { sumManualEntries, type ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import { sortChronologically } from '@/domain/health/chronology';
 import { VITAL_KEYS, type VitalMeasurement, type VitalReading } from '@/domain/health/vitals';
 import type { UnitSystem } from '@/domain/units';
@@ -6,6 +6,7 @@ import { formatDay } from '@/locales/formatDay';
 import {
   formatMinutes,
   formatVital,
+  formatVitalTarget,
   getExerciseEntryName,
   getVitalName,
 } from '@/locales/formatHealth';
@@ -41,14 +42,12 @@ export function renderExercise(entries: readonly ExerciseEntry[]): Content {
   ];
   const manualEntries = sortChronologically(entries.filter((entry) => entry.source === 'manual'));
   const storeEntries = entries.filter((entry) => entry.source === 'healthStore');
+  const total = sumManualEntries(manualEntries);
   const totalRow = emphasizeCells([
     i18n.t('report.exercise.total'),
     '',
-    formatMinutes(manualEntries.reduce((sum, { minutes }) => sum + minutes, 0)),
-    formatNutrient(
-      'kcal',
-      manualEntries.reduce((sum, { kcal }) => sum + kcal, 0),
-    ),
+    formatMinutes(total.minutes),
+    formatNutrient('kcal', total.kcal),
   ]);
   const manualRows =
     manualEntries.length > 0 ? [...manualEntries.map(formatExerciseRow), totalRow] : [];
@@ -77,9 +76,7 @@ export function renderVitals(
   ];
   const rows = VITAL_KEYS.flatMap((key) => {
     const target = targets.find(({ vital }) => vital === key);
-    const targetText = target
-      ? i18n.t('measures.maximum', { amount: formatVital(target, unitSystem) })
-      : null;
+    const targetText = target ? formatVitalTarget(target, unitSystem) : null;
     return sortChronologically(readings.filter(({ vital }) => vital === key)).map((reading) => [
       getVitalName(key),
       formatDay(reading.date),

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { commitChanges, openTestDatabase } from '../../../test/support/database';
 import { createFood, createFoodEntry, createQuickEntry, EGG } from '../../../test/support/foods';
+import { createVitalReading } from '../../../test/support/healthRecords';
 import { buildReport, canIncludeDiary } from './buildReport';
 
 const OPTIONS = {
@@ -68,11 +69,11 @@ test('a medicine stopped between the baseline panel and the range is listed', as
   assert.match(summary, /Simvastatin 1 Jan 2026 to 1 Oct 2026/);
 });
 
-test('supplements do not displace a current medicine from page one', async () => {
+test('current supplements do not displace a stopped medicine from page one', async () => {
   const supplements = ['A', 'B', 'C', 'D'].map((name) =>
     createMedicine(name, { kind: 'supplement' }),
   );
-  const statin = createMedicine('Atorvastatin', { startDate: '2027-01-05' });
+  const statin = createMedicine('Atorvastatin', { stopDate: '2027-01-05' });
   const { summary } = await buildTestReport({ medicines: [...supplements, statin] });
   assert.match(summary, /Atorvastatin/);
 });
@@ -121,6 +122,16 @@ test("a health store's total is not added to logged exercise", async () => {
     ],
   });
   assert.match(details, /Total 30 min 300 kcal .*Apple Health 45 min 550 kcal/);
+});
+
+test('a vital with no reading in the range is reported by its last earlier one', async () => {
+  const { details } = await buildTestReport({
+    vitalReadings: [
+      createVitalReading('lipoproteinA', 180, 'nmolL', { date: '2024-03-01' }),
+      createVitalReading('lipoproteinA', 175, 'nmolL', { date: '2027-02-01' }),
+    ],
+  });
+  assert.deepEqual(details.match(/Lp\(a\) .*? nmol\/L/g), ['Lp(a) 1 Mar 2024 180.0 nmol/L']);
 });
 
 test('notes are included only by choice', async () => {

@@ -77,13 +77,13 @@ function renderPanelTable(
   ];
 }
 
-/** Current courses come before ended ones, then medicines before supplements. */
+/** Medicines come before supplements, then current courses before ended ones. */
 function sortByRelevance(medicines: readonly Medicine[]): Medicine[] {
   const getStopTime = ({ stopDate }: Medicine): number => Date.parse(stopDate ?? ALL_DAYS.end);
   const getKindIndex = ({ kind }: Medicine): number => MEDICINE_KINDS.indexOf(kind);
   return [...medicines].sort(
     (left, right) =>
-      getStopTime(right) - getStopTime(left) || getKindIndex(left) - getKindIndex(right),
+      getKindIndex(left) - getKindIndex(right) || getStopTime(right) - getStopTime(left),
   );
 }
 

@@ -1,4 +1,5 @@
 import { listRecords, listRecordsInRange, selectRecords } from '@/db/recordQueries';
+import { listLatestVitalReadings } from '@/db/vitalReadings';
 import type { DayRange } from '@/domain/days';
 import type { DayNote } from '@/domain/diary/dayNote';
 import type { ExerciseEntry } from '@/domain/exercise/exerciseEntry';
@@ -25,6 +26,13 @@ export interface ReportData {
   notes: DayNote[];
 }
 
+/** A vital with no reading in `range` gets its last earlier one: Lp(a) is usually measured once. */
+async function listReportedVitals(reader: SqlReader, range: DayRange): Promise<VitalReading[]> {
+  const latestReadings = await listLatestVitalReadings(reader, range.end);
+  const earlierReadings = latestReadings.filter(({ date }) => date < range.start);
+  return [...earlierReadings, ...(await listRecordsInRange(reader, 'vitalReadings', range))];
+}
+
 export async function readReportData(reader: SqlReader, range: DayRange): Promise<ReportData> {
   const [baseline] = await selectRecords(
     reader,
@@ -37,7 +45,7 @@ export async function readReportData(reader: SqlReader, range: DayRange): Promis
     lipids: await readLipidHistory(reader, { ...range, start: baseline?.date ?? range.start }),
     weight: await readWeightHistory(reader, range),
     exerciseEntries: await listRecordsInRange(reader, 'exerciseEntries', range),
-    vitalReadings: await listRecordsInRange(reader, 'vitalReadings', range),
+    vitalReadings: await listReportedVitals(reader, range),
     vitalTargets: await listRecords(reader, 'vitalTargets'),
     notes: await listRecordsInRange(reader, 'dayNotes', range),
   };
