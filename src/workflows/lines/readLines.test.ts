@@ -47,6 +47,7 @@ for (const [text, expectedName, expectedGrams] of [
 for (const [text, expectedStatuses] of [
   ['2 cups xqzzyv', ['unmatched']],
   ['salt and pepper to taste', ['unweighed', 'unweighed']],
+  ['1 cup oats, sliced banana', ['weighed', 'unweighed']],
   ['1 bunch butter', ['unweighed']],
   ['0 eggs', ['unweighed']],
   ['999999 kg butter', ['unweighed']],

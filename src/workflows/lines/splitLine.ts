@@ -112,11 +112,15 @@ async function countFoodSegments(sources: LineSources, segments: Segment[]): Pro
 }
 
 /** In a recipe, free text follows a comma. It is a further food only if it clearly names one. */
-async function isRecipeNote(sources: LineSources, text: string): Promise<boolean> {
-  if (hasLeadingQuantity(text)) return false;
-  if (/^(\w+(ed|ly)|or|from|in)\b/i.test(text) && !/^(red|dried|freshly) /i.test(text)) return true;
+async function classifyRecipeText(
+  sources: LineSources,
+  text: string,
+): Promise<'food' | 'note' | 'unclear'> {
+  if (hasLeadingQuantity(text)) return 'food';
+  if (/^(or|from|in|packed)\b/i.test(text)) return 'note';
   const match = await findMatch(sources, parseLine(text), 'recipe');
-  return !match || match.isDoubtful;
+  if (!match) return 'note';
+  return match.isDoubtful ? 'unclear' : 'food';
 }
 
 /** Splits `line` into one parsed line per food. */
@@ -132,8 +136,11 @@ export async function splitLine(
     const { separator, text } = joinSegments(segments.splice(0, segmentCount));
     const previous = parsedLines.at(-1);
     const followsComma = previous !== undefined && /[,;]/.test(previous.text + separator);
-    if (context === 'recipe' && followsComma && (await isRecipeNote(sources, text))) {
+    const kind =
+      context === 'recipe' && followsComma ? await classifyRecipeText(sources, text) : 'food';
+    if (previous && kind !== 'food') {
       previous.text += separator + text;
+      previous.hasAlternative ||= kind === 'unclear';
     } else {
       parsedLines.push(parseLine(text));
     }

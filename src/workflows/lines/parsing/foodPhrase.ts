@@ -18,7 +18,7 @@ export interface FoodPhrase {
   stems: ReadonlySet<string>;
   /** A key of `COUNT_UNITS`: `clove` in both "cloves garlic" and "garlic cloves". */
   countUnit: string | null;
-  /** Whether the line offers a choice of foods, of which `words` names one. */
+  /** Whether the line may name another food besides `words`, as in "butter or oil". */
   hasAlternative: boolean;
 }
 
