@@ -67,6 +67,7 @@ export const report = {
     duration: 'Time',
     energy: 'Energy',
     total: 'Total',
+    weeklyTitle: 'Exercise ({{minutes}} a week logged on average)',
     storeTitle: 'Activity from a health app',
     storeNote: 'These daily totals may include logged exercise, so the two are not added.',
   },

@@ -1,3 +1,4 @@
+import { countDaysBetween, type DayRange } from '@/domain/days';
 import { sumManualEntries, type ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import { sortChronologically } from '@/domain/health/chronology';
 import { VITAL_KEYS, type VitalMeasurement, type VitalReading } from '@/domain/health/vitals';
@@ -23,6 +24,17 @@ import {
 } from './elements';
 import type { Content, Markup } from './markup';
 
+const DAYS_PER_WEEK = 7;
+
+/** Gives the weekly average of `totalMinutes`, unless it is 0 or `range` is under a week. */
+function formatExerciseTitle(totalMinutes: number, range: DayRange): string {
+  const weekCount = (countDaysBetween(range.start, range.end) + 1) / DAYS_PER_WEEK;
+  if (totalMinutes === 0 || weekCount < 1) return i18n.t('report.exercise.title');
+  return i18n.t('report.exercise.weeklyTitle', {
+    minutes: formatMinutes(totalMinutes / weekCount),
+  });
+}
+
 function formatExerciseRow(entry: ExerciseEntry): string[] {
   return [
     formatDay(entry.date),
@@ -33,7 +45,7 @@ function formatExerciseRow(entry: ExerciseEntry): string[] {
 }
 
 /** A health store's totals may include the logged exercise, so they get their own section. */
-export function renderExercise(entries: readonly ExerciseEntry[]): Content {
+export function renderExercise(entries: readonly ExerciseEntry[], range: DayRange): Content {
   const columns: Column[] = [
     createDateColumn(),
     { title: i18n.t('report.exercise.activity'), kind: 'text' },
@@ -53,7 +65,7 @@ export function renderExercise(entries: readonly ExerciseEntry[]): Content {
     manualEntries.length > 0 ? [...manualEntries.map(formatExerciseRow), totalRow] : [];
 
   return [
-    renderSection(i18n.t('report.exercise.title'), renderTable(columns, manualRows)),
+    renderSection(formatExerciseTitle(total.minutes, range), renderTable(columns, manualRows)),
     storeEntries.length > 0 &&
       renderSection(
         i18n.t('report.exercise.storeTitle'),

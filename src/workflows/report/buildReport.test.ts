@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { commitChanges, openTestDatabase } from '../../../test/support/database';
 import { createFood, createFoodEntry, createQuickEntry, EGG } from '../../../test/support/foods';
-import { createVitalReading } from '../../../test/support/healthRecords';
+import { createExerciseEntry, createVitalReading } from '../../../test/support/healthRecords';
 import { buildReport, canIncludeDiary } from './buildReport';
 
 const OPTIONS = {
@@ -122,6 +122,14 @@ test("a health store's total is not added to logged exercise", async () => {
     ],
   });
   assert.match(details, /Total 30 min 300 kcal .*Apple Health 45 min 550 kcal/);
+});
+
+test('90 minutes of exercise in 14 days average 45 minutes a week', async () => {
+  const { details } = await buildTestReport(
+    { exerciseEntries: [createExerciseEntry({ date: '2027-01-04', minutes: 90 })] },
+    { range: { start: '2026-12-27', end: '2027-01-09' } },
+  );
+  assert.match(details, /Exercise \(45 min a week/);
 });
 
 test('a vital with no reading in the range is reported by its last earlier one', async () => {

@@ -57,7 +57,7 @@ function renderDetails(data: ReportData, options: ReportOptions): Content {
   return [
     renderLipidDetails(data.lipids, options.unitSystem),
     renderDailyTotals(data.intake),
-    renderExercise(data.exerciseEntries),
+    renderExercise(data.exerciseEntries, options.range),
     renderVitals(data.vitalReadings, data.vitalTargets, options.unitSystem),
     options.includesDiary && renderFoodDiary(data.intake.entries),
     options.includesNotes && renderNotes(data.notes, data.lipids.panels),
