@@ -49,6 +49,10 @@ export const about = {
       credit:
         'Bands: National Cholesterol Education Program, Adult Treatment Panel III (NIH Publication 02-5215). Calculated LDL: the Sampson-NIH equation (2020), as documented by the CDC for NHANES.',
     },
+    vitals: {
+      title: 'HbA1c units',
+      credit: 'Converted by the NGSP–IFCC master equation, ngsp.org.',
+    },
     exercises: {
       title: '2024 Adult Compendium of Physical Activities',
       credit:

@@ -59,6 +59,6 @@ export const trends = {
     overLimit: '{{percent}}, over limit',
     withinLimit: '{{percent}} of limit',
     footnote:
-      'RDA is the recommended dietary allowance; AI is the adequate intake, used where no RDA is set.',
+      'RDA is the recommended dietary allowance; AI is the adequate intake, used where no RDA is set. Niacin reads low, because its RDA also counts what your body makes from protein.',
   },
 } as const;
