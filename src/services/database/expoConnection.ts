@@ -1,0 +1,48 @@
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+
+import type { SqlConnection, SqlValue } from '@/sql/connection';
+
+const MAX_CACHED_STATEMENTS = 100;
+
+/**
+ * Adapts expo-sqlite to `SqlConnection`. Queries reuse their prepared statements, which halves the
+ * asynchronous calls per query; a `QueuedConnection` ensures that no two run at once.
+ */
+export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function finalizeStatements(): Promise<void> {
+    // Finalizing a statement that failed rejects with the error that its caller has already seen.
+    await Promise.allSettled(
+      [...statements.values()].map((statement) => statement.finalizeAsync()),
+    );
+    statements.clear();
+  }
+
+  async function selectRows<Row>(
+    sql: string,
+    parameters: readonly SqlValue[] = [],
+  ): Promise<Row[]> {
+    if (statements.size >= MAX_CACHED_STATEMENTS) await finalizeStatements();
+    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+    statements.set(sql, statement);
+    try {
+      return await (await statement.executeAsync<Row>([...parameters])).getAllAsync();
+    } catch (error) {
+      await finalizeStatements();
+      throw error;
+    }
+  }
+
+  return {
+    selectRows,
+    async runStatement(sql, parameters = []) {
+      await database.runAsync(sql, [...parameters]);
+    },
+    runScript: (sql) => database.execAsync(sql),
+    async close() {
+      await finalizeStatements();
+      await database.closeAsync();
+    },
+  };
+}
