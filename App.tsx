@@ -38,21 +38,24 @@ function OpenApp({ services, children }: AppProps<OpenServices>): ReactNode {
 
 export function App({ services, children }: AppProps<Services>): ReactNode {
   const [startup, retryStartup] = useStartup(services);
+  const { status } = startup;
+  const isStarting = status === 'loadingSettings' || status === 'opening';
 
   useEffect(() => {
-    if (startup.status !== 'opening') SplashScreen.hide();
-  }, [startup.status]);
+    if (!isStarting) SplashScreen.hide();
+  }, [isStarting]);
 
-  if (startup.status === 'opening') return null;
+  if (status === 'loadingSettings') return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider>
-            {startup.status === 'ready' ? (
+            {startup.status === 'ready' && (
               <OpenApp services={startup.services}>{children}</OpenApp>
-            ) : (
-              <StartupProblemScreen problem={startup.status} onRetry={retryStartup} />
+            )}
+            {!isStarting && status !== 'ready' && (
+              <StartupProblemScreen problem={status} onRetry={retryStartup} />
             )}
           </ThemeProvider>
         </I18nextProvider>

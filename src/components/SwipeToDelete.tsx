@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -22,10 +22,10 @@ interface SwipeToDeleteProps {
 }
 
 /**
- * Deletes a row that is swiped left. It mounts one gesture and one animated view, where
+ * Mounts one gesture and one animated view, where
  * `ReanimatedSwipeable` mounts two and six, because a change of day mounts every row at once.
  */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
+function SwipeableRow({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -76,4 +76,18 @@ function DeleteBackground(): ReactNode {
       </View>
     </View>
   );
+}
+
+let hasMountedGestures = false;
+
+/**
+ * Deletes a row that is swiped left. The rows shown at launch gain their gesture after the first
+ * paint, because the first gesture initialises Reanimated and Gesture Handler.
+ */
+export function SwipeToDelete(props: SwipeToDeleteProps): ReactNode {
+  const isSwipeable = useDeferredValue(true, hasMountedGestures);
+  useEffect(() => {
+    hasMountedGestures = true;
+  }, []);
+  return isSwipeable ? <SwipeableRow {...props} /> : props.children(false);
 }

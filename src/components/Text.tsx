@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextStyle,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { usePalette } from '@/theme/theme';
 import type { ColorName } from '@/theme/tokens';
@@ -17,6 +22,17 @@ const VARIANT_CLASSES = {
   caption: 'font-regular text-caption',
 };
 
+const colorStyles = new Map<string, TextStyle>();
+
+/** A registered style is resolved once, whereas an inline one is resolved for every text node. */
+function getColorStyle(color: string): TextStyle {
+  const style =
+    colorStyles.get(color) ??
+    StyleSheet.create({ text: { color, fontVariant: ['tabular-nums'] } }).text;
+  colorStyles.set(color, style);
+  return style;
+}
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;
@@ -32,7 +48,7 @@ export function Text({
   return (
     <NativeText
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={{ color: palette[color], fontVariant: ['tabular-nums'] }}
+      style={getColorStyle(palette[color])}
       maxFontSizeMultiplier={2}
       {...props}
     />

@@ -15,16 +15,25 @@ export interface Settings {
   isHealthImportEnabled: boolean;
 }
 
+const DEFAULT_SETTINGS: Settings = {
+  unitSystem: 'metric',
+  appearance: 'dark',
+  isOnboarded: false,
+  isHealthImportEnabled: false,
+};
+
+/** Reads the locale only if no unit system is stored, because initialising `Intl` slows launch. */
+function completeSettings(stored: Partial<Settings> = {}): Settings {
+  return { ...DEFAULT_SETTINGS, ...stored, unitSystem: stored.unitSystem ?? getLocaleUnitSystem() };
+}
+
 export const useSettings = create<Settings>()(
-  persist(
-    (): Settings => ({
-      unitSystem: getLocaleUnitSystem(),
-      appearance: 'dark',
-      isOnboarded: false,
-      isHealthImportEnabled: false,
-    }),
-    { name: 'settings', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
-  ),
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    merge: (stored) => completeSettings(stored as Partial<Settings> | undefined),
+    skipHydration: true,
+  }),
 );
 
 export function updateSettings(changes: Partial<Settings>): void {

@@ -12,25 +12,31 @@ import { useSettings } from './useSettings';
 export type StartupProblem = 'otherTab' | 'newerDatabase' | 'failed';
 
 type StartupState =
-  { status: 'opening' | StartupProblem } | { status: 'ready'; services: OpenServices };
+  | { status: 'loadingSettings' | 'opening' | StartupProblem }
+  | { status: 'ready'; services: OpenServices };
+
+async function openServices(services: Services, onBlocked: () => void): Promise<StartupState> {
+  try {
+    const database = await services.openDatabase(onBlocked);
+    const session = await openSession(database, services);
+    const sync = createSyncEngine(database, session);
+    return { status: 'ready', services: { ...services, database, session, sync } };
+  } catch (error) {
+    return { status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'failed' };
+  }
+}
 
 /** Opens the database, and loads fonts and settings. The catalogue loads later, in the background. */
 export function useStartup(services: Services): [state: StartupState, retry: () => Promise<void>] {
-  const [state, setState] = useState<StartupState>({ status: 'opening' });
+  const [state, setState] = useState<StartupState>({ status: 'loadingSettings' });
 
   const startApp = useCallback(async () => {
+    const opening = openServices(services, () => setState({ status: 'otherTab' }));
     // Missing fonts or settings have usable defaults, so their failure does not stop the app.
-    const optionalLoads = Promise.allSettled([loadFonts(), useSettings.persist.rehydrate()]);
-    try {
-      const database = await services.openDatabase(() => setState({ status: 'otherTab' }));
-      const session = await openSession(database, services);
-      const sync = createSyncEngine(database, session);
-      await optionalLoads;
-      setState({ status: 'ready', services: { ...services, database, session, sync } });
-    } catch (error) {
-      await optionalLoads;
-      setState({ status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'failed' });
-    }
+    await Promise.allSettled([loadFonts(), useSettings.persist.rehydrate()]);
+    // The theme can now render while SQLite is still starting.
+    setState((current) => (current.status === 'loadingSettings' ? { status: 'opening' } : current));
+    setState(await opening);
   }, [services]);
 
   useEffect(() => void startApp(), [startApp]);
