@@ -51,19 +51,20 @@ interface WriteOptions {
   isRemote?: boolean;
   /** A version that fails this check is kept for sync, but hidden from every query. */
   isReadable?(version: RecordVersion): boolean;
+  serializeData?(data: Record<string, unknown>): string;
 }
 
 /** Stores `versions` as given, without validating, timestamping or queueing them. */
 export async function writeRecordVersions(
   connection: SqlConnection,
   versions: readonly RecordVersion[],
-  { isRemote = false, isReadable = () => true }: WriteOptions = {},
+  { isRemote = false, isReadable = () => true, serializeData = JSON.stringify }: WriteOptions = {},
 ): Promise<void> {
   for (const batch of splitIntoBatches(versions)) {
     const rows = batch.map((version) => {
       const { table, id, updatedAt, data } = version;
       const date = typeof data?.date === 'string' ? data.date : null;
-      const json = data === null ? null : JSON.stringify(data);
+      const json = data === null ? null : serializeData(data);
       const dataColumns = isReadable(version) ? [json, null] : [null, json];
       return [table, id, updatedAt, date, ...dataColumns, Number(isRemote)];
     });

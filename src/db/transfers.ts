@@ -52,6 +52,18 @@ function markTablesChanged(transaction: Transaction, keys: readonly { table: str
   transaction.markChanged('syncQueue');
 }
 
+const jsonByFood = new WeakMap<object, string>();
+
+/** Equivalent to `JSON.stringify`, but serializes a food that many entries share only once. */
+function serializeData(data: Record<string, unknown>): string {
+  const { food } = data;
+  if (typeof food !== 'object' || food === null) return JSON.stringify(data);
+  const foodJson = jsonByFood.get(food) ?? JSON.stringify(food);
+  jsonByFood.set(food, foodJson);
+  const otherFields = JSON.stringify({ ...data, food: undefined }).slice(1, -1);
+  return `{${otherFields}${otherFields && ','}"food":${foodJson}}`;
+}
+
 /** Adds each `previous` to the safety copy, then stores and queues each `version` as stamped. */
 export async function writeReplacements(
   transaction: Transaction,
@@ -74,7 +86,10 @@ export async function writeReplacements(
   );
 
   const versions = replacements.map(({ version }) => version);
-  await writeRecordVersions(transaction, versions, { isReadable: isVersionReadable });
+  await writeRecordVersions(transaction, versions, {
+    isReadable: isVersionReadable,
+    serializeData,
+  });
   await enqueueVersions(transaction, versions, transaction.getCurrentTime());
   markTablesChanged(transaction, versions);
 }

@@ -5,10 +5,12 @@ import { listRecords } from '@/db/recordQueries';
 
 import {
   createBackupText,
+  createExportText,
   importText,
   restoreText,
   undoLatestTransfer,
 } from '../../test/support/dataFiles';
+import { createWeighIn } from '../../test/support/healthRecords';
 import {
   createNote,
   editRecords,
@@ -132,6 +134,21 @@ test("importing a file on a second device doubles nothing and keeps the first's 
   await syncInOrder(second, first);
 
   assert.deepEqual([await listWeights(first), await listWeights(second)], [[81], [81]]);
+});
+
+test("a guest who imports the account's export and then signs in doubles nothing", async () => {
+  const device = await openSyncedDevice();
+  await editAndSync(device, {
+    table: 'weightEntries',
+    id: 'weigh-in',
+    data: createWeighIn({ kg: 80 }),
+  });
+  const guest = await openGuestDevice();
+
+  await importText(guest.database, await createExportText(device.database));
+  await signIn(guest);
+
+  assert.deepEqual(await listWeights(guest), [80]);
 });
 
 test('undoing a synced import removes its records from other devices', async () => {

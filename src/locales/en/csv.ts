@@ -21,6 +21,7 @@ export const csv = {
     energyBurned: 'Energy burned',
     met: 'MET',
     source: 'Source',
+    id: 'Lipidary ID',
   },
   entryKinds: { food: 'Food', quick: 'Quick entry' },
   exerciseSources: { manual: 'Logged by hand', healthStore: 'Health store daily total' },

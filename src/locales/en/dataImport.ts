@@ -43,6 +43,7 @@ export const dataImport = {
   skipReasons: {
     duplicate: 'Already in your log.',
     changed: 'Already in your log with other details, which are kept.',
+    partlyNew: 'Part of it is already in your log; only the rest is added.',
     noteExists: 'That day already has a note, which is kept.',
     deleted: 'It was deleted in Lose It!',
     exercise: '“{{text}}” is exercise, not food.',

@@ -26,7 +26,7 @@ const jsonObjectSchema = z.record(z.string(), z.unknown());
  * first line that has the copy, and afterwards `foodIndex`, which counts those lines from 0.
  */
 export const recordLineSchema = z.object({
-  table: z.string().min(1),
+  table: z.string().regex(/^[a-z]\w*$/),
   id: z.string().min(1).max(MAX_RECORD_ID_LENGTH),
   updatedAt: timestampSchema,
   data: jsonObjectSchema,

@@ -73,15 +73,14 @@ export async function readBackup(
 ): Promise<Backup> {
   const text = await readFileText(file, MAX_BACKUP_MEGABYTES);
   const [firstLine, ...lines] = text
-    .split('\n')
+    .split(/\r\n?|\n/)
     .map((line, index) => ({ text: line.trim(), lineNumber: index + 1 }))
     .filter((line) => line.text !== '');
 
   const { createdAt, recordCount } = parseHeader(firstLine?.text ?? '', lines.length === 0);
-  const lastLine = lines.at(-1);
-  if (lines.length < recordCount || (lastLine && parseJson(lastLine.text) === undefined)) {
-    rejectBackup('truncated');
-  }
+  const endsWithinLine =
+    !text.endsWith('\n') && parseJson(lines.at(-1)?.text ?? '{}') === undefined;
+  if (lines.length < recordCount || endsWithinLine) rejectBackup('truncated');
   if (lines.length > recordCount) rejectBackup('damaged', lines[recordCount]?.lineNumber);
 
   const foods: object[] = [];

@@ -13,7 +13,7 @@ import type { SqlReader } from '@/sql/connection';
 import { processInBatches, type ProgressListener } from '../batchProcessing';
 import { BYTE_ORDER_MARK } from '../readFileText';
 import { formatItemRows, formatTable, type CsvColumn } from './csvText';
-import { listDailyTotalColumns, listEntryColumns } from './diaryColumns';
+import { listDailyTotalColumns, listEntryColumns, sumDay } from './diaryColumns';
 import {
   listExerciseColumns,
   listLipidColumns,
@@ -43,11 +43,16 @@ export function readExportSummary(reader: SqlReader, range: DayRange): Promise<R
   return readRecordSummary(reader, { range, tables: EXPORTED_TABLES });
 }
 
+/** Lets an import recognise a record that has been edited since, or that only the account holds. */
+function createIdColumn(): CsvColumn<{ id: string }> {
+  return { header: i18n.t('csv.columns.id'), getCell: ({ id }) => id };
+}
+
 async function formatRecordTable<Table extends (typeof EXPORTED_TABLES)[number]>(
   reader: SqlReader,
   range: DayRange,
   table: Table,
-  columns: readonly CsvColumn<StoredRecord<Table>>[],
+  dataColumns: readonly CsvColumn<StoredRecord<Table>>[],
 ): Promise<string[]> {
   const records = await selectRecords(
     reader,
@@ -55,9 +60,11 @@ async function formatRecordTable<Table extends (typeof EXPORTED_TABLES)[number]>
     "AND date BETWEEN ? AND ? ORDER BY date, data ->> 'createdAt'",
     [range.start, range.end],
   );
+  // A note's id is its date.
+  const columns = table === 'dayNotes' ? dataColumns : [...dataColumns, createIdColumn()];
   const rowChunks: string[] = [];
   await processInBatches(records, {}, (batch) => {
-    rowChunks.push(formatItemRows(columns, batch));
+    rowChunks.push(formatItemRows<StoredRecord<Table>>(columns, batch));
   });
   const title: (typeof EXPORTED_TABLES)[number] = table;
   return formatTable(i18n.t(`yourData.tables.${title}`), columns, rowChunks);
@@ -69,7 +76,7 @@ async function formatDiaryTables(
   onProgress?: ProgressListener,
 ): Promise<string[]> {
   const totalColumns = listDailyTotalColumns();
-  const entryColumns = listEntryColumns();
+  const entryColumns = [...listEntryColumns(), createIdColumn()];
   const totalChunks: string[] = [];
   const entryChunks: string[] = [];
 
@@ -80,7 +87,7 @@ async function formatDiaryTables(
     const entriesInMealOrder = loggedDays.flatMap(([, dayEntries]) =>
       MEALS.flatMap((meal) => dayEntries.filter((entry) => entry.meal === meal)),
     );
-    totalChunks.push(formatItemRows(totalColumns, loggedDays));
+    totalChunks.push(formatItemRows(totalColumns, loggedDays.map(sumDay)));
     entryChunks.push(formatItemRows(entryColumns, entriesInMealOrder));
   });
 

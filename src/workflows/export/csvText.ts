@@ -13,8 +13,17 @@ const NEWLINE = '\r\n';
 /** Also matches text that only looks escaped, so that `unescapeFormula` is an exact inverse. */
 const FORMULA_START = /^['\s]*[=+\-@]/;
 
+/** Dates, figures and single words, which need neither quotes nor escaping. */
+const PLAIN_TEXT = /^\w[\w.-]*$/;
+
+/** Nearly all cells are figures, and passing those to Papa Parse too would double the time. */
+function formatCell(cell: Cell): Cell {
+  if (typeof cell !== 'string' || PLAIN_TEXT.test(cell)) return cell;
+  return Papa.unparse([[cell]], { escapeFormulae: FORMULA_START });
+}
+
 function formatCsvRows(rows: Cell[][]): string {
-  return rows.length === 0 ? '' : Papa.unparse(rows, { escapeFormulae: FORMULA_START }) + NEWLINE;
+  return rows.map((cells) => cells.map(formatCell).join(',') + NEWLINE).join('');
 }
 
 /** Removes the apostrophe that keeps a spreadsheet from evaluating `text`. */

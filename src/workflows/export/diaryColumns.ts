@@ -1,31 +1,29 @@
 import type { Day } from '@/domain/days';
 import type { FoodEntry, LogEntry } from '@/domain/diary/logEntry';
-import { sumNutrient } from '@/domain/diary/totals';
+import { sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
 import { getBaseQuantity, getBaseUnit } from '@/domain/food/amounts';
 import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
+import { removeFloatingPointError } from '@/domain/text/floatingPoint';
 import { getUnitName } from '@/locales/formatAmount';
 import { formatNutrientValue, getNutrientName } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 
 import { formatHeader, removeGrouping, type Cell, type CsvColumn } from './csvText';
 
-export type LoggedDay = [date: Day, entries: LogEntry[]];
+interface DayTotals {
+  date: Day;
+  totals: Map<NutrientKey, NutrientTotal>;
+}
 
-/** Removes floating-point error, yet keeps more digits than rounding for display depends on. */
-const SIGNIFICANT_DIGITS = 14;
-
-/** An entry's figures are not rounded, since rounded rows would not add up to the day's total. */
-function removeFloatingPointError(value: number): number {
-  // Most figures have a few decimals, and for those this is much faster than `toPrecision`.
-  const short = Math.round(value * 1e8) / 1e8;
-  const isShort = Math.abs(short - value) <= value * 10 ** -SIGNIFICANT_DIGITS;
-  return isShort ? short : Number(value.toPrecision(SIGNIFICANT_DIGITS));
+export function sumDay([date, entries]: [Day, LogEntry[]]): DayTotals {
+  return { date, totals: new Map(NUTRIENT_KEYS.map((key) => [key, sumNutrient(entries, key)])) };
 }
 
 function getNutrientHeader(key: NutrientKey): string {
   return formatHeader(getNutrientName(key), NUTRIENTS[key].unit);
 }
 
+/** Not rounded for display, since rounded rows would not add up to the day's total. */
 function getEntryFigure(entry: LogEntry, key: NutrientKey): Cell {
   const { amount, unknownCount } = sumNutrient([entry], key);
   if (amount === null) return null;
@@ -69,20 +67,20 @@ export function listEntryColumns(): CsvColumn<LogEntry>[] {
 }
 
 /** Each total is rounded as on screen, and is followed by the number of foods that lack it. */
-export function listDailyTotalColumns(): CsvColumn<LoggedDay>[] {
+export function listDailyTotalColumns(): CsvColumn<DayTotals>[] {
   return [
-    { header: i18n.t('csv.columns.date'), getCell: ([date]) => date },
-    ...NUTRIENT_KEYS.flatMap((key): CsvColumn<LoggedDay>[] => [
+    { header: i18n.t('csv.columns.date'), getCell: ({ date }) => date },
+    ...NUTRIENT_KEYS.flatMap((key): CsvColumn<DayTotals>[] => [
       {
         header: getNutrientHeader(key),
-        getCell([, entries]) {
-          const { amount } = sumNutrient(entries, key);
+        getCell({ totals }) {
+          const amount = totals.get(key)?.amount ?? null;
           return amount === null ? null : removeGrouping(formatNutrientValue(key, amount));
         },
       },
       {
         header: i18n.t('csv.unknownCount', { nutrient: getNutrientName(key) }),
-        getCell: ([, entries]) => sumNutrient(entries, key).unknownCount,
+        getCell: ({ totals }) => totals.get(key)?.unknownCount ?? 0,
       },
     ]),
   ];

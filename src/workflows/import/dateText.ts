@@ -31,7 +31,11 @@ function createSingleReading(day: Day | null): DateReadings {
 
 /** Reads the date as written. A time of day or a time zone after it is ignored. */
 export function parseDateText(cell: string): DateReadings {
-  const text = cell.toLowerCase().replace(TIME_OF_DAY, '').replace(COMPACT_DATE, '$1-$2-$3');
+  const text = cell
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(TIME_OF_DAY, '')
+    .replace(COMPACT_DATE, '$1-$2-$3');
   if (SERIAL_DATE.test(text)) return createSingleReading(addDays(SERIAL_EPOCH, parseInt(text, 10)));
 
   const numbers = text.match(/\d+/g) ?? [];

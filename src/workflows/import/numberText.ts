@@ -22,6 +22,14 @@ export function detectDecimalMark(text: string): DecimalMark | null {
   return text.includes(',') ? 'comma' : 'point';
 }
 
+function splitNumberText(text: string): { digits: string; exponent: string; suffix: string } {
+  if (PLAIN_NUMBER.test(text)) return { digits: text, exponent: '', suffix: '' };
+  // NFKC maps full-width digits to ASCII.
+  const match = NUMBER_WITH_SUFFIX.exec(text.normalize('NFKC'));
+  const [, digits = '', exponent = '', suffix = ''] = match ?? [];
+  return { digits, exponent, suffix };
+}
+
 function parseDigits(text: string, getDecimalMark: (text: string) => DecimalMark): number | null {
   if (!AMBIGUOUS_NUMBER.test(text)) {
     return PLAIN_NUMBER.test(text) ? Number(text) : parseNumber(text.replace(SPACE_SEPARATOR, ''));
@@ -38,7 +46,7 @@ export function parseMeasurement(
   text: string,
   getDecimalMark: (text: string) => DecimalMark,
 ): Measurement | null {
-  const [, digits = '', exponent, suffix = ''] = NUMBER_WITH_SUFFIX.exec(text) ?? [];
+  const { digits, exponent, suffix } = splitNumberText(text);
   const value = parseDigits(digits, getDecimalMark);
   const unit = suffix === '' ? null : parseUnit(suffix);
   if (value === null || (suffix !== '' && unit === null)) return null;

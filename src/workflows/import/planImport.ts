@@ -70,20 +70,41 @@ async function matchStoredRecords(
   return { matchedKeys, duplicates, unmatched };
 }
 
-/** The returned function numbers the occurrences of equal content, passing over `matchedKeys`. */
-function createIdAllocator(matchedKeys: ReadonlySet<string>): (record: RowRecord) => string {
+/** The returned function gives each record an id that is not among `matchedKeys` or given before. */
+function createIdAllocator(matchedKeys: ReadonlySet<string>): (record: NumberedRecord) => string {
+  const usedKeys = new Set(matchedKeys);
   const lastOccurrences = new Map<string, number>();
+
+  function reserveId(table: string, id: string): boolean {
+    const key = formatRecordKey({ table, id });
+    if (usedKeys.has(key)) return false;
+    usedKeys.add(key);
+    return true;
+  }
+
   return (record) => {
+    if (record.exportedId && reserveId(record.table, record.exportedId)) return record.exportedId;
     const prefix = getIdPrefix(record);
     let occurrence = lastOccurrences.get(prefix) ?? 0;
     let id: string;
     do {
       occurrence += 1;
       id = `${prefix}:${occurrence}`;
-    } while (matchedKeys.has(formatRecordKey({ table: record.table, id })));
+    } while (!reserveId(record.table, id));
     lastOccurrences.set(prefix, occurrence);
     return id;
   };
+}
+
+/** A row can hold two records, such as a panel and a weight, and is listed once. */
+function listRepeatedRows(
+  duplicates: readonly SkippedRow[],
+  newRecords: readonly NumberedRecord[],
+): SkippedRow[] {
+  const newRowNumbers = new Set(newRecords.map(({ rowNumber }) => rowNumber));
+  return [...new Map(duplicates.map((row) => [row.rowNumber, row])).values()]
+    .sort((left, right) => left.rowNumber - right.rowNumber)
+    .map((row) => (newRowNumbers.has(row.rowNumber) ? { ...row, reason: 'partlyNew' } : row));
 }
 
 function lacksCholesterol({ table, data }: RowRecord): boolean {
@@ -117,7 +138,7 @@ export async function planImport(
 
   // A row whose id is in use was imported before, and has since been edited here or in the tracker.
   const allocateId = createIdAllocator(matchedKeys);
-  const newRecordsByKey = new Map<string, IdentifiedRecord>();
+  const newRecordsByKey = new Map<string, IdentifiedRecord & NumberedRecord>();
   const batchOptions = { onProgress: scaleProgress(onProgress, 0.8, 1) };
   await processInBatches(unmatched, batchOptions, async (batch) => {
     const identified = batch.map((record) => ({
@@ -141,10 +162,7 @@ export async function planImport(
     ...reading,
     fileName: source.fileName,
     // Rows that need the user's attention come before those that are only repeats.
-    skippedRows: [
-      ...reading.skippedRows,
-      ...duplicates.sort((left, right) => left.rowNumber - right.rowNumber),
-    ],
+    skippedRows: [...reading.skippedRows, ...listRepeatedRows(duplicates, newRecords)],
     newRecords,
     summary: summarizeRecords(newRecords),
     unknownCholesterolCount: newRecords.filter(lacksCholesterol).length,

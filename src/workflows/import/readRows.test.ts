@@ -89,6 +89,18 @@ test("a cell's own unit overrides the header's", async () => {
   assert.equal(weighIn.kg, 93.5);
 });
 
+test('a row of units below the header gives the columns their units', async () => {
+  assert.deepEqual(await readData('Date,Weight\n,kg\n2024-03-04,93.5\n'), [
+    { date: '2024-03-04', kg: 93.5 },
+  ]);
+});
+
+test('full-width digits are read as digits', async () => {
+  assert.deepEqual(await readData('Date,kg\n２０２４-03-04,９３.５\n'), [
+    { date: '2024-03-04', kg: 93.5 },
+  ]);
+});
+
 test("rows under an unknown header are not read as the previous table's", async () => {
   const text = 'Date,Weight (kg)\n2024-03-04,80\n\nPulse\nDate,Pulse\n2024-03-04,62\n';
   const { records, skippedRows } = await readImportText(text);

@@ -14,7 +14,7 @@ import { SkippedRowError, type SkippedRow } from './skippedRows';
 import type { ImportSource, SourceTable } from './splitTables';
 import type { ImportKind, RowRecord } from './tableFormat';
 
-export type NumberedRecord = RowRecord & { rowNumber: number };
+export type NumberedRecord = RowRecord & { rowNumber: number; exportedId: string | null };
 
 export interface ImportReading {
   kind: ImportKind;
@@ -34,7 +34,7 @@ export interface ReadOptions {
 }
 
 function identifyKind(tables: readonly SourceTable[]): ImportKind {
-  // The lipid and weight tables of the app's own export have the form of any spreadsheet.
+  if (tables.some(({ columnsByField }) => columnsByField.has('id'))) return 'lipidary';
   return tables.find(({ format }) => format.kind !== 'spreadsheet')?.format.kind ?? 'spreadsheet';
 }
 
@@ -70,7 +70,10 @@ export async function readRows(
   const loggableRange = getLoggableRange(today);
   const tasks = source.tables.flatMap((table) => {
     const conventions = createConventions(source, table, askQuestion);
-    const environment = { table, conventions, loggableRange };
+    const contentIndexes = [...table.columnsByField]
+      .flatMap(([field, columns]) => (field === 'date' || field === 'id' ? [] : columns))
+      .map(({ index }) => index);
+    const environment = { table, contentIndexes, conventions, loggableRange };
     const rows = table.rows.map((row) => new Row(row, environment));
     const readRow = table.format.createRowReader({ rows, askQuestion });
     return rows.map((row) => ({ row, table, readRow }));
@@ -83,7 +86,8 @@ export async function readRows(
       try {
         checkCellCount(row, table, source);
         const { rowNumber } = row.source;
-        records.push(...readRow(row).map((record) => ({ ...record, rowNumber })));
+        const exportedId = row.readExportedId();
+        for (const record of readRow(row)) records.push({ rowNumber, exportedId, ...record });
       } catch (error) {
         if (!(error instanceof SkippedRowError)) throw error;
         skippedRows.push(error.skippedRow);

@@ -10,6 +10,7 @@ import type { SourceRow, SourceTable } from './splitTables';
 import type { Column, Field } from './tableFormat';
 
 const UNKNOWN_VALUE = /^(#?n\/?a|nan|null|none|unknown|[-–—?]+)$/i;
+const RECORD_ID = /^[\w:-]{1,100}$/;
 const TRUE_VALUE = /^(1([.,]0+)?|true|t|yes|y|x)$/i;
 const FALSE_VALUE = /^(0([.,]0+)?|false|f|no|n)$/i;
 
@@ -21,6 +22,8 @@ export interface TableContext {
 
 interface RowEnvironment {
   table: SourceTable;
+  /** The indexes of the known columns other than the date and id. */
+  contentIndexes: number[];
   conventions: Conventions;
   loggableRange: DayRange;
 }
@@ -59,8 +62,20 @@ export class Row {
     return unescapeFormula(this.getCell(this.findColumn(field)));
   }
 
+  /** Returns a key that is equal for rows whose known columns differ only in the date and id. */
+  getContentKey(): string {
+    const { cells } = this.source;
+    return this.environment.contentIndexes.map((index) => cells[index]).join('\0');
+  }
+
   hasText(field: Field, text: string): boolean {
     return this.readText(field).toLowerCase() === text.toLowerCase();
+  }
+
+  /** Returns the record id in a row of the app's own export, or null. */
+  readExportedId(): string | null {
+    const id = this.readText('id');
+    return RECORD_ID.test(id) ? id : null;
   }
 
   readDay(): Day {

@@ -6,6 +6,7 @@ import type { IncomingFile } from '@/services/files/files';
 import { yieldToEventLoop, type ProgressListener } from '../batchProcessing';
 import { readFileText, RejectedFileError } from '../readFileText';
 import { TABLE_FORMATS, UNKNOWN_FORMAT } from './formats/tableFormats';
+import { parseHeader, parseUnit } from './headerText';
 import { hasDateHeader, matchColumns, type ColumnsByField, type TableFormat } from './tableFormat';
 
 const MAX_IMPORT_MEGABYTES = 50;
@@ -94,23 +95,39 @@ function hasDateDigits({ columnsByField }: SourceTable, { cells }: SourceRow): b
   return columnsByField.get('date')?.some(({ index }) => /\d/.test(cells[index] ?? '')) ?? false;
 }
 
-/** Adds `row` to the last of `tables`, or starts a new table if it is a header. */
-function addRow(tables: SourceTable[], row: SourceRow): void {
+function startTable(tables: SourceTable[], titles: string[]): void {
   const table = tables.at(-1);
-  const isHeader = !(table && hasDateDigits(table, row)) && hasDateHeader(row.cells);
-  if (!isHeader) {
-    if (row.cells.some(isFilled)) table?.rows.push(row);
-    return;
-  }
-
-  const previousRow = table?.rows.at(-1);
-  const isAfterTitle = previousRow?.cells.filter(isFilled).length === 1;
+  const isAfterTitle = table?.rows.at(-1)?.cells.filter(isFilled).length === 1;
   if (isAfterTitle) table?.rows.pop();
   // Files that were joined end to end repeat their header.
-  if (table?.titles.join() === row.cells.join()) return;
+  if (table?.titles.join() === titles.join()) return;
 
-  const nextTable = createTable(row.cells);
+  const nextTable = createTable(titles);
   if (table || nextTable.format !== UNKNOWN_FORMAT) tables.push(nextTable);
+}
+
+/** Whether `cells` continues the header with the columns' units, or a dash for none. */
+function isUnitRow(table: SourceTable, cells: readonly string[]): boolean {
+  return table.rows.length === 0 && cells.every((cell) => /^[\s-]*$/.test(cell) || parseUnit(cell));
+}
+
+/** Adds `row` to the last of `tables`, or starts a new table if it is a header. */
+function addRow(tables: SourceTable[], row: SourceRow): void {
+  const { cells } = row;
+  const table = tables.at(-1);
+  if (!cells.some(isFilled)) return;
+
+  if (!(table && hasDateDigits(table, row)) && hasDateHeader(cells)) {
+    startTable(tables, cells);
+  } else if (table && isUnitRow(table, cells)) {
+    const titles = table.titles.map((title, index) => {
+      const unitText = cells[index] ?? '';
+      return parseUnit(unitText) && !parseHeader(title).unit ? `${title} ${unitText}` : title;
+    });
+    tables.splice(-1, 1, createTable(titles));
+  } else {
+    table?.rows.push(row);
+  }
 }
 
 /** Finds the tables in `file` by their headers. Rejects with a `RejectedFileError` if it has none. */

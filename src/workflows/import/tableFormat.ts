@@ -2,6 +2,7 @@ import type { LipidKey } from '@/domain/health/lipidResult';
 import type { VitalKey } from '@/domain/health/vitals';
 import type { NutrientKey } from '@/domain/nutrients';
 import type { RecordData } from '@/domain/records/tables';
+import { csv } from '@/locales/en/csv';
 
 import { parseHeader, type Header, type Unit } from './headerText';
 import type { Row, TableContext } from './row';
@@ -11,7 +12,7 @@ export type ImportKind = 'cronometer' | 'myFitnessPal' | 'loseIt' | 'lipidary' |
 // prettier-ignore
 export type Field =
   | NutrientKey | LipidKey | VitalKey
-  | 'date' | 'meal' | 'name' | 'brand' | 'quantity' | 'unit' | 'amount' | 'type' | 'note'
+  | 'date' | 'id' | 'meal' | 'name' | 'brand' | 'quantity' | 'unit' | 'amount' | 'type' | 'note'
   | 'deleted' | 'unknownCount' | 'weight' | 'fasting' | 'diastolic' | 'minutes' | 'met';
 
 type ImportedTable =
@@ -30,7 +31,7 @@ export type RowRecord = {
 /** The headers that each field may have, the preferred one first. Case and punctuation are ignored. */
 export type ColumnNames = Partial<Record<Field, readonly string[]>>;
 
-/** One kind of table. Every table also has a date column. */
+/** One kind of table. Every table also has a date column, and may have the app's ids. */
 export interface TableFormat {
   kind: ImportKind;
   columns: ColumnNames;
@@ -88,7 +89,11 @@ export function matchColumns(
   if (findColumns(allColumns, format.excludedNames ?? []).length > 0) return null;
 
   const columnsByField = new Map<Field, Column[]>();
-  const namesByField = Object.entries({ date: DATE_NAMES, ...format.columns });
+  const namesByField = Object.entries({
+    date: DATE_NAMES,
+    id: [csv.columns.id],
+    ...format.columns,
+  });
   for (const [field, names] of namesByField as [Field, string[]][]) {
     const usableColumns = allColumns.filter(
       ({ unit }) => format.acceptsUnit?.(field, unit) ?? true,

@@ -6,7 +6,7 @@ import { parseHeader, parseUnit } from '../headerText';
 import type { Measurement } from '../numberText';
 import type { Row, TableContext } from '../row';
 import type { RowRecord, TableFormat } from '../tableFormat';
-import { createFoodRecord, createServing, readName } from './foodEntries';
+import { createEntryReader, createServing, readName, type EatenFood } from './foodEntries';
 import { createPanel, createWeightRecord, LIPID_NAMES } from './measurements';
 import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrients } from './nutrients';
 
@@ -15,12 +15,11 @@ const AMOUNT = /^([\d.,]+)\s+(?:x\s+)?(.+)$/i;
 /** The device in `Weight (Apple Health)`, but not the fraction in `Cholesterol (VLDL)`. */
 const DEVICE_SUFFIX = /\((?![^()]*(dl|remnant))[^()]*\)$/i;
 
-function readServingRow(row: Row): RowRecord[] {
+function readFood(row: Row): EatenFood {
   const amountText = readName(row, 'amount');
   const [, quantityText = '', unitName = amountText] = AMOUNT.exec(amountText) ?? [];
   const serving = createServing(parseNumber(quantityText), unitName);
-  const name = readName(row, 'name');
-  return [createFoodRecord(row, { name, ...serving, totals: readNutrients(row) })];
+  return { name: readName(row, 'name'), ...serving, totals: readNutrients(row) };
 }
 
 export const CRONOMETER_SERVINGS: TableFormat = {
@@ -28,7 +27,10 @@ export const CRONOMETER_SERVINGS: TableFormat = {
   columns: { meal: ['Group'], name: ['Food Name'], amount: ['Amount'], ...NUTRIENT_COLUMNS },
   requiredFields: [['name'], ['amount']],
   acceptsUnit: acceptsNutrientUnit,
-  createRowReader: () => readServingRow,
+  createRowReader() {
+    const readEntry = createEntryReader(readFood);
+    return (row) => [readEntry(row)];
+  },
 };
 
 function indexMetricsByName(): Map<string, LipidKey | 'weight'> {

@@ -5,6 +5,7 @@ import {
   isMeasureUnit,
   SINGLE_SERVING,
   type Amount,
+  type FoodAmount,
   type MeasureUnit,
 } from '@/domain/food/amounts';
 import { MAX_FOOD_NAME_LENGTH, type Food, type FoodBasis } from '@/domain/food/food';
@@ -18,7 +19,7 @@ export interface Serving {
   amount: Amount;
 }
 
-interface EatenFood extends Serving {
+export interface EatenFood extends Serving {
   name: string;
   brand?: string;
   /** The nutrients in `amount`, not in the basis. */
@@ -64,7 +65,7 @@ export function createServing(quantity: number | null, unitName: string): Servin
   return { basis: 'serving', amount: { quantity: 1, unit: { name, size: 1 } } };
 }
 
-export function createFoodRecord(row: Row, eaten: EatenFood): RowRecord {
+function createFoodAmount(row: Row, eaten: EatenFood): FoodAmount {
   const { name, brand, basis, amount, totals, lowerBounds } = eaten;
   const factor = 1 / getNutrientFactor(basis, amount);
   const food: Food = {
@@ -80,8 +81,20 @@ export function createFoodRecord(row: Row, eaten: EatenFood): RowRecord {
     portions: isMeasureUnit(amount.unit) ? [] : [amount.unit],
   };
   if (lowerBounds) food.nutrientLowerBounds = scaleNutrients(lowerBounds, factor);
-  return {
-    table: 'logEntries',
-    data: { ...row.readDateFields(), meal: readMeal(row), kind: 'food', food, amount },
+  return { food, amount };
+}
+
+/** Diaries repeat their foods, so equal rows are converted once and share the resulting food. */
+export function createEntryReader(readFood: (row: Row) => EatenFood): (row: Row) => RowRecord {
+  const foodsByContent = new Map<string, FoodAmount>();
+  return (row) => {
+    const { date, createdAt } = row.readDateFields();
+    const contentKey = row.getContentKey();
+    const foodAmount = foodsByContent.get(contentKey) ?? createFoodAmount(row, readFood(row));
+    foodsByContent.set(contentKey, foodAmount);
+
+    const { food, amount } = foodAmount;
+    const meal = readMeal(row);
+    return { table: 'logEntries', data: { date, createdAt, meal, kind: 'food', food, amount } };
   };
 }

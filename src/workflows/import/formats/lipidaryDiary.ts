@@ -6,7 +6,14 @@ import { csv } from '@/locales/en/csv';
 
 import type { Row } from '../row';
 import type { RowRecord, TableFormat } from '../tableFormat';
-import { createFoodRecord, createServing, readMeal, readName, type Serving } from './foodEntries';
+import {
+  createEntryReader,
+  createServing,
+  readMeal,
+  readName,
+  type EatenFood,
+  type Serving,
+} from './foodEntries';
 import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrient } from './nutrients';
 
 const LOWER_BOUND_PREFIX = /^at least\s*/i;
@@ -31,7 +38,7 @@ function readServing(row: Row): Serving {
   return { basis, amount: { quantity, unit: { name, size: baseQuantity / quantity } } };
 }
 
-function readFoodEntry(row: Row): RowRecord {
+function readFood(row: Row): EatenFood {
   const totals: NutrientSet = {};
   let lowerBounds: NutrientSet | undefined;
   for (const key of NUTRIENT_KEYS) {
@@ -41,8 +48,15 @@ function readFoodEntry(row: Row): RowRecord {
     if (prefix) lowerBounds = { ...lowerBounds, [key]: amount };
     else totals[key] = amount;
   }
-  const names = { name: readName(row, 'name'), brand: readName(row, 'brand') };
-  return createFoodRecord(row, { ...names, ...readServing(row), totals, lowerBounds });
+  const { basis, amount } = readServing(row);
+  return {
+    name: readName(row, 'name'),
+    brand: readName(row, 'brand'),
+    basis,
+    amount,
+    totals,
+    lowerBounds,
+  };
 }
 
 function readQuickEntry(row: Row): RowRecord {
@@ -62,9 +76,11 @@ function readQuickEntry(row: Row): RowRecord {
   };
 }
 
-function readEntryRow(row: Row): RowRecord[] {
-  const isQuickEntry = row.hasText('type', csv.entryKinds.quick);
-  return [isQuickEntry ? readQuickEntry(row) : readFoodEntry(row)];
+function createRowReader(): (row: Row) => RowRecord[] {
+  const readFoodEntry = createEntryReader(readFood);
+  return (row) => [
+    row.hasText('type', csv.entryKinds.quick) ? readQuickEntry(row) : readFoodEntry(row),
+  ];
 }
 
 export const LIPIDARY_ENTRIES: TableFormat = {
@@ -81,7 +97,7 @@ export const LIPIDARY_ENTRIES: TableFormat = {
   },
   requiredFields: [['name'], ['meal'], ['type']],
   acceptsUnit: acceptsNutrientUnit,
-  createRowReader: () => readEntryRow,
+  createRowReader,
 };
 
 /** Daily totals are derived from the entries, so their rows are neither imported nor skipped. */

@@ -1,6 +1,6 @@
 import type { Row } from '../row';
 import type { RowRecord, TableFormat } from '../tableFormat';
-import { createFoodRecord, createServing, readName } from './foodEntries';
+import { createEntryReader, createServing, readName, type EatenFood } from './foodEntries';
 import { createWeightRecord } from './measurements';
 import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrients } from './nutrients';
 
@@ -8,13 +8,19 @@ function skipIfDeleted(row: Row): void {
   if (row.readBoolean('deleted')) row.skip('deleted');
 }
 
-function readFoodRow(row: Row): RowRecord[] {
-  skipIfDeleted(row);
-  if (/^exercises?$/i.test(row.readText('meal'))) row.skip('exercise', 'name');
+function readFood(row: Row): EatenFood {
   const quantity = row.readMeasurement('quantity')?.value ?? null;
   const serving = createServing(quantity, readName(row, 'unit'));
-  const name = readName(row, 'name');
-  return [createFoodRecord(row, { name, ...serving, totals: readNutrients(row) })];
+  return { name: readName(row, 'name'), ...serving, totals: readNutrients(row) };
+}
+
+function createFoodLogReader(): (row: Row) => RowRecord[] {
+  const readEntry = createEntryReader(readFood);
+  return (row) => {
+    skipIfDeleted(row);
+    if (/^exercises?$/i.test(row.readText('meal'))) row.skip('exercise', 'name');
+    return [readEntry(row)];
+  };
 }
 
 /** `food-logs.csv`, and the weekly summary, whose `Type` is a meal or Exercise. */
@@ -32,7 +38,7 @@ export const LOSE_IT_FOODS: TableFormat = {
   acceptsUnit: acceptsNutrientUnit,
   hasUsDates: true,
   integerFields: ['kcal'],
-  createRowReader: () => readFoodRow,
+  createRowReader: createFoodLogReader,
 };
 
 export const LOSE_IT_WEIGHTS: TableFormat = {

@@ -4,7 +4,7 @@ import type { NutrientSet } from '@/domain/nutrients';
 
 import type { Row } from '../row';
 import type { RowRecord, TableFormat } from '../tableFormat';
-import { createFoodRecord, createServing, readName } from './foodEntries';
+import { createEntryReader, createServing, readName, type EatenFood } from './foodEntries';
 import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrients } from './nutrients';
 
 /** MyFitnessPal writes 0 for a missing figure. Only these are on nearly all of its foods. */
@@ -18,8 +18,15 @@ function readKnownNutrients(row: Row): NutrientSet {
   );
 }
 
-/** A row is a meal's total. The notes on a day's meals are joined into the day's note. */
+/** A row is a meal's total, with no food names. */
+function readMealTotal(row: Row): EatenFood {
+  const name = `${readName(row, 'meal')} (MyFitnessPal)`.trim();
+  return { name, ...createServing(1, ''), totals: readKnownNutrients(row) };
+}
+
+/** The notes on a day's meals are joined into the day's note. */
 function createRowReader(): (row: Row) => RowRecord[] {
+  const readEntry = createEntryReader(readMealTotal);
   const notesByDay = new Map<Day, DayNote>();
 
   function addNote(date: Day, text: string): RowRecord[] {
@@ -34,11 +41,7 @@ function createRowReader(): (row: Row) => RowRecord[] {
   }
 
   return (row) => {
-    const entry = createFoodRecord(row, {
-      name: `${readName(row, 'meal')} (MyFitnessPal)`.trim(),
-      ...createServing(1, ''),
-      totals: readKnownNutrients(row),
-    });
+    const entry = readEntry(row);
     const noteText = row.readText('note');
     return noteText ? [entry, ...addNote(entry.data.date, noteText)] : [entry];
   };
@@ -49,7 +52,7 @@ export const MY_FITNESS_PAL_MEALS: TableFormat = {
   kind: 'myFitnessPal',
   columns: { meal: ['Meal'], note: ['Note'], ...NUTRIENT_COLUMNS },
   requiredFields: [['meal'], ['kcal']],
-  excludedNames: ['Name', 'Food', 'Food Name'],
+  excludedNames: ['Name', 'Food', 'Food Name', 'Quantity', 'Deleted'],
   acceptsUnit: acceptsNutrientUnit,
   createRowReader,
 };

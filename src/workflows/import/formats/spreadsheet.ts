@@ -56,6 +56,8 @@ function createRowReader({ rows, askQuestion }: TableContext): (row: Row) => Row
     // First, so that a row without a date, such as a sheet's averages, is skipped for that reason.
     row.readDay();
     const records: RowRecord[] = [];
+    const weight = row.readMeasurement('weight');
+    if (weight) records.push(createWeightRecord(row, 'weight', weight, askQuestion));
     const lipids = readLipids(row);
     if (lipids.length > 0) {
       const note = row.readText('note') || null;
@@ -64,8 +66,6 @@ function createRowReader({ rows, askQuestion }: TableContext): (row: Row) => Row
       const data = { ...panel, isFasting: row.readBoolean('fasting'), note };
       records.push({ table: 'lipidResults', data });
     }
-    const weight = row.readMeasurement('weight');
-    if (weight) records.push(createWeightRecord(row, 'weight', weight, askQuestion));
     return records.length > 0 ? records : row.skip('noFigures');
   };
 }
