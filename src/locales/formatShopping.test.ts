@@ -43,6 +43,13 @@ for (const [unitSystem, basis, amounts, expected] of QUANTITY_CASES) {
   });
 }
 
+test('a drink planned in portions has no weight', () => {
+  const food = createFood({ category: 'drinks' });
+  const amount = { quantity: 4, unit: { name: 'cup', size: 248 } };
+  const [row] = buildRows({ plannedFoods: [{ food, amount }] });
+  assert.equal(formatShoppingQuantity(row, 'us'), '4 cups');
+});
+
 test('the shared text lists unchecked items by section and counts the others', () => {
   const rows = buildRows({
     plannedFoods: [createEggItem(2)],

@@ -1,5 +1,5 @@
 import type { DayRange } from '@/domain/days';
-import type { Amount } from '@/domain/food/amounts';
+import { isMeasureUnit, type Amount } from '@/domain/food/amounts';
 import { convertToShoppingMeasure, type ShoppingMeasure } from '@/domain/planning/shoppingAmounts';
 import type { FoodShoppingItem, ShoppingItem } from '@/domain/planning/shoppingItem';
 import { groupBySection, type ShoppingRow } from '@/domain/planning/shoppingList';
@@ -29,7 +29,10 @@ function formatFoodQuantity(
 ): string {
   const plannedText = amounts.map(formatScaledAmount).join(' + ');
   const total = convertToShoppingMeasure(quantity, food.basis, unitSystem);
-  if (total === null) return plannedText;
+  // Drinks are sold by volume, so a weight in ounces would be misread as fluid ounces.
+  const isDrinkInPortions =
+    food.category === 'drinks' && amounts.every(({ unit }) => !isMeasureUnit(unit));
+  if (total === null || (isDrinkInPortions && food.basis === '100g')) return plannedText;
 
   const measure = formatShoppingMeasure(total);
   if (amounts.every(({ unit }) => unit === total.unit)) return measure;
