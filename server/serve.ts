@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { createApp } from './app';
 import type { Config } from './config';
 import { MINUTE_MS, SECOND_MS } from './durations';
+import { createBufferedLogStream } from './http/logging';
 import { DEFAULT_RATE_LIMITS } from './http/rateLimits';
 import { loadProviders } from './providers';
 import { openPostgresStore } from './store/postgres/postgresStore';
@@ -53,7 +54,11 @@ export async function startServer(config: Config, webDirectory: string): Promise
       requiresPremiumForWeb: true,
       getCurrentTime: () => new Date(),
     },
-    { log: { level: config.LOG_LEVEL }, trustedProxies: config.TRUSTED_PROXIES, webDirectory },
+    {
+      log: { level: config.LOG_LEVEL, stream: createBufferedLogStream() },
+      trustedProxies: config.TRUSTED_PROXIES,
+      webDirectory,
+    },
   );
   scheduleCleanup(app, store);
   handleShutdownSignals(app);

@@ -17,7 +17,7 @@ import { hashText } from './hashing';
 export const SESSION_COOKIE = '__Host-lipidary-session';
 
 const TOKEN_BYTES = 32;
-const IDLE_LIFETIME_MS = 90 * DAY_MS;
+export const IDLE_LIFETIME_MS = 90 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
 const COOKIE_OPTIONS: CookieSerializeOptions = {

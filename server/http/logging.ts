@@ -5,11 +5,24 @@ import {
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify';
+import pino, { type DestinationStream } from 'pino';
+
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 200;
 
 export interface LogOptions {
   level: string;
   /** Defaults to stdout. */
-  stream?: { write(line: string): void };
+  stream?: DestinationStream;
+}
+
+/** Writes to stdout in batches, saving a system call per request. pino also flushes it on exit. */
+export function createBufferedLogStream(): DestinationStream {
+  return pino.destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
 }
 
 /**

@@ -1,7 +1,14 @@
 import type { CodeChannel } from '@/domain/api/credentials';
 import type { Day, DayRange } from '@/domain/days';
 
-export interface UserRow {
+export interface RecordTotals {
+  /** The greatest `stamp` of the user's records, or 0. */
+  lastStamp: number;
+  recordCount: number;
+  recordBytes: number;
+}
+
+export interface UserRow extends RecordTotals {
   id: string;
   username: string;
   passwordHash: string;
@@ -13,10 +20,6 @@ export interface UserRow {
   shareWithFriends: boolean;
   timeZone: string;
   epoch: string;
-  /** The greatest `stamp` of the user's records, or 0. */
-  lastStamp: number;
-  recordCount: number;
-  recordBytes: number;
 }
 
 export type UserChanges = Partial<Omit<UserRow, 'id' | 'username' | CodeChannel>>;
@@ -88,8 +91,8 @@ export interface RecordRow extends RecordHeader {
 }
 
 export interface RecordTable {
-  /** `records` must be non-empty and have distinct keys. */
-  upsert(userId: string, records: readonly RecordRow[]): Promise<void>;
+  /** Also sets the user's `totals`. `records` must be non-empty and have distinct keys. */
+  upsert(userId: string, records: readonly RecordRow[], totals: RecordTotals): Promise<void>;
   findHeaders(userId: string, keys: readonly string[]): Promise<RecordHeader[]>;
   /** Returns as many rows after `afterStamp` as fit both limits, ordered by stamp. */
   readPage(

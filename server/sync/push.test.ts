@@ -91,6 +91,11 @@ for (const usage of [
     assert.deepEqual(refusals, [{ table: 'dayNotes', id: 'b', reason: 'accountFull' }]);
     await assertStored([tombstone]);
   });
+
+  test(`an account at its ${Object.keys(usage)} limit answers a push of new records with a 413`, async () => {
+    await store.users.update(ann.userId, usage);
+    await assert.rejects(ann.pushRecords([createVersion('a')]), /413.*accountFull/);
+  });
 }
 
 test('the account totals count only the current version of each record', async () => {

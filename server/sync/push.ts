@@ -9,14 +9,14 @@ import { withLockedUser } from '../account/users';
 import { isTimeZone } from '../friends/timeZones';
 import { ApiError } from '../http/errors';
 import type { RouteCall, RouteResult } from '../http/route';
-import type { RecordRow, UserRow } from '../store/store';
+import type { RecordRow, RecordTotals, UserRow } from '../store/store';
 import { resolveConflicts, type Write } from './conflicts';
 import { createRefusal, validateVersion } from './recordRows';
 
 interface WritePlan {
   rows: RecordRow[];
   refusals: Refusal[];
-  totals: Pick<UserRow, 'lastStamp' | 'recordCount' | 'recordBytes'>;
+  totals: RecordTotals;
 }
 
 /** Stamps the `writes` that fit in the account. One that frees space, such as a delete, always fits. */
@@ -42,11 +42,6 @@ function planWrites(user: UserRow, writes: readonly Write[], now: Date): WritePl
   return { rows, refusals, totals: { lastStamp, recordCount, recordBytes } };
 }
 
-/** A device may know a zone that this Node release does not, which must not block its sync. */
-function selectTimeZone(storedZone: string, reportedZone: string): string {
-  return reportedZone !== storedZone && isTimeZone(reportedZone) ? reportedZone : storedZone;
-}
-
 export async function pushRecords(call: RouteCall<'pushRecords'>): RouteResult<'pushRecords'> {
   const { context, session, input } = call;
   if (input.userId !== session.user.id) {
@@ -64,10 +59,17 @@ export async function pushRecords(call: RouteCall<'pushRecords'>): RouteResult<'
     const now = context.getCurrentTime();
     const { writes, winners } = await resolveConflicts(tables, user.id, candidates);
     const { rows, refusals, totals } = planWrites(user, writes, now);
-    const timeZone = selectTimeZone(user.timeZone, input.timeZone);
+    // If any record has another outcome, such as a stored delete, the reply must list each refusal.
+    if (refusals.length > 0 && refusals.length === input.records.length) {
+      const limits = `${MAX_ACCOUNT_BYTES} bytes or ${MAX_ACCOUNT_RECORD_COUNT} records`;
+      throw new ApiError('accountFull', `The account would exceed ${limits}`);
+    }
 
-    if (rows.length > 0) await tables.records.upsert(user.id, rows);
-    await tables.users.update(user.id, { ...totals, timeZone });
+    if (rows.length > 0) await tables.records.upsert(user.id, rows, totals);
+    // A device may know a zone that this Node release does not, which must not block its sync.
+    if (input.timeZone !== user.timeZone && isTimeZone(input.timeZone)) {
+      await tables.users.update(user.id, { timeZone: input.timeZone });
+    }
     return {
       userId: user.id,
       epoch: user.epoch,

@@ -4,6 +4,7 @@ import { beforeEach, test } from 'node:test';
 import { describeEachStore, insertUsers } from '../support/serverStores';
 
 const updatedAt = '2027-01-10T12:00:00.000Z';
+const TOTALS = { lastStamp: 3, recordCount: 4, recordBytes: 30 };
 
 function createRow(key, stamp, overrides = {}) {
   return {
@@ -30,8 +31,8 @@ describeEachStore((getStore) => {
     records = store.records;
     [userId, otherUserId] = (await insertUsers(store, 2)).map(({ id }) => id);
     // Has the key, stamp and date of rows in the tests, so it shows in any query that ignores the user.
-    await records.upsert(otherUserId, [createRow('a', 2, { date: '2027-01-05' })]);
-    await records.upsert(userId, [createRow('a', 3), createRow('b', 1), createRow('c', 2)]);
+    await records.upsert(otherUserId, [createRow('a', 2, { date: '2027-01-05' })], TOTALS);
+    await records.upsert(userId, [createRow('a', 3), createRow('b', 1), createRow('c', 2)], TOTALS);
   });
 
   test('findHeaders returns the headers of the keys that exist', async () => {
@@ -46,9 +47,25 @@ describeEachStore((getStore) => {
 
   test('upsert replaces the row that has the same key', async () => {
     const header = { key: 'a', stamp: 2 ** 45, updatedAt: 'later', byteCount: 20 };
-    await records.upsert(userId, [createRow('a', header.stamp, { ...header, json: 'new' })]);
+    await records.upsert(
+      userId,
+      [createRow('a', header.stamp, { ...header, json: 'new' })],
+      TOTALS,
+    );
     assert.deepEqual(await records.findHeaders(userId, ['a']), [header]);
     assert.deepEqual(await records.readJson(userId, [3, header.stamp]), ['new']);
+  });
+
+  test("upsert sets the totals of the records' user only", async () => {
+    await records.upsert(userId, [createRow('d', 5)], {
+      lastStamp: 5,
+      recordCount: 6,
+      recordBytes: 7,
+    });
+    const [user] = await store.users.findByIds([userId]);
+    const [otherUser] = await store.users.findByIds([otherUserId]);
+    assert.deepEqual([user.lastStamp, user.recordCount, user.recordBytes], [5, 6, 7]);
+    assert.equal(otherUser.lastStamp, TOTALS.lastStamp);
   });
 
   function readPage(bounds) {
@@ -80,12 +97,16 @@ describeEachStore((getStore) => {
   });
 
   test('listSizesByDate selects one table and includes both ends of the range', async () => {
-    await records.upsert(userId, [
-      createRow('a', 4, { date: '2027-01-04' }),
-      createRow('b', 5, { date: '2027-01-10' }),
-      createRow('d', 6, { date: '2027-01-11' }),
-      createRow('e', 7, { date: '2027-01-05', tableName: 'weightEntries' }),
-    ]);
+    await records.upsert(
+      userId,
+      [
+        createRow('a', 4, { date: '2027-01-04' }),
+        createRow('b', 5, { date: '2027-01-10' }),
+        createRow('d', 6, { date: '2027-01-11' }),
+        createRow('e', 7, { date: '2027-01-05', tableName: 'weightEntries' }),
+      ],
+      TOTALS,
+    );
     const range = { start: '2027-01-04', end: '2027-01-10' };
     const sizes = await records.listSizesByDate(userId, {
       tableName: 'logEntries',

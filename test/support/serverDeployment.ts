@@ -44,7 +44,7 @@ export async function createDeployment(t) {
       return { ...instance, guest: createHttpCaller(instance.url) };
     },
 
-    /** Suspends each push after it writes its records and before it commits, until resumed. */
+    /** Suspends each push in its write statement, holding the user's lock, until resumed. */
     async suspendPushes() {
       const client = new Client({ connectionString: database.url });
       await client.connect();

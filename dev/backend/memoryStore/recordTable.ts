@@ -2,7 +2,7 @@ import { isInRange } from '@/domain/days';
 
 import type { RecordRow, RecordTable } from '../../../server/store/store';
 import { takeWithinBytes } from '../../../server/sync/recordRows';
-import type { MemoryRows } from './rows';
+import { updateRow, type MemoryRows } from './rows';
 
 export function createRecordTable(rows: MemoryRows): RecordTable {
   function selectRecords(userId: string, isMatch: (record: RecordRow) => boolean): RecordRow[] {
@@ -12,10 +12,11 @@ export function createRecordTable(rows: MemoryRows): RecordTable {
   }
 
   return {
-    async upsert(userId, records) {
+    async upsert(userId, records, totals) {
       const recordsByKey = rows.records.get(userId) ?? new Map<string, RecordRow>();
       for (const record of records) recordsByKey.set(record.key, record);
       rows.records.set(userId, recordsByKey);
+      updateRow(rows.users, userId, totals);
     },
     findHeaders: async (userId, keys) =>
       keys

@@ -1,17 +1,21 @@
-import { sql, type RawBuilder } from 'kysely';
 import { DatabaseError } from 'pg';
 
 import type { FriendshipTable, PurchaseTable, UserRow, UserTable } from '../store';
-import { selectRows, type Database } from './database';
+import { runStatement, type Database } from './database';
 
 const UNIQUE_VIOLATION = '23505';
 
-export const USER_COLUMNS = sql`id, username, password_hash, email, sms, premium_until,
+export const USER_COLUMNS = `id, username, password_hash, email, sms, premium_until,
   share_with_friends, time_zone, epoch, last_stamp, record_count, record_bytes`;
 
-/** `clauses` follows `WHERE`. */
-export function selectUsers(database: Database, clauses: RawBuilder<unknown>): Promise<UserRow[]> {
-  return selectRows(database, sql`SELECT ${USER_COLUMNS} FROM users WHERE ${clauses}`);
+const SELECT_USERS = `SELECT ${USER_COLUMNS} FROM users`;
+
+/** Locks the user's row until `transaction` ends, and returns it. */
+export async function lockUser(transaction: Database, id: string): Promise<UserRow | undefined> {
+  // FOR UPDATE would block foreign key checks, so two users inviting each other would deadlock.
+  const text = `${SELECT_USERS} WHERE id = $1 FOR NO KEY UPDATE`;
+  const [user] = await runStatement<UserRow>(transaction, text, [id]);
+  return user;
 }
 
 export function createUserTable(database: Database): UserTable {
@@ -24,9 +28,10 @@ export function createUserTable(database: Database): UserTable {
         .executeTakeFirst();
       return result.numInsertedOrUpdatedRows === 1n;
     },
-    findByIds: (ids) => selectUsers(database, sql`id = any(${ids})`),
+    findByIds: (ids) => runStatement(database, `${SELECT_USERS} WHERE id = any($1)`, [ids]),
     async findBy(column, value) {
-      const [user] = await selectUsers(database, sql`${sql.ref(column)} = ${value}`);
+      const text = `${SELECT_USERS} WHERE ${column} = $1`;
+      const [user] = await runStatement<UserRow>(database, text, [value]);
       return user;
     },
     async update(id, changes) {

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 
 import type {
   CodeRow,
@@ -28,7 +28,11 @@ export function connectDatabase(databaseUrl: string): Database {
   return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
 }
 
-/** For the queries that sync runs on every request, where the query builder's CPU cost matters. */
-export async function selectRows<Row>(database: Database, query: RawBuilder<Row>): Promise<Row[]> {
-  return (await query.execute(database)).rows;
+/** Runs `text` as is. Sync uses it because building and compiling a query per request costs CPU. */
+export async function runStatement<Row>(
+  database: Database,
+  text: string,
+  parameters: unknown[],
+): Promise<Row[]> {
+  return (await database.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
 }

@@ -1,9 +1,8 @@
 import DataLoader from 'dataloader';
-import { sql } from 'kysely';
 
 import type { CodeTable, CounterRow, CounterTable, Session, SessionTable, UserRow } from '../store';
 import { USER_COLUMNS } from './accountTables';
-import { selectRows, type Database } from './database';
+import { runStatement, type Database } from './database';
 
 export const EXPIRING_TABLES = ['sessions', 'codes', 'counters'] as const;
 
@@ -11,11 +10,12 @@ async function findSessions(
   database: Database,
   tokenHashes: readonly string[],
 ): Promise<(Session | undefined)[]> {
-  const rows = await selectRows<UserRow & Omit<Session, 'user'>>(
+  const rows = await runStatement<UserRow & Omit<Session, 'user'>>(
     database,
-    sql`SELECT token_hash, is_browser, expires_at, ${USER_COLUMNS}
+    `SELECT token_hash, is_browser, expires_at, ${USER_COLUMNS}
       FROM sessions JOIN users ON users.id = sessions.user_id
-      WHERE token_hash = any(${tokenHashes})`,
+      WHERE token_hash = any($1)`,
+    [tokenHashes],
   );
   const sessions = new Map<string, Session>();
   for (const { tokenHash, isBrowser, expiresAt, ...user } of rows) {
@@ -84,14 +84,15 @@ export function createCodeTable(database: Database): CodeTable {
 export function createCounterTable(database: Database): CounterTable {
   return {
     async increment(key, now, expiresAt) {
-      const [counter] = await selectRows<CounterRow>(
+      const [counter] = await runStatement<CounterRow>(
         database,
-        sql`INSERT INTO counters AS stored (key, count, expires_at) VALUES (${key}, 1, ${expiresAt})
+        `INSERT INTO counters AS stored (key, count, expires_at) VALUES ($1, 1, $2)
           ON CONFLICT (key) DO UPDATE SET
-            count = CASE WHEN stored.expires_at > ${now} THEN stored.count + 1 ELSE 1 END,
-            expires_at = CASE WHEN stored.expires_at > ${now}
+            count = CASE WHEN stored.expires_at > $3 THEN stored.count + 1 ELSE 1 END,
+            expires_at = CASE WHEN stored.expires_at > $3
               THEN stored.expires_at ELSE excluded.expires_at END
           RETURNING key, count, expires_at`,
+        [key, expiresAt, now],
       );
       if (!counter) throw new Error('The upsert into counters returned no row');
       return counter;

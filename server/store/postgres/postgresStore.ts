@@ -5,7 +5,7 @@ import {
   createFriendshipTable,
   createPurchaseTable,
   createUserTable,
-  selectUsers,
+  lockUser,
 } from './accountTables';
 import { connectDatabase, type Database } from './database';
 import {
@@ -45,8 +45,7 @@ export async function openPostgresStore(databaseUrl: string): Promise<Store> {
     ...createTables(database),
     withUserLock: (userId, action) =>
       database.transaction().execute(async (transaction) => {
-        // FOR UPDATE would block foreign key checks, so two users inviting each other would deadlock.
-        const [user] = await selectUsers(transaction, sql`id = ${userId} FOR NO KEY UPDATE`);
+        const user = await lockUser(transaction, userId);
         return action(createTables(transaction), user);
       }),
     async deleteUser(userId) {

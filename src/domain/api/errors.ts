@@ -20,6 +20,8 @@ export const ERROR_STATUSES = {
   /** The `userId` of a push is not the session's user. */
   wrongAccount: 409,
   tooLarge: 413,
+  /** No record of a push fits in the account. */
+  accountFull: 413,
   tooManyFriends: 413,
   /** The `Retry-After` header gives the delay in seconds. */
   rateLimited: 429,
