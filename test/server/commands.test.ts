@@ -7,6 +7,7 @@ import { promisify } from 'node:util';
 
 import { signInBrowser } from '../support/backend';
 import { createDeployment } from '../support/serverDeployment';
+import { writeBrandedArchive } from '../support/sourceFiles';
 
 function runBundle({ bundlePath, databaseUrl }, commandArguments, environment = {}) {
   return promisify(execFile)(process.execPath, [bundlePath, ...commandArguments], {
@@ -78,6 +79,19 @@ test('rotate-epoch changes the epoch that a running server reports', async (t) =
   const { epoch } = await ann.pullRecords();
   await runBundle(deployment, ['rotate-epoch']);
   assert.notEqual((await ann.pullRecords()).epoch, epoch);
+});
+
+test('npm run barcodes makes a USDA Branded product available to guests', async (t) => {
+  const deployment = await createDeployment(t);
+  const { guest } = await deployment.startInstance();
+  const archivePath = await writeBrandedArchive([{ gtin_upc: '036000291452' }]);
+
+  await promisify(execFile)('npm', ['run', 'barcodes', '--', '--from', path.dirname(archivePath)], {
+    env: { ...process.env, DATABASE_URL: deployment.databaseUrl },
+  });
+
+  const { name, nutrients } = await guest.call('findProduct', { code: '036000291452' });
+  assert.deepEqual([name, nutrients.cholesterolMg], ['Sharp Cheddar Cheese', 100]);
 });
 
 const INVALID_COMMANDS = [
