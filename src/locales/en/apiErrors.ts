@@ -1,4 +1,5 @@
 export const apiErrors = {
+  accountFull: 'Your account is full. New records stay on this device.',
   addressTaken: 'Another account already uses this address.',
   cannotInviteSelf: 'That is your own username.',
   invalidCode: 'That code is wrong or has expired. Check it, or send a new one.',

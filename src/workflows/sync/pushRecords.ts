@@ -63,6 +63,11 @@ async function storeReply(
   transaction.markChanged('deviceState');
 }
 
+async function refuseBatch(transaction: Transaction, rows: readonly QueueRow[]): Promise<void> {
+  for (const { queueId } of rows) await markRefused(transaction, queueId, 'accountFull');
+  transaction.markChanged('deviceState');
+}
+
 /** Returns false, leaving the batch queued, if the reply has a new epoch. */
 async function pushBatch(context: SyncContext, { rows, records }: Batch): Promise<boolean> {
   const { userId } = context;
@@ -91,9 +96,15 @@ export async function pushRecords(context: SyncContext): Promise<boolean> {
       if (!(await pushBatch(context, batch))) return false;
       completedCount += rows.length;
     } catch (error) {
-      // The winners of this batch exceed the reply limit.
-      if (!hasErrorCode(error, 'tooLarge') || rows.length <= 1) throw error;
-      maxRecordCount = Math.floor(rows.length / 2);
+      if (hasErrorCode(error, 'accountFull')) {
+        // Later batches are still sent, because they may hold deletes that free space.
+        await context.runTransaction((transaction) => refuseBatch(transaction, rows));
+      } else if (hasErrorCode(error, 'tooLarge') && rows.length > 1) {
+        // The winners of this batch exceed the reply limit.
+        maxRecordCount = Math.floor(rows.length / 2);
+      } else {
+        throw error;
+      }
     }
     const totalCount = completedCount + remainingCount;
     if (remainingCount > 0)

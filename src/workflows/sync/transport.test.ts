@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { countQueueRows, listRefusedRecords } from '@/db/syncQueue';
-import { MAX_PUSH_BODY_BYTES, MAX_RECORD_ID_LENGTH } from '@/domain/api/limits';
+import { MAX_ACCOUNT_BYTES, MAX_PUSH_BODY_BYTES, MAX_RECORD_ID_LENGTH } from '@/domain/api/limits';
 
 import {
   createNote,
@@ -133,6 +133,38 @@ for (const [reason, change] of [
     assert.deepEqual(await listServerNoteTexts(), ['accepted']);
   });
 }
+
+/** Returns a device with one synced note, whose account then refused a second note as full. */
+async function openDeviceWithFullAccount() {
+  const device = await openSyncedDevice();
+  await editRecords(device, createNote('synced'));
+  await syncInOrder(device);
+  const { userId } = device.session.account.getValue();
+  await server.store.users.update(userId, { recordBytes: MAX_ACCOUNT_BYTES });
+  await editRecords(device, createNote('refused', '2026-03-03'));
+  await syncInOrder(device);
+  return device;
+}
+
+test('a record that does not fit in the account is reported as refused', async () => {
+  const device = await openDeviceWithFullAccount();
+
+  const refusedRecords = await listRefusedRecords(device.database, 10);
+
+  assert.deepEqual(
+    refusedRecords.map(({ id, reason }) => [id, reason]),
+    [['2026-03-03', 'accountFull']],
+  );
+});
+
+test('a full account still syncs a delete', async () => {
+  const device = await openDeviceWithFullAccount();
+  await editRecords(device, createNote(null));
+
+  await syncInOrder(device);
+
+  assert.deepEqual(await listServerNoteTexts(), []);
+});
 
 test('a wiped device deletes nothing on the server and pulls everything again', async () => {
   const device = await openSyncedDevice();
