@@ -20,6 +20,8 @@ export function createQueryClient(database: UserDatabase): QueryClient {
       query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
     // Unobserved results are dropped, so a screen never opens on outdated figures.
     queryClient.removeQueries({ predicate, type: 'inactive' });
+    // Invalidation restarts a refetch but joins a first load, whose rows may predate the commit.
+    void queryClient.cancelQueries({ predicate });
     void queryClient.invalidateQueries({ predicate });
   });
   return queryClient;
