@@ -27,7 +27,10 @@ export async function runExpo(
   process.once('SIGTERM', stopChild);
   const [exitCode] = await once(child, 'exit');
   process.off('SIGTERM', stopChild);
-  if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
+  const command = `expo ${args.join(' ')}`;
+  // The Expo CLI exits with code 0 on SIGTERM, although its output is incomplete.
+  if (child.killed) throw new Error(`${command} was terminated by SIGTERM`);
+  if (exitCode !== 0) throw new Error(`${command} exited with code ${exitCode}`);
 }
 
 /** Exports the dev entry for the web in production mode, for browser tests and benchmarks. */
