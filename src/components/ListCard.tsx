@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { IconButton } from './IconButton';
 import { Heading, Text } from './Text';
 import type { PressHandler } from './Touchable';
 
-interface ListCardProps {
+export interface ListCardProps {
   title: string;
   subtitle?: string | null;
-  /** A control shown before the "+" button. */
+  /** Further lines beneath the title. */
+  details?: ReactNode;
+  /** A labelled control beside the title. It wraps beneath the title when the text is large. */
+  titleAction?: ReactNode;
+  /** An `IconButton` shown before the "+" button. */
   action?: ReactNode;
   /** Names the "+" button for screen readers. */
   addLabel: string;
@@ -21,21 +27,30 @@ interface ListCardProps {
 export function ListCard({
   title,
   subtitle,
+  details,
+  titleAction,
   action,
   addLabel,
   onAdd,
   children,
 }: ListCardProps): ReactNode {
+  const { isCompact } = useLayout();
   return (
     <View
       role="region"
       aria-label={title}
       className="overflow-hidden rounded-card border border-hairline bg-card"
     >
-      <View className="min-h-16 flex-row items-center py-2 pl-5 pr-2">
-        <View className="flex-1">
-          <Heading>{title}</Heading>
-          {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+      <View className={`min-h-16 flex-row items-center pl-5 pr-2 ${subtitle ? 'py-2' : 'py-1'}`}>
+        <View
+          className={`flex-1 flex-row items-center justify-between ${isCompact ? 'flex-wrap' : ''}`}
+        >
+          <View className={details ? 'shrink' : 'max-w-full'}>
+            <Heading>{title}</Heading>
+            {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+            {details}
+          </View>
+          {titleAction}
         </View>
         {action}
         <IconButton isFilled icon="plus" label={addLabel} onPress={onAdd} />

@@ -1,10 +1,10 @@
-import { EntryRow } from '@/components/diary/EntryRow';
-import { MealCard } from '@/components/diary/MealCard';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { EntryRow } from '@/components/diary/EntryRow';
+import { MealCard } from '@/components/diary/MealCard';
 import { IconButton } from '@/components/IconButton';
 import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
@@ -47,7 +47,7 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
     <MealCard
       meal={meal}
       entries={entries}
-      action={
+      titleAction={
         !hasEntries &&
         previousEntries.length > 0 && (
           <Button
@@ -58,7 +58,7 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
           />
         )
       }
-      trailing={
+      action={
         hasEntries && (
           <IconButton
             icon="content-copy"

@@ -21,7 +21,7 @@ function PlannedMeal({ mealPlan }: { mealPlan: MealPlan }): ReactNode {
     <MealCard
       meal={slot.meal}
       entries={items}
-      action={<LogMealButton mealPlan={mealPlan} />}
+      titleAction={<LogMealButton mealPlan={mealPlan} />}
       addLabel={t('planner.meal.add', { slot: formatMealSlot(slot) })}
       onAdd={() => navigation.navigate('AddToPlan', { day: slot.date, meal: slot.meal })}
     >
