@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { getLocalDay, type Day } from '@/domain/days';
 import { getMealAtTime, type Meal } from '@/domain/diary/meals';
-import { getLocaleFirstWeekday } from '@/services/deviceLocale';
+import { getLocaleFirstWeekday } from '@/services/firstWeekday';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
@@ -47,7 +47,11 @@ export function useFirstWeekday(): number {
 }
 
 function refreshToday(): void {
-  useDayStore.setState(readClock());
+  const clock = readClock();
+  useDayStore.setState(({ selectedDay }) => ({
+    ...clock,
+    selectedDay: selectedDay === clock.today ? null : selectedDay,
+  }));
 }
 
 /** Keeps `useToday` current across midnight, time zone changes and time in the background. */

@@ -13,6 +13,7 @@ import { createNavigationTheme } from '@/theme/libraryThemes';
 import { useColorScheme } from '@/theme/theme';
 
 import { createStageCondition } from './appStage';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { RouteBoundary } from './RouteBoundary';
 import { SCREENS, SHEETS, TABS } from './routes';
 import { TabBar } from './TabBar';
@@ -36,6 +37,12 @@ const Tabs = createBottomTabNavigator({
 // The "contained" presentations keep iOS modals beneath dialogs, which render at the app's root.
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ children, state }) => (
+    <>
+      {children}
+      <DoubleTapGuard routeKey={state.routes[state.index]?.key} />
+    </>
+  ),
   screenLayout: ({ children, route }) => (
     <RouteBoundary closesOnEscape={route.name !== 'Tabs'}>{children}</RouteBoundary>
   ),

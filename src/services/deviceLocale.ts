@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 import type { UnitSystem } from '@/domain/units';
 
@@ -7,10 +7,4 @@ export function getLocaleUnitSystem(): UnitSystem {
   // Browsers report a region but no measurement system.
   const isUs = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
   return isUs ? 'us' : 'metric';
-}
-
-/** Returns 0 if the locale's week starts on Sunday, 1 for Monday, and so on. */
-export function getLocaleFirstWeekday(): number {
-  const [{ firstWeekday }] = getCalendars();
-  return firstWeekday ? firstWeekday - 1 : 1;
 }

@@ -58,7 +58,7 @@ test('the last selectable day is one year ahead', async ({ openDevice }) => {
 });
 
 test("a day's figures never appear under another day's date", async ({ openDevice }) => {
-  // 4 January 2027 is a Monday, so stepping back reaches a week that has to be loaded.
+  // 2 January 2027 is a Saturday, so stepping back to it reaches a week that has to be loaded.
   const page = await openDayLogAt(openDevice, '2027-01-04T12:00:00Z');
   const entries = [2, 3, 4].map((dayOfMonth) =>
     createQuickEntry(dayOfMonth, { date: `2027-01-0${dayOfMonth}` }),

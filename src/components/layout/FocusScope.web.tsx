@@ -2,6 +2,8 @@ import { useEffect, useRef, type FocusEvent, type KeyboardEvent, type ReactNode 
 
 import type { FocusScopeProps } from './FocusScope';
 
+let lastFocusedScope: HTMLElement | null = null;
+
 export function FocusScope({ isActive, isModal, onEscape, children }: FocusScopeProps): ReactNode {
   const scopeRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement>(null);
@@ -17,6 +19,22 @@ export function FocusScope({ isActive, isModal, onEscape, children }: FocusScope
     };
   }, [isActive, isModal]);
 
+  // When the focused control unmounts, focus and key events move to the body, outside every scope.
+  useEffect(() => {
+    if (!isActive || !onEscape) return;
+    const handleBodyKeyDown = ({ key, target }: globalThis.KeyboardEvent): void => {
+      const hasLostFocus = target === document.body && lastFocusedScope === scopeRef.current;
+      if (key === 'Escape' && hasLostFocus) onEscape();
+    };
+    document.body.addEventListener('keydown', handleBodyKeyDown);
+    return () => document.body.removeEventListener('keydown', handleBodyKeyDown);
+  }, [isActive, onEscape]);
+
+  function handleFocus({ currentTarget, target }: FocusEvent<HTMLElement>): void {
+    lastFocusedScope = currentTarget;
+    lastFocusedRef.current = target;
+  }
+
   function handleBlur({ currentTarget, relatedTarget }: FocusEvent<HTMLElement>): void {
     if (isModal && relatedTarget && !currentTarget.contains(relatedTarget)) currentTarget.focus();
   }
@@ -31,7 +49,7 @@ export function FocusScope({ isActive, isModal, onEscape, children }: FocusScope
       inert={!isActive}
       tabIndex={-1}
       className="flex min-h-0 flex-auto flex-col outline-none"
-      onFocus={(event) => (lastFocusedRef.current = event.target)}
+      onFocus={handleFocus}
       onBlur={handleBlur}
       // The capture phase, because react-native-web's TextInput stops key events from bubbling.
       onKeyDownCapture={handleKeyDown}
