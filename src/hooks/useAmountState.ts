@@ -4,6 +4,7 @@ import { changeAmountUnit, stepQuantity, type StepDirection } from '@/domain/foo
 import { getQuantityRange, isSameUnit, type Amount, type AmountUnit } from '@/domain/food/amounts';
 import { createNumberField } from '@/domain/text/fieldSchemas';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
+import { parseNumber } from '@/domain/text/parseNumber';
 
 import { translateIssue } from './useSchemaForm';
 
@@ -13,7 +14,7 @@ export interface AmountState {
   /** The latest valid amount, which keeps previews steady while the user types. */
   lastValidAmount: Amount;
   quantityText: string;
-  /** Set once `validateAmount` has rejected the text. */
+  /** Set once the text exceeds the unit's maximum or `validateAmount` has rejected it. */
   error: string | undefined;
   setQuantityText(text: string): void;
   setUnit(unit: AmountUnit): void;
@@ -56,6 +57,8 @@ export function useAmountState(initialAmount: Amount): AmountState {
       setTypedText(text);
       const parsed = parseQuantity(text, unit);
       if (parsed.quantity !== undefined) setLastValidAmount({ quantity: parsed.quantity, unit });
+      // Other invalid text may be incomplete, such as "0." or "1/", so its error waits for submit.
+      if ((parseNumber(text) ?? 0) > getQuantityRange(unit).max) setIsErrorVisible(true);
     },
     setUnit(newUnit) {
       if (!isSameUnit(unit, newUnit)) replaceAmount(changeAmountUnit(lastValidAmount, newUnit));

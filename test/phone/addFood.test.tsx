@@ -63,6 +63,12 @@ test('Food Detail rejects more than 99 servings and keeps the typed text', async
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('100');
 });
 
+test('Food Detail reports more than 99 servings while they are typed', async () => {
+  await renderApp(EGG_PATH);
+  await typeText('Quantity', '150');
+  expect(screen.getByText('Enter a number from 0.01 to 99')).toBeOnTheScreen();
+});
+
 test('Food Detail accepts a weight above 99 g', async () => {
   const { database } = await renderApp(EGG_PATH);
   await pressControl('g', 'radio');
