@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { addDays, countDaysBetween, getLoggableRange, type Day } from '@/domain/days';
 import { formatNumber } from '@/domain/text/formatNumber';
 import { selectDay, useSelectedDay, useToday } from '@/hooks/useDays';
+import { useLayout } from '@/hooks/useLayout';
 import { formatDay, formatRelativeDay } from '@/locales/formatDay';
 import { i18n } from '@/locales/i18n';
 
@@ -23,21 +24,27 @@ function formatSubtitle(day: Day, today: Day): string {
 export function DateSwitcher({ day }: { day: Day }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const today = useToday();
   // The arrows step from the selection, which is ahead of `day` while another week loads.
   const selectedDay = useSelectedDay();
   const { start, end } = getLoggableRange(today);
 
   return (
-    <View className="-mx-3 min-h-16 flex-row flex-wrap items-center py-2">
-      <View className="max-w-full flex-row items-center">
+    <View className={`-mx-3 min-h-16 flex-row items-center py-2 ${isCompact ? 'flex-wrap' : ''}`}>
+      <View className="shrink flex-row items-center">
         <IconButton
           icon="chevron-left"
           label={t('diary.previousDay')}
           isDisabled={selectedDay <= start}
           onPress={() => selectDay(addDays(selectedDay, -1))}
         />
-        <View aria-live="polite" className="min-w-[100px] shrink">
+        {/* Overlaps the arrows' padding, so that the Today chip fits beside it at 320 wide. */}
+        <View
+          aria-live="polite"
+          pointerEvents="none"
+          className="-mx-3.5 min-w-[88px] shrink min-[360px]:min-w-[124px]"
+        >
           <Text role="heading" variant="title" className="text-center">
             {formatRelativeDay(day, today)}
           </Text>
