@@ -7,6 +7,7 @@ import { formatDay } from '@/locales/formatDay';
 import { createFood, createFoodEntry, createQuickEntry, EGG } from '../support/foods';
 import { createEntryRecords } from '../support/logEntries';
 import { renderApp, TODAY } from './support/renderApp';
+import { pressControl, typeText } from './support/userActions';
 
 const EGG_ENTRY = createFoodEntry({
   date: TODAY,
@@ -20,10 +21,6 @@ const UNKNOWN_ENTRY = createFoodEntry({
 
 function renderDiary(path, entries = [EGG_ENTRY], otherRecords = []) {
   return renderApp(path, { records: [...createEntryRecords(entries), ...otherRecords] });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Day Log', () => {
@@ -71,25 +68,25 @@ describe('Entry Edit', () => {
 
   test('an edit that passes the goal plays the warning haptic', async () => {
     const { services } = await renderDiary('entry/entry-0');
-    fireEvent.changeText(await screen.findByLabelText('Quantity'), '2');
-    await pressButton('Save');
+    await typeText('Quantity', '2');
+    await pressControl('Save');
     await screen.findByText('over by 72 mg');
     expect(services.haptics.playWarning).toHaveBeenCalledTimes(1);
   });
 
   test('undoing a deletion plays the confirmation haptic', async () => {
     const { services } = await renderDiary('entry/entry-0');
-    await pressButton('Delete');
+    await pressControl('Delete');
     await screen.findByText('0 / 300 mg');
-    await pressButton('Undo');
+    await pressControl('Undo');
     await screen.findByText('186 / 300 mg');
     expect(services.haptics.playConfirmation).toHaveBeenCalledTimes(1);
   });
 
   test("a quick entry's cholesterol can be changed", async () => {
     await renderDiary('entry/entry-0', [createQuickEntry(150, { date: TODAY })]);
-    fireEvent.changeText(await screen.findByLabelText('Cholesterol (mg)'), '75');
-    await pressButton('Save');
+    await typeText('Cholesterol (mg)', '75');
+    await pressControl('Save');
     expect(await screen.findByText('75 / 300 mg')).toBeOnTheScreen();
   });
 
@@ -101,8 +98,8 @@ describe('Entry Edit', () => {
 
 describe('the note', () => {
   async function submitNote(text) {
-    fireEvent.changeText(await screen.findByPlaceholderText(/How the day went/), text);
-    await pressButton('Save');
+    await typeText('Note', text);
+    await pressControl('Save');
   }
 
   test('2,000 characters are saved and shown', async () => {
@@ -136,8 +133,8 @@ test('copying a meal copies only its entries, to the chosen meal', async () => {
     EGG_ENTRY,
     createQuickEntry(5, { date: TODAY, meal: 'lunch' }),
   ]);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Dinner' }));
-  await pressButton('Copy 1 entry');
+  await pressControl('Dinner', 'radio');
+  await pressControl('Copy 1 entry');
   await screen.findByText('186 / 300 mg');
   const copies = (await listRecords(database, 'logEntries')).filter(
     (entry) => entry.date !== TODAY,

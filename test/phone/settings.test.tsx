@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from './support/renderApp';
+import { pressControl, typeText } from './support/userActions';
 
 test('More opens Settings, which shows the current goals', async () => {
   await renderApp('more');
-  fireEvent.press(await screen.findByText('Settings'));
+  await pressControl(/Settings/);
   expect(await screen.findByText('300 mg cholesterol · 2,000 kcal')).toBeOnTheScreen();
 });
 
@@ -15,10 +16,10 @@ test('the goals sheet mentions the TLC limit', async () => {
 
 test('Settings shows the saved sex and age', async () => {
   await renderApp('settings');
-  fireEvent.press(await screen.findByText('About you'));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Female' }));
-  fireEvent.changeText(screen.getByLabelText('Age (years)'), '58');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl(/About you/);
+  await pressControl('Female', 'radio');
+  await typeText('Age (years)', '58');
+  await pressControl('Save');
   expect(await screen.findByText('Female · 58 years')).toBeOnTheScreen();
 });
 

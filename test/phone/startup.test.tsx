@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { NewerDatabaseError } from '@/db/migrations';
 
 import { openTestDatabase } from '../support/database';
 import { renderApp } from './support/renderApp';
+import { pressControl } from './support/userActions';
 
 test('Skip on onboarding opens the log', async () => {
   await renderApp('', { settings: { isOnboarded: false } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+  await pressControl('Skip');
   expect(await screen.findByRole('button', { name: 'Add food' })).toBeOnTheScreen();
 });
 
@@ -16,7 +17,7 @@ test('Retry opens a database that failed to open', async () => {
     .fn(() => openTestDatabase())
     .mockRejectedValueOnce(new Error('disk I/O error'));
   await renderApp('', { services: { openDatabase } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressControl('Retry');
   expect(await screen.findByRole('button', { name: 'Add food' })).toBeOnTheScreen();
 });
 
