@@ -9,7 +9,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { formatFoodAmount, getEntryName } from '@/locales/formatAmount';
 import { formatNutrientTotal } from '@/locales/formatNutrient';
 
-import { CATEGORY_ICONS } from '../food/CategoryIcon';
+import { CATEGORY_ICONS } from '../food/categoryIcons';
 import { IconDisc } from '../Icon';
 import { SwipeToDelete } from '../SwipeToDelete';
 import { Text } from '../Text';

@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import type { Subcategory } from '@/catalog/catalog';
 import { CatalogStatus } from '@/components/food/CatalogStatus';
-import { CATEGORY_ICONS } from '@/components/food/CategoryIcon';
+import { CATEGORY_ICONS } from '@/components/food/categoryIcons';
 import { FoodList, type FoodActions } from '@/components/food/FoodList';
 import { IconButton } from '@/components/IconButton';
 import { ListRow, type ListRowProps } from '@/components/ListRow';

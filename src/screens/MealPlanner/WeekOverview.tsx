@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CATEGORY_ICONS } from '@/components/food/CategoryIcon';
+import { CATEGORY_ICONS } from '@/components/food/categoryIcons';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

@@ -1,13 +1,11 @@
-import type { ReactNode } from 'react';
-
 import type { FoodCategory } from '@/domain/food/categories';
 
-import { IconDisc, type IconName } from '../Icon';
+import type { IconName } from '../Icon';
 
 export const CATEGORY_ICONS: Record<FoodCategory, IconName> = {
   fruit: 'food-apple',
   vegetables: 'carrot',
-  dairyAndEggs: 'egg',
+  dairyAndEggs: 'fridge',
   meat: 'food-steak',
   poultry: 'food-drumstick',
   seafood: 'fish',
@@ -28,7 +26,3 @@ export const CATEGORY_ICONS: Record<FoodCategory, IconName> = {
   restaurants: 'storefront',
   other: 'silverware-fork-knife',
 };
-
-export function CategoryIcon(props: { category: FoodCategory; size?: number }): ReactNode {
-  return <IconDisc name={CATEGORY_ICONS[props.category]} size={props.size} />;
-}
