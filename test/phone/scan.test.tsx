@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 
@@ -49,4 +49,17 @@ test('typed digits with a wrong check digit are rejected at the field', async ()
   await typeText('Or type the barcode', '036000291453');
   await pressControl('Look up');
   expect(await screen.findByHintText(/Check the digits/)).toHaveDisplayValue('036000291453');
+});
+
+test('the uncorrected product cannot be logged while its corrected copy loads', async () => {
+  const product = { ...HAM, nutrients: { satFatG: 10 } };
+  const { database } = await renderApp(`food/${product.id}`, { foods: [product] });
+  await pressControl('Add from the label');
+  await typeText('Cholesterol (mg)', '20');
+  jest.spyOn(database, 'selectRows').mockReturnValue(new Promise(() => {}));
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(screen.queryByLabelText('Cholesterol (mg)')).toBeNull());
+  expect(screen.queryByRole('button', { name: 'Add to log' })).toBeNull();
 });

@@ -19,8 +19,10 @@ interface FoodLoaderProps {
 export function FoodLoader({ foodId, renderUnavailable, children }: FoodLoaderProps): ReactNode {
   const { t } = useTranslation();
   const query = useFood(foodId);
-  if (query.isPending) return null;
-  if (query.data?.food) return children(query.data.food);
+  const food = query.data?.food;
+  const isPreviousFood = query.isPlaceholderData && food && food.id !== foodId;
+  if (query.isPending || isPreviousFood) return null;
+  if (food) return children(food);
 
   return renderUnavailable(
     <QueryView query={query}>

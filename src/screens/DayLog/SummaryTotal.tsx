@@ -56,7 +56,7 @@ export function SummaryTotal({ nutrientKey, entries, target }: SummaryTotalProps
         )}
       </Text>
       {/* The height is reserved, so that logging a food does not move the controls below. */}
-      <View className="min-h-4 justify-center">
+      <View className="mt-auto min-h-4 justify-center">
         {unknownFoods && (
           <Text variant="caption" color="textMuted">
             {unknownFoods}
