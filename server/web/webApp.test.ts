@@ -11,7 +11,7 @@ import { createTestBackend } from '../../test/support/backend';
 const INDEX_HTML = '<!doctype html><title>Lipidary</title>';
 const BUNDLE_NAME = 'index-0123456789abcdef0123456789abcdef.js';
 const BUNDLE = 'console.log("Lipidary");'.repeat(500);
-const PAGE_HEADERS = { accept: 'text/html,*/*' };
+const PAGE_HEADERS = { accept: 'text/html,*/*', 'sec-fetch-mode': 'navigate' };
 
 let temporaryDirectory, webDirectory, app;
 
@@ -37,7 +37,12 @@ for (const url of ['/', '/log/2027-01-10?quantity=1.5', '/friends', '/account', 
 }
 
 test('a JSON request reaches the API at a path that is also a screen', async () => {
-  const response = await app.inject({ url: '/health', headers: { accept: 'application/json' } });
+  const response = await app.inject({ url: '/friends', headers: { accept: 'application/json' } });
+  assert.equal(response.json().code, 'unauthorized');
+});
+
+test('a monitor that accepts HTML gets the health check rather than the Health screen', async () => {
+  const response = await app.inject({ url: '/health', headers: { accept: 'text/html,*/*' } });
   assert.deepEqual(response.json(), { status: 'ok' });
 });
 

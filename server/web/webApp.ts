@@ -3,6 +3,8 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { ENDPOINTS } from '@/domain/api/endpoints';
+
 /** Expo names bundles and assets by an MD5 hash of their content. */
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 
@@ -15,6 +17,8 @@ function getCacheControl(filePath: string): string {
 }
 
 function isPageRequest({ method, headers, url }: FastifyRequest): boolean {
+  // An uptime monitor may accept HTML too, and the page's 200 would hide a database outage.
+  if (url === ENDPOINTS.checkHealth.path && headers['sec-fetch-mode'] !== 'navigate') return false;
   const acceptsHtml = headers.accept?.includes('text/html') ?? false;
   return method === 'GET' && acceptsHtml && PAGE_URL_PATTERN.test(url);
 }
