@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 
 import { getLocalDay } from '@/domain/days';
 
@@ -11,6 +12,7 @@ import { createCredentials } from './support/accounts';
 import { getButton, signOut, submitCredentials, waitForSync } from './support/accountScreens';
 import { expect, test } from './support/fixtures';
 import { logFood } from './support/foods';
+import { printReport } from './support/report';
 
 const BUILD_TIMEOUT_MS = 600_000;
 
@@ -98,6 +100,25 @@ test('web access logs a food without violating the content security policy @prem
 
   await expect(page.getByRole('region', { name: 'Day summary' })).toContainText('14 mg remaining');
   expect(await page.evaluate('violations')).toEqual([]);
+});
+
+test('web access downloads the export @premium', async ({ openDevice }) => {
+  const page = await openWebAccess(openDevice);
+  await signInWithPremium(page, 123);
+  await page.goto('/export');
+
+  const download = page.waitForEvent('download');
+  await getButton(page, /^Download/).click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(',123,');
+});
+
+test('web access prints the report @premium', async ({ openDevice }) => {
+  const page = await openWebAccess(openDevice);
+  await signInWithPremium(page, 123);
+  await page.goto('/report');
+
+  expect(await printReport(page)).toContain('123 mg');
 });
 
 test("signing out of web access clears the browser's copy @premium", async ({ openDevice }) => {
