@@ -21,13 +21,18 @@ export async function startServerProcess(
   });
   const exited = once(child, 'exit');
 
+  const logLines = createInterface(child.stdout);
   const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
+    logLines.on('line', (line) => {
       const listeningUrl = line.match(LISTENING_PATTERN)?.[1];
       if (listeningUrl) resolve(listeningUrl);
     });
     child.on('exit', (code) => reject(new Error(`The server exited with code ${code} at startup`)));
   });
+  // Discards the rest of the log, which would otherwise fill the pipe.
+  logLines.close();
+  child.stdout.resume();
+
   return {
     url,
     async stop(signal = 'SIGTERM') {

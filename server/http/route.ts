@@ -71,8 +71,9 @@ function registerRoute<Name extends EndpointName>(
       if (endpoint.access === 'guest') return;
       const session = await authenticateRequest(context, request);
       // A pull applies this limit itself, once it has records to read.
-      if (name !== 'pullRecords')
+      if (name !== 'pullRecords') {
         await enforceRateLimit(context, 'requestsPerUser', session.user.id);
+      }
       if (endpoint.access === 'data') enforceWebAccess(context, session);
       request.setDecorator('session', session);
     },

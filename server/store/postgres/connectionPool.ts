@@ -44,6 +44,8 @@ export function createConnectionPool(databaseUrl: string): PostgresPool {
   const pool = new Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    // Keeps idle connections, so that a burst does not wait to connect and prepare its statements.
+    min: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
