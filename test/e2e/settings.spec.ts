@@ -25,6 +25,8 @@ test('a changed goal survives a restart', async ({ openDevice }) => {
   await page.getByLabel('Daily calorie goal').fill('1,656');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
+  // The address changes after the sheet closes, because `history.go` is asynchronous.
+  await expect(page).toHaveURL(/\/settings$/);
   await page.reload();
 
   await expect(page.getByText('300 mg cholesterol · 1,656 kcal')).toBeVisible();
