@@ -1,10 +1,13 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// react-query notifies components from a timer, which no `act` call of a test encloses.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// The whole app runs on real timers, whose updates no `act` call can enclose. Tests await them
+// with `findBy*` and `waitFor` instead.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Unreferenced, so that a pending cache eviction does not keep the jest worker alive.
 timeoutManager.setTimeoutProvider({
