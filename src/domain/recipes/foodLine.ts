@@ -14,7 +14,12 @@ const lineTextSchema = z.object({ text: z.string() });
 export const foodLineSchema = z.discriminatedUnion('status', [
   lineTextSchema.extend({ status: z.literal('heading') }),
   lineTextSchema.extend({ status: z.literal('unmatched') }),
-  lineTextSchema.extend({ status: z.literal('unweighed'), food: foodSchema }),
+  lineTextSchema.extend({
+    status: z.literal('unweighed'),
+    food: foodSchema,
+    /** Whether the amount is too small to change a total, as with pepper to taste. */
+    isTrace: z.boolean().optional(),
+  }),
   lineTextSchema.extend({
     status: z.literal('weighed'),
     food: foodSchema,

@@ -45,6 +45,12 @@ test('an unweighed food makes the nutrients that it has partial', () => {
   assert.equal(sumServing([UNWEIGHED_SALT], 'sodiumMg').unknownCount, 1);
 });
 
+test('a trace of seasoning leaves totals complete', () => {
+  const food = createFood({ nutrients: { kcal: 251 } });
+  const line = { status: 'unweighed', text: 'pepper to taste', food, isTrace: true };
+  assert.equal(sumServing([line], 'kcal').unknownCount, 0);
+});
+
 test('a heading leaves totals complete', () => {
   assert.equal(sumServing([{ status: 'heading', text: 'Sauce' }], 'kcal').unknownCount, 0);
 });

@@ -13,7 +13,7 @@ function isContributionKnown(line: FoodLine, key: NutrientKey): boolean {
       return false;
     case 'unweighed':
       // Any amount of salt has 0 mg of cholesterol.
-      return line.food.nutrients[key] === 0;
+      return line.isTrace === true || line.food.nutrients[key] === 0;
     case 'weighed':
       return line.food.nutrients[key] !== undefined;
   }

@@ -35,6 +35,10 @@ for (const [text, expectedName, expectedGrams] of [
   ['100 ml whole milk', /^Milk, whole/, 103.1],
   ['1 tsp pepper', /^Spices, pepper, black/, 2.3],
   ['10 cherry tomatoes', /^Tomatoes, red/, 170],
+  ['1/4 cup mayonnaise', /mayonnaise, regular/, 55],
+  ['1 cup coconut milk', /coconut milk, canned/, 226],
+  ['1 cup semi-sweet chocolate chips', /^Candies, semisweet chocolate$/, 168],
+  ['400g can chickpeas, drained', /solids and liquids/, 400],
 ]) {
   test(`"${text}" is ${expectedGrams} g of ${expectedName}`, async () => {
     const [line, ...otherLines] = await readRecipe(text);
@@ -49,6 +53,7 @@ for (const [text, expectedStatuses] of [
   ['salt and pepper to taste', ['unweighed', 'unweighed']],
   ['1 cup oats, sliced banana', ['weighed', 'unweighed']],
   ['1 bunch butter', ['unweighed']],
+  ['1 lemon, zested', ['unweighed']],
   ['0 eggs', ['unweighed']],
   ['999999 kg butter', ['unweighed']],
   ['For the sauce:\n\n• 1 egg\n2. 1 tbsp butter', ['heading', 'weighed', 'weighed']],
@@ -148,4 +153,33 @@ test("a meal's rice is cooked", async () => {
 test("a meal's food without an amount is marked as assumed", async () => {
   const [, butter] = await readMeal('1 bagel with butter');
   assert.deepEqual(butter.doubts, ['amount']);
+});
+
+for (const [text, expectedIsTrace] of [
+  ['pepper to taste', true],
+  ['2 bay leaves', true],
+  ['salt to taste', false],
+  ['1 jar paprika', false],
+  ['butter to taste', false],
+]) {
+  test(`isTrace is ${expectedIsTrace} for "${text}"`, async () => {
+    const [line] = await readRecipe(text);
+    assert.equal(line.isTrace, expectedIsTrace);
+  });
+}
+
+test('"fish and chips" is battered fish and french fries', async () => {
+  const [fish, chips] = await readMeal('fish and chips');
+  assert.match(fish.food.name, /fish.*battered/);
+  assert.match(chips.food.name, /french frie/);
+});
+
+test('a name with a US and a British meaning is doubtful', async () => {
+  const [line] = await readMeal('1 oz chips');
+  assert.deepEqual(line.doubts, ['food']);
+});
+
+test('milk in coffee is an assumed 2 tbsp', async () => {
+  const [, milk] = await readMeal('a coffee with milk');
+  assert.deepEqual([getLineGrams(milk), milk.doubts], [30, ['amount']]);
 });

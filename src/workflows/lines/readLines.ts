@@ -5,12 +5,13 @@ import { MAX_LINE_LENGTH, type Doubt, type FoodLine } from '@/domain/recipes/foo
 import { splitWords } from '@/domain/search/words';
 
 import { findCorrectedAmount, getCorrectionId } from './corrections';
+import { addImpliedWords } from './impliedWords';
 import type { LineContext, LineSources } from './lineSources';
 import { findMatch } from './matching/findMatch';
 import type { Match } from './matching/rateCandidate';
 import { removeListMarker } from './parsing/normalizeLine';
 import { hasLeadingQuantity, type ParsedLine } from './parsing/parseLine';
-import { SERVING_UNITS, UNMEASURED_PATTERN } from './parsing/vocabulary';
+import { SERVING_UNITS, TRACE_UNITS, UNMEASURED_PATTERN } from './parsing/vocabulary';
 import { splitLine } from './splitLine';
 import { scaleAmount, weighFood, type Weighing } from './weighing/weighFood';
 
@@ -52,6 +53,13 @@ function assumeServing({ library }: LineSources, line: ParsedLine, food: Food): 
   return amount && { amount, isAssumed: true };
 }
 
+/** Whether `line` is "pepper to taste", "2 bay leaves" or the like. Salt is never a trace. */
+function isTraceAmount({ measures }: ParsedLine, { name }: Food): boolean {
+  return (
+    name.startsWith('Spices,') && measures.every(({ unitName }) => TRACE_UNITS.has(unitName ?? ''))
+  );
+}
+
 async function readFood(
   sources: LineSources,
   parsedLine: ParsedLine,
@@ -69,7 +77,7 @@ async function readFood(
   const weighing =
     (hasAmount ? match.weighing : null) ??
     (context === 'meal' ? assumeServing(sources, line, food) : null);
-  if (!weighing) return { status: 'unweighed', text, food };
+  if (!weighing) return { status: 'unweighed', text, food, isTrace: isTraceAmount(line, food) };
 
   const doubts: Doubt[] = [];
   if (match.isDoubtful || line.hasAlternative) doubts.push('food');
@@ -98,7 +106,8 @@ export async function readLines(
     } else if (HEADING_PATTERN.test(lineText)) {
       lines.push({ status: 'heading', text: lineText.replace(/^#+ ?|[:*]+$/g, '') });
     } else {
-      for (const parsedLine of await splitLine(sources, lineText, context)) {
+      const parsedLines = await splitLine(sources, lineText, context);
+      for (const parsedLine of addImpliedWords(parsedLines, context)) {
         lines.push(await readFood(sources, parsedLine, context));
       }
     }

@@ -15,6 +15,10 @@ export interface NameComparison {
   /** Whether a typed word says what the food is: `feta` or `cheese` in "Cheese, feta". */
   hasTypedHead: boolean;
   hasUntypedBrand: boolean;
+  /** Whether the name excludes the typed head noun: "Lemons, without peel" for "lemon peel". */
+  hasNegatedHead: boolean;
+  /** Whether the name adds an untyped ingredient: "Mayonnaise, made with tofu". */
+  hasAddedIngredient: boolean;
 }
 
 export type NameComparator = (food: Food) => NameComparison;
@@ -22,12 +26,18 @@ export type NameComparator = (food: Food) => NameComparison;
 /** What the sources spell out for the variety that is meant when none is typed. */
 const USUAL_VARIETY_PATTERNS = [
   /^(wheat(?= flour)|pork, cured|restaurant, family style|soup(?=,.* (broth|stock)))/gi,
+  /^salad dressing(?=, mayonnaise)|\b(dark meat(?=, (thigh|drumstick))|loin(?=, tenderloin))/gi,
+  /\bpotato(?= chips)|(?<=walnuts), english|(?<=black) turtle/gi,
   /\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|cultured|baker's|distilled)\b/gi,
   /\b(includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|dry|uncooked|unprepared|pre-sliced)\b/gi,
   /\b((with|without) calcium \w+|canned or bottled|ns as to .*)/gi,
   /(?<!egg), (white|red|yellow|sweet|snap|table|tap)(?=,|$)|(?<=peas|snap|sweet), green/gi,
   /(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves|weed)\b/gi,
 ];
+
+/** "Cream, NS as to light, heavy, or half and half" is an average of these, not one of them. */
+const UNSPECIFIED_LIST_PATTERN = /\bns as to [^,]*, [^,]*, or [^,]*/i;
+const ADDITION_PATTERN = /\bwith (?!(added )?salt|skin)[^,(]+|, breaded\b/i;
 
 const SYNONYM_RULES = Object.entries({
   ...SYNONYMS,
@@ -51,13 +61,15 @@ function listCompoundParts(stems: readonly string[], compounds: ReadonlySet<stri
 
 export function createNameComparator(phrase: FoodPhrase): NameComparator {
   const typedStems = phrase.words.map(stemWord);
+  const typedHeadStem = typedStems.at(-1) ?? '';
   const synonymRules = SYNONYM_RULES.filter((rule) =>
     rule.typedStems.every((stem) => phrase.stems.has(stem)),
   );
 
   return ({ name, brand, barcode }) => {
     const brandStems = new Set(splitStems(brand ?? ''));
-    const nameStems = splitStems(name);
+    const nameStems = splitStems(name.replace(UNSPECIFIED_LIST_PATTERN, ''));
+    const addedStems = splitStems(ADDITION_PATTERN.exec(name)?.[0] ?? '');
     const usualStems = splitStems(
       USUAL_VARIETY_PATTERNS.flatMap((pattern) => name.match(pattern) ?? []).join(' '),
     );
@@ -80,12 +92,17 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
     const brandStart = [...brandStems].filter((stem) => !CORPORATE_STEMS.has(stem)).slice(0, 2);
     const isBrandTyped =
       brandStart.length > 0 && brandStart.every((stem) => phrase.stems.has(stem));
+    const extraWords = words.filter((word) => !isTyped(word) && !word.isAlternative);
 
     return {
       missingWords: phrase.words.filter((word) => !isInName(stemWord(word))),
-      extraWords: words.filter((word) => !isTyped(word) && !word.isAlternative),
+      extraWords,
       hasTypedHead: words.some((word) => word.role === 'head' && isTyped(word)),
       hasUntypedBrand: (brand !== null || barcode !== null) && !isBrandTyped,
+      hasNegatedHead: negatedStems.includes(typedHeadStem) && !isInName(typedHeadStem),
+      hasAddedIngredient: extraWords.some(
+        ({ stem, significance }) => significance > 0 && addedStems.includes(stem),
+      ),
     };
   };
 }

@@ -6,6 +6,7 @@ export const COSTS = {
   perExtraSignificance: 0.6,
   extraHeadWord: 1.2,
   extraProcessing: 0.7,
+  addedIngredient: 1.2,
   missingHeadWord: 4.5,
   missingEssentialWord: 3,
   missingFormWord: 2,
@@ -20,6 +21,7 @@ export const COSTS = {
   notSpooned: 0.6,
   unweighed: 1.8,
   assumedAmount: 0.9,
+  drainedFoodByGrossWeight: 1,
   familiar: -1.5,
   state: { matching: 0, unstated: 1.2, conflicting: 2.2 },
 };

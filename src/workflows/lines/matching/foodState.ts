@@ -74,10 +74,14 @@ export function isImpliedWord(word: string, { name, category }: Food): boolean {
       return name.startsWith('Spices');
     case 'skinless':
       return !/\bskin\b/i.test(name);
+    case 'smoked':
+      return /^spices|\b(bacon|ham)\b/i.test(name);
+    case 'plain':
+      return !name.startsWith('Yogurt');
     case 'canned':
       return category === 'drinks' || category === 'soups';
     default:
       // `getStateFit` accounts for the state, which names express in many ways.
-      return RAW_WORDS.has(word) || ['cooked', 'leftover', 'plain', 'boneless'].includes(word);
+      return RAW_WORDS.has(word) || ['cooked', 'leftover', 'boneless'].includes(word);
   }
 }

@@ -13,7 +13,7 @@ const MAX_TYPO_DISTANCE = 1.5;
 
 const PROCESSING_STEMS = createStemSet(`
   frozen canned dehydrated parboiled instant pickled whipped sweetened whole low reduced
-  mix white meatless imitation
+  mix breaded white brown powdered greek italian meatless imitation
 `);
 
 export function getMissingWordCost(word: string, { words }: ParsedLine): number {
@@ -53,6 +53,7 @@ export function getNameCost(
   queryWords: readonly string[],
   line: ParsedLine,
 ): number {
+  if (comparison.hasNegatedHead) return Infinity;
   let cost = getExtraWordCost(comparison);
   const isProcessed = comparison.extraWords.some(
     ({ stem, significance }) => significance > 0 && PROCESSING_STEMS.has(stem),

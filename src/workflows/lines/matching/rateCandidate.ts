@@ -5,7 +5,7 @@ import { splitStems } from '@/domain/search/words';
 
 import { isEssentialWord, isFormWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
-import { UNMEASURED_PATTERN } from '../parsing/vocabulary';
+import { AMBIGUOUS_NAME_PATTERN, UNMEASURED_PATTERN } from '../parsing/vocabulary';
 import { weighFood, type Weighing } from '../weighing/weighFood';
 import { type NameComparator, type NameComparison } from './compareName';
 import { COSTS } from './costs';
@@ -66,6 +66,9 @@ function getAmountCost(food: Food, weighing: Weighing | null, request: MatchRequ
   const isByTeaspoon = request.line.measures[0]?.unitName === 'teaspoon';
   if (isByTeaspoon && !food.portions.some(({ name }) => /^tb?sp/.test(name)))
     cost += COSTS.notSpooned;
+  // The weight of a can of beans includes its liquid, so the food has to include it too.
+  if (request.line.isGrossWeight && food.category === 'legumes' && food.name.includes('drained'))
+    cost += COSTS.drainedFoodByGrossWeight;
   if (weighing) return cost + (weighing.isAssumed ? COSTS.assumedAmount : 0);
   return cost + (request.line.measures.length > 0 ? COSTS.unweighed : 0);
 }
@@ -82,6 +85,9 @@ function getSourceCost(candidate: Candidate, comparison: NameComparison): number
   let cost = getRankCost(rank);
   if (isFamiliar) return cost + (isVariant(comparison) ? COSTS.familiar : COSTS.outlier);
   if (food.name.includes('variety meats')) cost += COSTS.offal;
+  // A restaurant food's name lists its usual ingredients.
+  if (comparison.hasAddedIngredient && food.category !== 'restaurants')
+    cost += COSTS.addedIngredient;
   if (isOutlier) cost += COSTS.outlier;
   if (food.nutrients.cholesterolMg === undefined) cost += COSTS.unknownCholesterol;
   if (!comparison.hasUntypedBrand) return cost;
@@ -124,7 +130,8 @@ export function rateCandidate(candidate: Candidate, request: MatchRequest): Matc
       COSTS.state[stateFit],
     isDoubtful:
       stateFit === 'conflicting' ||
-      (comparison.hasUntypedBrand && !isFamiliar) ||
+      (!isFamiliar && (comparison.hasUntypedBrand || comparison.hasAddedIngredient)) ||
+      (!isFamiliar && AMBIGUOUS_NAME_PATTERN.test(request.line.words.join(' '))) ||
       isStateAmbiguous(food, request.line) ||
       isOtherKind(comparison) ||
       (weighing !== null && isOtherVariety(comparison, candidate)) ||

@@ -18,6 +18,8 @@ export interface ParsedLine extends FoodPhrase {
   measures: Measure[];
   /** Whether the text leaves the amount open, as a range or a heaped spoon does. */
   isApproximate: boolean;
+  /** Whether the stated weight includes liquid, bone or shell that is not eaten. */
+  isGrossWeight: boolean;
 }
 
 type TypedAmount = Pick<ParsedLine, 'measures' | 'isApproximate'>;
@@ -28,7 +30,6 @@ const IMPLIED_ONE_PATTERN = /^(small|medium|large|pinch|dash|handful|\w+ of) /i;
 const MEASURE_ADJECTIVE_PATTERN =
   /\b(?:(heap\w+|rounded|generous|scant|large|big|small)|level|(?:\w+ly )?packed) (?=cup|tbsp|tsp|t\w+spoon)/i;
 
-/** The stated weight then includes liquid, bone or shell, which the food's figures do not. */
 const GROSS_WEIGHT_PATTERN =
   /\b((can|tin|jar)s?\b.*\bdrained|bone[ -]in|shell[ -]on|in (the )?shells?|whole (chicken|turkey|duck|fish))\b/i;
 
@@ -107,5 +108,6 @@ export function parseLine(text: string): ParsedLine {
     text,
     measures,
     isApproximate: isApproximate || isRange || isInexactMeasure || isGrossWeight,
+    isGrossWeight,
   };
 }

@@ -44,7 +44,7 @@ export const VARIETY_WORDS = createWordSet(`
   whole plain ground crushed toasted salted unsalted unsweetened boneless lean baby mini young
   virgin kosher sea flaky sharp mild mature aged natural regular unbleached wild active instant
   hot soft hard firm creamy smooth crunchy runny seedless flat italian english french
-  old fashioned quick elbow golden new skin strong big side mixed
+  old fashioned quick elbow golden new skin strong big side mixed streaky floury waxy
 `);
 
 /** Each count unit with the portions that can stand in for it, which makes an amount doubtful. */
@@ -118,11 +118,17 @@ export const PACKAGE_PATTERN =
 /** Units in which a food is served, ready to eat. */
 export const SERVING_UNITS = createWordSet('bowl plate glass mug serving portion scoop');
 
+/** Units that hold a fraction of a gram of a dried herb or spice. */
+export const TRACE_UNITS = createWordSet('dash leaf pinch sprig');
+
 /** Clauses that give a purpose or an instruction. Their nouns are not foods. */
 export const REMARK_PATTERN =
   /\b(for|to (taste|serve|garnish|finish)|such as|like|preferably|ideally|cut (in|into)|(torn|broken|sliced|chopped) into|plus (more|extra)|picked over|patted|soaked|dissolved)\b[^,]*|,[^,]*\b(removed|discarded|reserved|intact|parts?)\b/g;
 
 export const UNMEASURED_PATTERN = /\b(to taste|as (needed|desired|required))\b/i;
+
+/** Names that mean different foods in US and British English. */
+export const AMBIGUOUS_NAME_PATTERN = /^(chips|biscuits?|flapjacks?|squash)$/;
 
 /** Cooks' terms, in the words of the catalogue's sources. */
 export const TERM_REWRITES: Rewrite[] = [
@@ -136,6 +142,12 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\bhalf[ -]?(and|&)[ -]?half( cream)?\b/g, 'cream half'],
   [/\b(crab|lobster|clam|chicken|turkey) ?meat\b/g, '$1'],
   [/\bcooking (?=oil|apple|salt)/g, ''],
+  [/\bnatural(?= (greek )?yogh?urt)/g, 'plain'],
+  [/\bgolden syrup\b/g, 'cane syrup'],
+  [/\bcremini\b/g, 'crimini'],
+  [/\bsemi[ -]sweet\b/g, 'semisweet'],
+  // In parentheses, the shape selects a portion without being part of the name.
+  [/\b((?:semisweet|dark|milk|white) chocolate) (chips|chunks)\b/g, '$1 ($2)'],
   [/\bzest\b/g, 'peel'],
   [/\bchil(e|li)(e?s)?\b/g, 'chili'],
   [/\b(crushed )?(red pepper|chili) flakes\b|\bcrushed red pepper\b/g, 'cayenne pepper'],

@@ -74,8 +74,9 @@ function scoreSize(portion: Portion, food: Food, { nameStems, typedSizes }: Item
   const matchingCount = sizes.filter((size) => typedSizes.includes(size)).length;
   if (matchingCount > 0) return 1 + matchingCount + matchingCount / sizes.length;
 
-  // A food's first portion is its usual size, whatever that is called: an egg's is `large`.
-  const isFirstSize = portion === food.portions[0] && SIZE_STEMS.has(portion.name);
+  // A food's first portion is its usual size, as `large` is for an egg. Only a drink's is `small`.
+  const canBeUsual = portion.name !== 'small' || food.category === 'drinks';
+  const isFirstSize = canBeUsual && portion === food.portions[0] && SIZE_STEMS.has(portion.name);
   if (isFirstSize || stems.some((stem) => USUAL_SIZE_STEMS.has(stem))) return 1;
   const hasOtherModifier = listHeadStems(portion)
     .slice(0, -1)
