@@ -105,6 +105,7 @@ export const SYNONYMS: Record<string, string[]> = {
   bbq: ['barbecue'],
   beer: ['lager', 'ale'],
   canola: ['rapeseed'],
+  'oil soybean cooking': ['vegetable oil'],
   catsup: ['ketchup'],
   chili: ['chilli'],
   cola: ['coke'],

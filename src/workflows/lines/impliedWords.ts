@@ -25,6 +25,7 @@ const IMPLICATIONS: Implication[] = [
     previousPattern: /\b(coffees?|teas?|americanos?)$/i,
     rewrite: [/^((whole|skim|skimmed|semi.skimmed|oat|soya?|almond) )?milk$/i, '1-3 tbsp $&'],
   },
+  { context: 'recipe', rewrite: [/(cups?|ml|pints?)( of)? cream$/i, '$1 heavy cream'] },
   // The drink of this name has a tenth of the saturated fat.
   {
     context: 'recipe',

@@ -35,6 +35,7 @@ for (const [text, expectedName, expectedGrams] of [
   ['100 ml whole milk', /^Milk, whole/, 103.1],
   ['1 tsp pepper', /^Spices, pepper, black/, 2.3],
   ['10 cherry tomatoes', /^Tomatoes, red/, 170],
+  ['1 tbsp vegetable oil', /^Oil, soybean/, 13.6],
   ['1/4 cup mayonnaise', /mayonnaise, regular/, 55],
   ['1 cup coconut milk', /coconut milk, canned/, 226],
   ['1 cup semi-sweet chocolate chips', /^Candies, semisweet chocolate$/, 168],
@@ -121,6 +122,11 @@ for (const [text, expectedTexts] of [
   ['coffee with half and half', ['coffee', 'half and half']],
   ['eggs and bacon', ['eggs', 'bacon']],
   ['2 eggs, toast', ['2 eggs', 'toast']],
+  ['2 eggs 2 slices of bacon a banana', ['2 eggs', '2 slices of bacon', 'a banana']],
+  ['1 lb 2 oz salmon', ['1 lb 2 oz salmon']],
+  ['2 eggs and toast with no butter', ['2 eggs', 'toast with no butter']],
+  ['a cup of coffee, no sugar', ['a cup of coffee, no sugar']],
+  ['for lunch I had two eggs and toast', ['for lunch I had two eggs', 'toast']],
   ['2 eggs, scrambled', ['2 eggs, scrambled']],
 ]) {
   test(`the meal "${text}" has ${expectedTexts.length} food(s)`, async () => {
@@ -182,4 +188,9 @@ test('a name with a US and a British meaning is doubtful', async () => {
 test('milk in coffee is an assumed 2 tbsp', async () => {
   const [, milk] = await readMeal('a coffee with milk');
   assert.deepEqual([getLineGrams(milk), milk.doubts], [30, ['amount']]);
+});
+
+test('an excluded ingredient is not taken as the food', async () => {
+  const [line] = await readMeal('a cup of coffee without sugar');
+  assert.match(line.food.name, /coffee, brewed/);
 });

@@ -16,7 +16,7 @@ import { splitLine } from './splitLine';
 import { scaleAmount, weighFood, type Weighing } from './weighing/weighFood';
 
 const HEADING_PATTERN =
-  /^(#.*|for (the )?[^\d:]+|ingredients\W*|(serves|makes|yields?|servings)\b.*|[^\d]*:\W*)$/i;
+  /^(#.*|for (?!breakfast|lunch|dinner|supper)[^\d:]+|ingredients\W*|(serves|makes|yields?|servings)\b.*|[^\d]*:\W*)$/i;
 
 function findCorrectedMatch(
   { corrections }: LineSources,

@@ -18,6 +18,9 @@ interface Segment {
 /** Matches outside parentheses only, and neither a decimal comma nor within "half and half". */
 const SEPARATOR_PATTERN =
   /((?:(?:;|,(?!\d)|(?<!\d),) ?(?:(?:and|with|plus) )?| (?!(?<=half )(?:and|&) half)(?:and|with|plus|on|&|\+) )(?![^(]*\)))/i;
+/** The space before a further amount in dictation without punctuation: "2 eggs 2 sausages". */
+const AMOUNT_BOUNDARY_PATTERN =
+  /(?<=[a-z])(?<! of)( )(?=(?:\d+ ?|(?:an?|one|two|three|four|five|six) )(?!inch|piece|grain|layer|percent|up\b)[a-z])(?![^(]*\))/i;
 const CONJUNCTION_PATTERN = /\b(and|with(?! (added )?salt)|plus|on|n)\b|[&+]/i;
 
 /** A dish is looked up as up to this many segments: "bacon, egg and cheese biscuit". */
@@ -40,8 +43,8 @@ function hasFoodName({ separator, text }: Segment): boolean {
 }
 
 /** Splits at every separator, except around a part that names no food: "peeled", "a cup". */
-export function listSegments(line: string): Segment[] {
-  const parts = line.split(SEPARATOR_PATTERN);
+export function listSegments(line: string, separatorPattern = SEPARATOR_PATTERN): Segment[] {
+  const parts = line.split(separatorPattern);
   const segments: Segment[] = [];
   for (let index = 0; index < parts.length; index += 2) {
     const segment = { separator: parts[index - 1] ?? '', text: parts[index] ?? '' };
@@ -51,6 +54,15 @@ export function listSegments(line: string): Segment[] {
     else segments.push(joinSegments([previous, segment]));
   }
   return segments;
+}
+
+function splitAtAmounts(segment: Segment): Segment[] {
+  const parts = listSegments(segment.text, AMOUNT_BOUNDARY_PATTERN);
+  if (!parts.every(({ text }) => hasLeadingQuantity(text))) return [segment];
+  return parts.map(({ separator, text }) => ({
+    separator: separator || segment.separator,
+    text,
+  }));
 }
 
 /** "Cheese, cheddar" is one food, but "eggs, toast" is not "Bread, egg, toasted". */
@@ -129,7 +141,8 @@ export async function splitLine(
   line: string,
   context: LineContext,
 ): Promise<ParsedLine[]> {
-  const segments = listSegments(line);
+  const segments =
+    context === 'meal' ? listSegments(line).flatMap(splitAtAmounts) : listSegments(line);
   const parsedLines: ParsedLine[] = [];
   while (segments.length > 0) {
     const segmentCount = await countFoodSegments(sources, segments);

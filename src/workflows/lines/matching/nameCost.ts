@@ -13,7 +13,7 @@ const MAX_TYPO_DISTANCE = 1.5;
 
 const PROCESSING_STEMS = createStemSet(`
   frozen canned dehydrated parboiled instant pickled whipped sweetened whole low reduced
-  mix breaded white brown powdered greek italian meatless imitation
+  mix breaded white brown powdered greek italian palm meatless imitation
 `);
 
 export function getMissingWordCost(word: string, { words }: ParsedLine): number {

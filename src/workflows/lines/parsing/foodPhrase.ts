@@ -3,6 +3,7 @@ import { splitStems, splitWords, stemWord } from '@/domain/search/words';
 import { applyRewrites } from './rewrites';
 import {
   COUNT_UNITS,
+  EXCLUSION_PATTERN,
   FORM_WORDS,
   IGNORED_WORDS,
   REMARK_PATTERN,
@@ -18,7 +19,7 @@ export interface FoodPhrase {
   stems: ReadonlySet<string>;
   /** A key of `COUNT_UNITS`: `clove` in both "cloves garlic" and "garlic cloves". */
   countUnit: string | null;
-  /** Whether the line may name another food besides `words`, as in "butter or oil". */
+  /** Whether the line may mean a food other than `words`: "butter or oil", "burger, no bun". */
   hasAlternative: boolean;
 }
 
@@ -58,7 +59,8 @@ function selectAlternative(segment: string): string[] {
 }
 
 export function parseFoodPhrase(description: string): FoodPhrase {
-  const text = applyRewrites(description.toLowerCase(), TERM_REWRITES);
+  const fullText = applyRewrites(description.toLowerCase(), TERM_REWRITES);
+  const text = fullText.replace(EXCLUSION_PATTERN, '');
   const nameText = text.replace(/\([^)]*\)?/g, ' ').replace(REMARK_PATTERN, ' ');
   const segments = nameText
     .replace(/, or\b.*/, '')
@@ -88,6 +90,6 @@ export function parseFoodPhrase(description: string): FoodPhrase {
     words,
     stems: new Set([...splitStems(text.replace(REMARK_PATTERN, ' ')), ...words.map(stemWord)]),
     countUnit: leadingUnit ?? trailingUnit,
-    hasAlternative: / or +\w/.test(nameText),
+    hasAlternative: / or +\w/.test(nameText) || text !== fullText,
   };
 }

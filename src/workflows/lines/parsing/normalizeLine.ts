@@ -6,6 +6,7 @@ import { applyRewrites, type Rewrite } from './rewrites';
 const LIST_MARKER_PATTERN = /^(?:\[[ x]?\]|\d{1,2}[.)]\s|[^\p{L}\p{N}.(#])+/u;
 
 const WORD_ORDER_REWRITES: Rewrite[] = [
+  [/^for (breakfast|lunch|dinner|supper),? /i, ''],
   [/^(i (had|ate|drank) |optional:? )?(about |around |approx\w*\.? |roughly )?/i, ''],
   [/^(?:\w+ ){0,2}(juice|zest) (?:of|from) ([^,(]+)/i, '$2 $1'],
   // "Eggs x2" and "Toast: 2 slices".

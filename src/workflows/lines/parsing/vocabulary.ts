@@ -125,6 +125,10 @@ export const TRACE_UNITS = createWordSet('dash leaf pinch sprig');
 export const REMARK_PATTERN =
   /\b(for|to (taste|serve|garnish|finish)|such as|like|preferably|ideally|cut (in|into)|(torn|broken|sliced|chopped) into|plus (more|extra)|picked over|patted|soaked|dissolved)\b[^,]*|,[^,]*\b(removed|discarded|reserved|intact|parts?)\b/g;
 
+/** A closing "no butter" or "without cheese". The sources' names do state "without salt". */
+export const EXCLUSION_PATTERN =
+  /(?<=[\w,] )(no|without) (?!(\w+ )?(salt|added))\w+( (or )?\w+)?(?= ?(,|$))/g;
+
 export const UNMEASURED_PATTERN = /\b(to taste|as (needed|desired|required))\b/i;
 
 /** Names that mean different foods in US and British English. */
@@ -148,6 +152,9 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\bsemi[ -]sweet\b/g, 'semisweet'],
   // In parentheses, the shape selects a portion without being part of the name.
   [/\b((?:semisweet|dark|milk|white) chocolate) (chips|chunks)\b/g, '$1 ($2)'],
+  [/\b(?:non-?stick )?cooking spray\b/g, 'oil cooking spray'],
+  [/\bneutral oil\b/g, 'vegetable oil'],
+  [/\b(eggs?),? (?:over (?:easy|medium|hard)|sunny[ -]side[ -]up)\b/g, 'fried $1'],
   [/\bzest\b/g, 'peel'],
   [/\bchil(e|li)(e?s)?\b/g, 'chili'],
   [/\b(crushed )?(red pepper|chili) flakes\b|\bcrushed red pepper\b/g, 'cayenne pepper'],
