@@ -11,6 +11,7 @@ import type { Delivery, OutgoingFile } from '@/services/files/files';
 import { createBackup } from '@/workflows/backup/createBackup';
 import type { ProgressListener } from '@/workflows/batchProcessing';
 import { createExport, readExportSummary } from '@/workflows/export/createExport';
+import { createPlanningExport } from '@/workflows/export/createPlanningExport';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDataTask, type TaskStatus } from './useDataTask';
@@ -80,6 +81,24 @@ export function useExport(): {
   }
 
   return { status, exportRange };
+}
+
+export function usePlanningExport(): {
+  status: OutgoingFileStatus;
+  exportPlanning(): Promise<void>;
+} {
+  const { database, files } = useServices();
+  const unitSystem = useUnitSystem();
+  const { status, runJob } = useFileJob();
+  return {
+    status,
+    exportPlanning: () =>
+      runJob({
+        label: i18n.t('yourData.export.progress'),
+        createFile: () => createPlanningExport(database, unitSystem),
+        deliverFile: files.shareFile,
+      }),
+  };
 }
 
 export function useBackup(): { status: OutgoingFileStatus; saveBackup(): Promise<void> } {

@@ -6,7 +6,7 @@ import { listRecords } from '@/db/recordQueries';
 import { addDays } from '@/domain/days';
 import { deviceTextSharer } from '@/services/textSharer/deviceTextSharer';
 
-import { PREMIUM_ACCOUNT } from '../support/accounts';
+import { EXPIRED_ACCOUNT, PREMIUM_ACCOUNT } from '../support/accounts';
 import { createFoodEntry } from '../support/foods';
 import { createEggItem, createPlanRecords, createShoppingRangeRecord } from '../support/plans';
 import { createRecipe } from '../support/recipes';
@@ -114,3 +114,11 @@ test.each(['planner', 'shopping-list'])(
     expect(await listRecords(database, 'shoppingRanges')).toHaveLength(1);
   },
 );
+
+test('the plan can be exported after Premium expires', async () => {
+  const { services } = await renderPlan('export', { account: EXPIRED_ACCOUNT });
+  await pressControl('Export recipes and plans');
+  await screen.findByText(/^Export made/);
+  const [file] = services.files.shareFile.mock.calls[0];
+  expect(file.chunks.join('')).toContain(`${TODAY},Breakfast`);
+});

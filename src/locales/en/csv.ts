@@ -1,6 +1,7 @@
 /** The text of an exported file. If a header changes, import must still accept the old one. */
 export const csv = {
   fileName: 'lipidary-{{start}}-to-{{end}}.csv',
+  planningFileName: 'lipidary-recipes-and-plans.csv',
   dailyTotals: 'Daily totals (at least this much where foods have no figure)',
   unknownCount: '{{nutrient}}: foods with no figure',
   columns: {
@@ -22,6 +23,13 @@ export const csv = {
     met: 'MET',
     source: 'Source',
     id: 'Lipidary ID',
+    recipe: 'Recipe',
+    servings: 'Servings',
+    ingredientLine: 'Ingredient line',
+    plannedDate: 'Planned for',
+    section: 'Section',
+    item: 'Item',
+    isChecked: 'Ticked',
   },
   entryKinds: { food: 'Food', quick: 'Quick entry' },
   exerciseSources: { manual: 'Logged by hand', healthStore: 'Health store daily total' },

@@ -47,6 +47,11 @@ export const yourData = {
     mailSubject: 'Lipidary log, {{range}}',
     progress: 'Making your export',
     finished: 'Export made',
+    planning: {
+      title: 'Recipes and plans',
+      contents: 'Your recipes, meal plan and shopping list have a CSV file of their own.',
+      action: 'Export recipes and plans',
+    },
   },
   undo: {
     restore: {

@@ -14,6 +14,8 @@ import { useToday } from '@/hooks/useDays';
 import { useExport, useExportSummary } from '@/hooks/useOutgoingFiles';
 import { useServices } from '@/hooks/useServices';
 
+import { PlanningExportCard } from './PlanningExportCard';
+
 const PERIODS: Period[] = ['week', 'month', 'quarter', 'year', 'all'];
 
 export function ExportScreen(): ReactNode {
@@ -69,6 +71,7 @@ export function ExportScreen(): ReactNode {
           )
         }
       </QueryView>
+      <PlanningExportCard />
     </Screen>
   );
 }
