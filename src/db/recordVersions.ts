@@ -7,6 +7,8 @@ import { TABLE_SCHEMAS, type TableName } from '@/domain/records/tables';
 import { formatPlaceholderRows, splitIntoBatches } from '@/sql/batches';
 import type { SqlConnection, SqlReader } from '@/sql/connection';
 
+import { serializeRecordKeys } from './recordKeys';
+
 /** Returns the stored versions of `keys`, tombstones included, by `formatRecordKey`. */
 export async function readRecordVersions(
   reader: SqlReader,
@@ -18,7 +20,7 @@ export async function readRecordVersions(
        coalesce(data, unreadable_data) AS data
      FROM json_each(?) AS requested
      CROSS JOIN records ON table_name = requested.value ->> 0 AND records.id = requested.value ->> 1`,
-    [JSON.stringify(keys.map(({ table, id }) => [table, id]))],
+    [serializeRecordKeys(keys)],
   );
   return new Map(
     rows.map((row) => [

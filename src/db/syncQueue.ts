@@ -2,6 +2,8 @@ import type { Refusal } from '@/domain/api/sync';
 import type { RecordKey, RecordVersion } from '@/domain/records/recordVersion';
 import type { SqlConnection, SqlReader } from '@/sql/connection';
 
+import { serializeRecordKeys } from './recordKeys';
+
 /** SQLite's equivalent of `Date.toISOString`. */
 const ISO_FORMAT = "'%Y-%m-%dT%H:%M:%fZ'";
 
@@ -129,7 +131,7 @@ export async function dequeueRecords(
        SELECT sync_queue.id FROM json_each(?)
        CROSS JOIN sync_queue ON table_name = value ->> 0 AND record_id = value ->> 1
      )`,
-    [JSON.stringify(keys.map(({ table, id }) => [table, id]))],
+    [serializeRecordKeys(keys)],
   );
 }
 

@@ -2,6 +2,7 @@ import type { RecordVersion } from '@/domain/records/recordVersion';
 import { getEditTimestamp } from '@/domain/records/timestamps';
 import type { SqlReader } from '@/sql/connection';
 
+import { serializeRecordKeys } from './recordKeys';
 import { isReadable, writeRecordVersions } from './recordVersions';
 import { dequeueRecords, enqueueEdits, enqueueVersions } from './syncQueue';
 import type { Transaction } from './userDatabase';
@@ -145,7 +146,7 @@ export async function discardRecords(
        SELECT records.rowid FROM json_each(?)
        CROSS JOIN records ON table_name = value ->> 0 AND records.id = value ->> 1
      )`,
-    [JSON.stringify(records.map(({ table, id }) => [table, id]))],
+    [serializeRecordKeys(records)],
   );
   await dequeueRecords(transaction, records);
   markTablesChanged(transaction, records);

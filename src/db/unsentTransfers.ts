@@ -5,6 +5,7 @@ import {
 } from '@/domain/records/recordVersion';
 import { getNextTimestamp } from '@/domain/records/timestamps';
 
+import { serializeRecordKeys } from './recordKeys';
 import type { Transaction } from './userDatabase';
 
 interface UnsentRecord extends RecordKey {
@@ -28,7 +29,7 @@ async function findUnsentRecords(
      CROSS JOIN records ON records.table_name = copy.table_name AND records.id = copy.record_id
      CROSS JOIN transfers ON transfers.id = transfer_id
      WHERE records.updated_at = copy.updated_at AND op = 'upsert'`,
-    [JSON.stringify(keys.map(({ table, id }) => [table, id]))],
+    [serializeRecordKeys(keys)],
   );
   return new Map(rows.map((row) => [formatRecordKey(row), row]));
 }
@@ -58,13 +59,13 @@ export async function reconcileUnsentTransfers(
 ): Promise<void> {
   if (remoteVersions.length === 0) return;
   const unsentRecords = await findUnsentRecords(transaction, remoteVersions);
-  const accountKeys: [string, string][] = [];
+  const accountKeys: RecordKey[] = [];
 
   for (const remote of remoteVersions) {
     const unsent = unsentRecords.get(formatRecordKey(remote));
     if (!unsent) continue;
     if (remote.data !== null) {
-      accountKeys.push([remote.table, remote.id]);
+      accountKeys.push(remote);
     } else if (remote.updatedAt > unsent.updatedAt && remote.updatedAt <= unsent.transferredAt) {
       await restampAfter(transaction, remote);
     }
@@ -74,7 +75,7 @@ export async function reconcileUnsentTransfers(
   await transaction.runStatement(
     `DELETE FROM transfer_records WHERE (table_name, record_id) IN
        (SELECT CAST(value ->> 0 AS TEXT), CAST(value ->> 1 AS TEXT) FROM json_each(?))`,
-    [JSON.stringify(accountKeys)],
+    [serializeRecordKeys(accountKeys)],
   );
   transaction.markChanged('transfers');
 }

@@ -53,10 +53,12 @@ export function countWholeYearsBetween(start: Day, end: Day): number {
   return dayjs(end).diff(dayjs(start), 'year');
 }
 
-export function listDays({ start, end }: DayRange): Day[] {
-  return Array.from({ length: countDaysBetween(start, end) + 1 }, (_, index) =>
-    addDays(start, index),
-  );
+export function countDays({ start, end }: DayRange): number {
+  return countDaysBetween(start, end) + 1;
+}
+
+export function listDays(range: DayRange): Day[] {
+  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.start, index));
 }
 
 export function isInRange(day: Day, { start, end }: DayRange): boolean {

@@ -1,5 +1,5 @@
-import { EARLIEST_DAY, getTrailingRange, isDay, isInRange, type Day, type DayRange } from './days';
-import type { FieldIssue } from './text/fieldSchemas';
+import { EARLIEST_DAY, getTrailingRange, type Day, type DayRange } from './days';
+import { findDayIssue, type FieldIssue } from './text/fieldSchemas';
 
 const PERIOD_DAY_COUNTS = { week: 7, month: 30, quarter: 90, year: 365 };
 
@@ -12,11 +12,6 @@ export type RangeSelection = Period | DayRange;
 export function getPeriodRange(period: Period, today: Day): DayRange {
   if (period === 'all') return { start: EARLIEST_DAY, end: today };
   return getTrailingRange(today, PERIOD_DAY_COUNTS[period]);
-}
-
-function findDayIssue(day: string, range: DayRange): FieldIssue | undefined {
-  if (!isDay(day)) return { kind: 'notADate' };
-  return isInRange(day, range) ? undefined : { kind: 'dateOutOfRange', range, day };
 }
 
 export function findRangeIssues(

@@ -1,8 +1,9 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { openCameraSettings, prepareBarcodeDecoder } from '@/services/camera/cameraPlatform';
+
+import { subscribeToForeground } from './appStateSubscriptions';
 
 export interface CameraAccess {
   status: 'requesting' | 'granted' | 'denied';
@@ -18,12 +19,7 @@ export function useCameraAccess(): CameraAccess {
   const [permission, requestAccess, refreshPermission] = useCameraPermissions({ request: true });
 
   useEffect(prepareBarcodeDecoder, []);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshPermission();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useEffect(() => subscribeToForeground(() => void refreshPermission()), [refreshPermission]);
 
   const answeredStatus = permission?.granted ? 'granted' : 'denied';
   return {

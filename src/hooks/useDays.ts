@@ -1,12 +1,11 @@
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { getLocalDay, type Day } from '@/domain/days';
 import { getMealAtTime, type Meal } from '@/domain/diary/meals';
 import { getLocaleFirstWeekday } from '@/services/firstWeekday';
 
-const CLOCK_POLL_INTERVAL_MS = 5000;
+import { subscribeToClock } from './appStateSubscriptions';
 
 interface ClockState {
   today: Day;
@@ -58,11 +57,6 @@ function refreshToday(): void {
 export function useTodayRefresh(): void {
   useEffect(() => {
     refreshToday();
-    const timer = setInterval(refreshToday, CLOCK_POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', refreshToday);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
+    return subscribeToClock(refreshToday);
   }, []);
 }

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import type { UserDatabase } from '@/db/userDatabase';
@@ -12,6 +11,7 @@ import {
   type ImportTrigger,
 } from '@/workflows/health/importActivity';
 
+import { subscribeToForeground } from './appStateSubscriptions';
 import { useIsPremium } from './usePremium';
 import { useServices } from './useServices';
 import { updateSettings, useSettings } from './useSettings';
@@ -95,9 +95,6 @@ export function useAutomaticHealthImport(): void {
   useEffect(() => {
     if (!healthStore || !isPremium || !isEnabled) return;
     void runImport(database, healthStore, 'automatic');
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void runImport(database, healthStore, 'automatic');
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(() => void runImport(database, healthStore, 'automatic'));
   }, [database, healthStore, isPremium, isEnabled]);
 }

@@ -1,22 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { getExpiryMs } from '@/workflows/account/entitlement';
 
+import { subscribeToClock } from './appStateSubscriptions';
 import { useAccount } from './useAccount';
-
-const EXPIRY_POLL_INTERVAL_MS = 5000;
-
-/** Polls, because a long timer neither follows clock changes nor runs in the background. */
-function subscribeToClock(listener: () => void): () => void {
-  const timer = setInterval(listener, EXPIRY_POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
-  return () => {
-    clearInterval(timer);
-    subscription.remove();
-  };
-}
 
 /** Whether the `premiumUntil` that the server last reported is still in the future. */
 export function useIsPremium(): boolean {

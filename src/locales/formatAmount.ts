@@ -7,6 +7,7 @@ import {
   type AmountUnit,
   type FoodAmount,
 } from '@/domain/food/amounts';
+import type { Food } from '@/domain/food/food';
 import { formatNumber } from '@/domain/text/formatNumber';
 
 import { pluralizePortionName } from './en/portionPlurals';
@@ -35,4 +36,9 @@ export function formatFoodAmount({ food, amount }: FoodAmount): string {
 
 export function getEntryName(entry: EntryContent): string {
   return entry.kind === 'food' ? entry.food.name : (entry.label ?? i18n.t('food.quickEntry'));
+}
+
+/** Returns the food's name, followed by its brand if it has one. */
+export function formatBrandedName({ name, brand }: Food): string {
+  return brand ? `${name} (${brand})` : name;
 }

@@ -5,7 +5,7 @@ import type { ReferenceIntake } from '@/domain/intake/referenceIntakes';
 import type { NutrientKey } from '@/domain/nutrients';
 import { formatMeasurement, formatNumber } from '@/domain/text/formatNumber';
 
-import { getEntryName } from './formatAmount';
+import { formatBrandedName, getEntryName } from './formatAmount';
 import { formatNutrient } from './formatNutrient';
 import { i18n } from './i18n';
 
@@ -39,6 +39,5 @@ export function formatReferenceIntake(key: NutrientKey, { kind, amount }: Refere
 
 /** Returns the entry's name, followed by its brand if it has one. */
 export function getSourceName(entry: EntryContent): string {
-  const brand = entry.kind === 'food' ? entry.food.brand : null;
-  return brand ? `${getEntryName(entry)} (${brand})` : getEntryName(entry);
+  return entry.kind === 'food' ? formatBrandedName(entry.food) : getEntryName(entry);
 }

@@ -1,4 +1,4 @@
-import type { NutrientTotal } from '@/domain/diary/totals';
+import { isLowerBound, type NutrientTotal } from '@/domain/diary/totals';
 import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 import { formatMeasurement } from '@/domain/text/formatNumber';
 
@@ -25,8 +25,7 @@ export function formatNutrient(key: NutrientKey, amount: OptionalAmount): string
 /** Returns `186 mg`, `at least 186 mg` when some foods lack the figure, or a dash. */
 export function formatNutrientTotal(key: NutrientKey, total: NutrientTotal): string {
   const amount = formatNutrient(key, total.amount);
-  const isPartial = total.amount !== null && total.unknownCount > 0;
-  return isPartial ? i18n.t('nutrients.atLeast', { amount }) : amount;
+  return isLowerBound(total) ? i18n.t('nutrients.atLeast', { amount }) : amount;
 }
 
 /** Returns `2 foods have no figure`, or null for a complete total. */

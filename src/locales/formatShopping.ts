@@ -6,7 +6,7 @@ import { groupBySection, type ShoppingRow } from '@/domain/planning/shoppingList
 import { formatMeasurement } from '@/domain/text/formatNumber';
 import type { UnitSystem } from '@/domain/units';
 
-import { formatAmount, getUnitName } from './formatAmount';
+import { formatAmount, formatBrandedName, getUnitName } from './formatAmount';
 import { formatDayRange } from './formatDayRange';
 import { i18n } from './i18n';
 
@@ -48,7 +48,7 @@ export function formatShoppingQuantity(item: ShoppingItem, unitSystem: UnitSyste
 }
 
 export function formatShoppingName(item: ShoppingItem): string {
-  return item.kind === 'food' && item.food.brand ? `${item.name} (${item.food.brand})` : item.name;
+  return item.kind === 'food' ? formatBrandedName(item.food) : item.name;
 }
 
 export function getSectionName(section: ShoppingItem['section']): string {

@@ -1,12 +1,9 @@
 import { createFood } from '../support/foods';
+import { getSummary } from './support/dayLog';
 import { expect, seedRecords, test } from './support/fixtures';
 import { EGG_NAME, getFoodRows, logFood, openAddFood, openFoodDetail } from './support/foods';
 
 const CATALOG_URL = '**/dev/catalog.db';
-
-function getSummary(page) {
-  return page.getByRole('region', { name: 'Day summary' });
-}
 
 test('acceptance 4: an egg is found and logged in flight mode', async ({ page }) => {
   // A phone has the catalogue in its bundle; a browser has to finish downloading it first.

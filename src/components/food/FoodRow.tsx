@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
+import { isLowerBound, sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
 import type { FoodAmount } from '@/domain/food/amounts';
 import { formatFoodAmount } from '@/locales/formatAmount';
 import { formatNutrient, formatNutrientValue } from '@/locales/formatNutrient';
@@ -24,11 +24,10 @@ function getTotal({ food, amount }: FoodAmount, key: HeadlineKey): NutrientTotal
   return sumNutrient([{ kind: 'food', food, amount }], key);
 }
 
-function formatFigure(key: HeadlineKey, { amount, unknownCount }: NutrientTotal): string {
+function formatFigure(key: HeadlineKey, total: NutrientTotal): string {
   const formatAmount = key === 'kcal' ? formatNutrientValue : formatNutrient;
-  const figure = i18n.t(`food.rowFigures.${key}`, { amount: formatAmount(key, amount) });
-  const isLowerBound = amount !== null && unknownCount > 0;
-  return isLowerBound ? i18n.t('nutrients.atLeast', { amount: figure }) : figure;
+  const figure = i18n.t(`food.rowFigures.${key}`, { amount: formatAmount(key, total.amount) });
+  return isLowerBound(total) ? i18n.t('nutrients.atLeast', { amount: figure }) : figure;
 }
 
 function formatDetails(selection: FoodAmount): string {

@@ -1,4 +1,4 @@
-import { roundToDecimals } from '../text/formatNumber';
+import { calculateDifference } from '../text/floatingPoint';
 import type { NutrientTotal } from './totals';
 
 export interface GoalProgress {
@@ -14,11 +14,8 @@ export interface GoalProgress {
  */
 export type DayStatus = 'none' | 'unknown' | 'partial' | 'under' | 'over';
 
-/** Differences are rounded to this so that floating-point error cannot put a day over its goal. */
-const COMPARISON_DECIMALS = 6;
-
 export function calculateProgress(eaten: number, target: number): GoalProgress {
-  const difference = roundToDecimals(eaten - target, COMPARISON_DECIMALS);
+  const difference = calculateDifference(eaten, target);
   return {
     fill: eaten === 0 ? 0 : Math.min(eaten / target, 1),
     remaining: Math.max(-difference, 0),

@@ -24,6 +24,10 @@ export interface DailyAverage extends NutrientTotal {
 
 type DatedEntry = EntryContent & { date: Day };
 
+export function isLowerBound({ amount, unknownCount }: NutrientTotal): boolean {
+  return amount !== null && unknownCount > 0;
+}
+
 export function sumNutrient(entries: readonly EntryContent[], key: NutrientKey): NutrientTotal {
   let sum = 0;
   let knownCount = 0;

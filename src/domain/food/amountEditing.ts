@@ -4,6 +4,7 @@ import {
   getQuantityRange,
   getUnitSize,
   isMeasureUnit,
+  isQuantityInRange,
   type Amount,
   type AmountUnit,
   type MeasureUnit,
@@ -27,8 +28,7 @@ export function stepQuantity(amount: Amount, direction: StepDirection): number {
   const stepCount = amount.quantity / stepSize;
   const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
   const quantity = nextStepCount * stepSize;
-  const { min, max } = getQuantityRange(amount.unit);
-  return quantity < min || quantity > max ? amount.quantity : quantity;
+  return isQuantityInRange({ ...amount, quantity }) ? quantity : amount.quantity;
 }
 
 /** A measure keeps the weight or volume of `amount`; a portion starts at its default count. */

@@ -1,6 +1,6 @@
 import {
-  getQuantityRange,
   isMeasureUnit,
+  isQuantityInRange,
   listAmountUnits,
   type Amount,
   type AmountUnit,
@@ -22,7 +22,6 @@ export function createAmountParams({ quantity, unit }: Amount): AmountParams {
 export function parseAmountParams(food: Food, params: AmountParams): Amount | null {
   const unit = listAmountUnits(food).find((foodUnit) => getUnitParam(foodUnit) === params.unit);
   if (!unit) return null;
-  const quantity = Number(params.quantity);
-  const { min, max } = getQuantityRange(unit);
-  return quantity >= min && quantity <= max ? { quantity, unit } : null;
+  const amount = { quantity: Number(params.quantity), unit };
+  return isQuantityInRange(amount) ? amount : null;
 }

@@ -68,6 +68,11 @@ export function getQuantityRange(unit: AmountUnit): NumberRange {
   return isMeasureUnit(unit) ? MEASURE_QUANTITY_RANGE : PORTION_QUANTITY_RANGE;
 }
 
+export function isQuantityInRange({ quantity, unit }: Amount): boolean {
+  const { min, max } = getQuantityRange(unit);
+  return quantity >= min && quantity <= max;
+}
+
 export function listAmountUnits(food: Food): AmountUnit[] {
   const units = [...food.portions, ...MEASURE_UNITS_BY_BASIS[food.basis]];
   return units.length > 0 ? units : [SINGLE_SERVING];

@@ -10,6 +10,7 @@ import {
 } from '../days';
 import type { LogEntryData } from '../diary/logEntry';
 import { averageNutrient } from '../diary/totals';
+import { sortChronologically } from '../health/chronology';
 import type { WeightEntryData } from '../health/weightEntry';
 
 /** Everything that a friend can see. */
@@ -64,9 +65,9 @@ function calculateWeightChange(
   today: Day,
 ): WeeklyFigures['weightChange'] {
   const week = getSharedWeek(today);
-  const sorted = weighIns
-    .filter(({ date }) => isInRange(date, getWeighInRange(today)))
-    .sort((left, right) => (left.date + left.createdAt < right.date + right.createdAt ? -1 : 1));
+  const sorted = sortChronologically(
+    weighIns.filter(({ date }) => isInRange(date, getWeighInRange(today))),
+  );
   const previousWeek = sorted.filter(({ date }) => date < week.start);
   const currentWeek = sorted.filter(({ date }) => date >= week.start);
 

@@ -1,4 +1,12 @@
-import { addDays, getTrailingRange, groupByDay, isInRange, type Day, type DayRange } from '../days';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getTrailingRange,
+  groupByDay,
+  isInRange,
+  type Day,
+  type DayRange,
+} from '../days';
 import type { LogEntryData } from '../diary/logEntry';
 import { averageNutrient, type DailyAverage } from '../diary/totals';
 import { isTakenInRange, listMedicineEvents, type Medicine, type MedicineEvent } from './medicine';
@@ -8,7 +16,7 @@ export const COMPARED_NUTRIENTS = ['cholesterolMg', 'satFatG', 'fiberG'] as cons
 export type ComparedNutrient = (typeof COMPARED_NUTRIENTS)[number];
 
 export const DIET_PERIOD_WEEKS = 4;
-export const DIET_PERIOD_DAYS = DIET_PERIOD_WEEKS * 7;
+export const DIET_PERIOD_DAYS = DIET_PERIOD_WEEKS * DAYS_PER_WEEK;
 
 /** An average over fewer days than this is too noisy to show. */
 export const MIN_LOGGED_DAYS = 7;

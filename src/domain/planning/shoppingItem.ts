@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countDaysBetween, daySchema, type DayRange } from '../days';
+import { countDays, daySchema, type DayRange } from '../days';
 import type { Amount } from '../food/amounts';
 import type { FoodCategory } from '../food/categories';
 import type { Food } from '../food/food';
@@ -54,6 +54,6 @@ export function getTextItemId(kind: TextShoppingItem['kind'], text: string): str
   return `${kind}:${text.trim().replace(/\s+/g, ' ').toLowerCase()}`;
 }
 
-export function isShoppingRangeTooLong({ start, end }: DayRange): boolean {
-  return countDaysBetween(start, end) + 1 > MAX_SHOPPING_DAY_COUNT;
+export function isShoppingRangeTooLong(range: DayRange): boolean {
+  return countDays(range) > MAX_SHOPPING_DAY_COUNT;
 }

@@ -1,13 +1,10 @@
 import { getBaseQuantity, type FoodAmount } from '../food/amounts';
 import { FOOD_CATEGORIES } from '../food/categories';
 import type { Recipe } from '../recipes/recipe';
-import { roundToDecimals } from '../text/formatNumber';
+import { calculateDifference } from '../text/floatingPoint';
 import { listIngredients, type Ingredient } from './ingredients';
 import { sumAmountsByUnit } from './shoppingAmounts';
 import { getFoodItemId, getTextItemId, type ShoppingItem } from './shoppingItem';
-
-/** Differences are rounded to this so that floating-point error does not count as an increase. */
-const COMPARISON_DECIMALS = 6;
 
 const SECTION_ORDER = ['own', ...FOOD_CATEGORIES] as const;
 
@@ -83,11 +80,11 @@ export function buildShoppingRows(records: ShoppingRecords): ShoppingRow[] {
   return items
     .sort((left, right) => left.name.localeCompare(right.name))
     .map((item) => {
-      const increase = item.quantity - (checkedQuantities.get(item.id) ?? item.quantity);
+      const checkedQuantity = checkedQuantities.get(item.id) ?? item.quantity;
       return {
         ...item,
         isChecked: checkedQuantities.has(item.id),
-        hasIncreased: roundToDecimals(increase, COMPARISON_DECIMALS) > 0,
+        hasIncreased: calculateDifference(item.quantity, checkedQuantity) > 0,
       };
     });
 }

@@ -68,10 +68,14 @@ export function createTextField(maxLength: number): z.ZodType<string, string> {
   );
 }
 
+export function findDayIssue(day: string, range: DayRange): FieldIssue | undefined {
+  if (!isDay(day)) return { kind: 'notADate' };
+  return isInRange(day, range) ? undefined : { kind: 'dateOutOfRange', range, day };
+}
+
 export function createDayField(range: DayRange): z.ZodType<Day, string> {
   return z.string().transform((day, context) => {
-    if (!isDay(day)) return rejectField(context, { kind: 'notADate' });
-    if (!isInRange(day, range)) return rejectField(context, { kind: 'dateOutOfRange', range, day });
-    return day;
+    const issue = findDayIssue(day, range);
+    return issue ? rejectField(context, issue) : day;
   });
 }

@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Lipidary',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

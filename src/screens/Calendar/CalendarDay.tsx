@@ -3,20 +3,12 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { NutrientTotal } from '@/domain/diary/totals';
 import { useLayout } from '@/hooks/useLayout';
 import { formatDay } from '@/locales/formatDay';
-import { formatNutrientValue } from '@/locales/formatNutrient';
-import { i18n } from '@/locales/i18n';
 import { getTint, usePalette } from '@/theme/theme';
 
 import { DayButton, type DayProps } from './DayButton';
-import { STATUS_STYLES } from './dayStatus';
-
-function formatCellTotal(total: NutrientTotal): string {
-  const amount = formatNutrientValue('cholesterolMg', total.amount);
-  return total.unknownCount > 0 ? i18n.t('diary.calendar.lowerBound', { amount }) : amount;
-}
+import { formatCellTotal, STATUS_STYLES } from './dayStatus';
 
 export const CalendarDay = memo(function CalendarDay(props: DayProps): ReactNode {
   const { progress, isSelected, isToday } = props;

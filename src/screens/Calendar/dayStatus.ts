@@ -1,8 +1,13 @@
 import type { IconName } from '@/components/Icon';
 import type { DayProgress } from '@/domain/diary/dayProgress';
 import type { DayStatus } from '@/domain/diary/progress';
+import { isLowerBound, type NutrientTotal } from '@/domain/diary/totals';
 import { formatDay } from '@/locales/formatDay';
-import { formatNutrientTotal, formatUnknownFoods } from '@/locales/formatNutrient';
+import {
+  formatNutrientTotal,
+  formatNutrientValue,
+  formatUnknownFoods,
+} from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 import type { ColorName } from '@/theme/tokens';
 
@@ -24,4 +29,10 @@ export function describeDayProgress({ day, status, total }: DayProgress): string
     formatUnknownFoods(total),
   ];
   return parts.filter(Boolean).join(', ');
+}
+
+/** Returns a day's cholesterol without its unit, marked if it is a lower bound. */
+export function formatCellTotal(total: NutrientTotal): string {
+  const amount = formatNutrientValue('cholesterolMg', total.amount);
+  return isLowerBound(total) ? i18n.t('diary.calendar.lowerBound', { amount }) : amount;
 }

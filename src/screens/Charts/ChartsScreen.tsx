@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PeriodControl } from '@/components/charts/PeriodControl';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
@@ -12,7 +13,6 @@ import type { IntakeHistory } from '@/workflows/charts/histories';
 import { LipidCard } from './LipidCard';
 import { MacroCard } from './MacroCard';
 import { NutrientCard } from './NutrientCard';
-import { PeriodControl } from './PeriodControl';
 import { ReferenceIntakeCard } from './ReferenceIntakeCard';
 import { SaturatedFatCard } from './SaturatedFatCard';
 import { TopSourcesCard } from './TopSourcesCard';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { PeriodControl, useCardPeriod } from '@/components/charts/PeriodControl';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { QueryView } from '@/components/QueryView';
 import { Statistic, StatisticGrid } from '@/components/Statistic';
@@ -19,8 +20,6 @@ import { formatLipidValue, getHealthUnitName, getLipidName } from '@/locales/for
 import { LIPID_COLORS } from '@/theme/seriesColors';
 import type { LipidHistory } from '@/workflows/charts/histories';
 import { createLipidChart } from '@/workflows/charts/lipidChart';
-
-import { PeriodControl, useCardPeriod } from './PeriodControl';
 
 function LatestPanel({ panel }: { panel: LipidResult }): ReactNode {
   const { t } = useTranslation();

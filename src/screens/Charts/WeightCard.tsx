@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { PeriodControl, useCardPeriod } from '@/components/charts/PeriodControl';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
 import { QueryView } from '@/components/QueryView';
 import { Statistic, StatisticGrid } from '@/components/Statistic';
@@ -15,8 +16,6 @@ import { formatDay } from '@/locales/formatDay';
 import { formatWeight, formatWeightChange } from '@/locales/formatHealth';
 import type { WeightHistory } from '@/workflows/charts/histories';
 import { createWeightChart } from '@/workflows/charts/weightChart';
-
-import { PeriodControl, useCardPeriod } from './PeriodControl';
 
 const WeightTrend = memo(function WeightTrend({ history }: { history: WeightHistory }): ReactNode {
   const { t } = useTranslation();

@@ -12,12 +12,10 @@ import { NUTRIENTS } from '@/domain/nutrients';
 import { findMainItem, type DayPlan, type MealPlan } from '@/domain/planning/dayPlan';
 import { useToday } from '@/hooks/useDays';
 import { formatDay } from '@/locales/formatDay';
-import { formatNutrientValue } from '@/locales/formatNutrient';
 import { formatPlanItemCount } from '@/locales/formatPlan';
-import { i18n } from '@/locales/i18n';
 import type { ColorName } from '@/theme/tokens';
 
-import { describeDayProgress, STATUS_STYLES } from '../Calendar/dayStatus';
+import { describeDayProgress, formatCellTotal, STATUS_STYLES } from '../Calendar/dayStatus';
 import { WeekdayLabel } from '../Calendar/WeekdayLabel';
 
 // The label column and the day columns share these classes, which keeps their rows aligned.
@@ -58,13 +56,9 @@ function MealCell({ mealPlan: { items, status } }: { mealPlan: MealPlan }): Reac
 
 function DayTotal({ dayPlan: { total, status } }: { dayPlan: DayPlan }): ReactNode {
   const { color, icon } = STATUS_STYLES[status];
-  const amount = formatNutrientValue('cholesterolMg', total.amount);
-  const isLowerBound = total.amount !== null && total.unknownCount > 0;
   return (
     <View className={TOTAL_CLASSES}>
-      <GridText color={color}>
-        {isLowerBound ? i18n.t('diary.calendar.lowerBound', { amount }) : amount}
-      </GridText>
+      <GridText color={color}>{formatCellTotal(total)}</GridText>
       {icon && <Icon name={icon} color={color} size={12} />}
     </View>
   );

@@ -6,12 +6,11 @@ import { DateRangeField } from '@/components/fields/DateRangeField';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
-import { PremiumRequired } from '@/components/PremiumRequired';
+import { PremiumGate } from '@/components/PremiumGate';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { getPeriodRange, resolveRange, type Period, type RangeSelection } from '@/domain/periods';
 import { useToday } from '@/hooks/useDays';
-import { useIsPremium } from '@/hooks/usePremium';
 import { usePrintReport } from '@/hooks/useReport';
 import { useServices } from '@/hooks/useServices';
 import { useUnitSystem } from '@/hooks/useSettings';
@@ -81,10 +80,9 @@ function ReportForm(): ReactNode {
 
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
-  if (useIsPremium()) return <ReportForm />;
   return (
-    <Screen title={t('report.title')}>
-      <PremiumRequired />
-    </Screen>
+    <PremiumGate frame={Screen} title={t('report.title')}>
+      <ReportForm />
+    </PremiumGate>
   );
 }

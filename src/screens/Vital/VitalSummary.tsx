@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { PeriodControl } from '@/components/charts/PeriodControl';
 import { TimeSeriesChart } from '@/components/charts/TimeSeriesChart';
-import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { TargetStatusLabel } from '@/components/health/TargetStatusLabel';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -39,9 +39,9 @@ function VitalTrend({ history, fullRange }: VitalTrendProps): ReactNode {
 
   return (
     <>
-      <SegmentedControl
+      <PeriodControl
         label={t('vitals.chartRange')}
-        choices={PERIODS.map((value) => ({ value, label: t(`dateRange.periods.${value}`) }))}
+        periods={PERIODS}
         value={period}
         onChange={setPeriod}
       />

@@ -1,4 +1,4 @@
-import { countDaysBetween, type DayRange } from '@/domain/days';
+import { countDays, DAYS_PER_WEEK, type DayRange } from '@/domain/days';
 import { sumManualEntries, type ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import { sortChronologically } from '@/domain/health/chronology';
 import { VITAL_KEYS, type VitalMeasurement, type VitalReading } from '@/domain/health/vitals';
@@ -24,11 +24,9 @@ import {
 } from './elements';
 import type { Content, Markup } from './markup';
 
-const DAYS_PER_WEEK = 7;
-
 /** Gives the weekly average of `totalMinutes`, unless it is 0 or `range` is under a week. */
 function formatExerciseTitle(totalMinutes: number, range: DayRange): string {
-  const weekCount = (countDaysBetween(range.start, range.end) + 1) / DAYS_PER_WEEK;
+  const weekCount = countDays(range) / DAYS_PER_WEEK;
   if (totalMinutes === 0 || weekCount < 1) return i18n.t('report.exercise.title');
   return i18n.t('report.exercise.weeklyTitle', {
     minutes: formatMinutes(totalMinutes / weekCount),

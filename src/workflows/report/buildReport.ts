@@ -1,4 +1,4 @@
-import { countDaysBetween, type Day, type DayRange } from '@/domain/days';
+import { countDays, type Day, type DayRange } from '@/domain/days';
 import type { UnitSystem } from '@/domain/units';
 import { formatDay } from '@/locales/formatDay';
 import { formatDayRange } from '@/locales/formatDayRange';
@@ -29,8 +29,8 @@ export interface ReportOptions {
   includesNotes: boolean;
 }
 
-export function canIncludeDiary({ start, end }: DayRange): boolean {
-  return countDaysBetween(start, end) < MAX_DIARY_DAY_COUNT;
+export function canIncludeDiary(range: DayRange): boolean {
+  return countDays(range) <= MAX_DIARY_DAY_COUNT;
 }
 
 function renderSummary(

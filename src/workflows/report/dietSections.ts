@@ -1,4 +1,4 @@
-import { countDaysBetween, groupByDay } from '@/domain/days';
+import { countDays, groupByDay } from '@/domain/days';
 import { getBaseTarget } from '@/domain/diary/goals';
 import { averageNutrient } from '@/domain/diary/totals';
 import { calculateEnergyShare, FAT_KEYS } from '@/domain/intake/energyShare';
@@ -55,7 +55,7 @@ export function renderDietAverages(history: IntakeHistory): Markup {
   const { entries, range } = history;
   const title = i18n.t('report.diet.title', {
     loggedCount: formatNumber(groupByDay(entries).size),
-    dayCount: formatNumber(countDaysBetween(range.start, range.end) + 1),
+    dayCount: formatNumber(countDays(range)),
   });
   const columns: Column[] = [
     { title: i18n.t('report.diet.nutrient'), kind: 'label' },

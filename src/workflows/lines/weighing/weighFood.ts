@@ -2,7 +2,7 @@ import {
   getBaseQuantity,
   getBaseUnit,
   getDefaultAmount,
-  getQuantityRange,
+  isQuantityInRange,
   type Amount,
 } from '@/domain/food/amounts';
 import type { Food } from '@/domain/food/food';
@@ -20,17 +20,12 @@ export interface Weighing {
 
 const MAX_RETAIL_FILLET_G = 300;
 
-function isInRange({ quantity, unit }: Amount): boolean {
-  const { min, max } = getQuantityRange(unit);
-  return quantity >= min && quantity <= max;
-}
-
 /** Returns `amount` times `factor` in a unit whose range holds it, or null if there is none. */
 export function scaleAmount(food: Food, amount: Amount, factor: number): Amount | null {
   const scaled = { ...amount, quantity: amount.quantity * factor };
   const baseUnit = getBaseUnit(food.basis);
   const inBaseUnit = baseUnit ? [{ quantity: getBaseQuantity(scaled), unit: baseUnit }] : [];
-  return [scaled, ...inBaseUnit].find(isInRange) ?? null;
+  return [scaled, ...inBaseUnit].find(isQuantityInRange) ?? null;
 }
 
 function isDrink({ basis, category, portions }: Food): boolean {

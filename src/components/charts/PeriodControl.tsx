@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import type { Period } from '@/domain/periods';
+
+import { SegmentedControl } from '../fields/SegmentedControl';
 
 const LONG_PERIODS: Period[] = ['year', 'all'];
 
