@@ -148,6 +148,10 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\bcooking (?=oil|apple|salt)/g, ''],
   [/\bnatural(?= (greek )?yogh?urt)/g, 'plain'],
   [/\bgolden syrup\b/g, 'cane syrup'],
+  [/\b(?:(?:light|dark) )?(?:muscovado|demerara)\b/g, 'brown'],
+  [/\b(?:risotto|arborio|paella|sushi) rice\b/g, 'short grain rice'],
+  [/\b(?:canned )?pumpkin pur[eé]e/g, 'canned pumpkin'],
+  [/\bmash\b(?! potato)/g, 'mashed potato'],
   [/\bcremini\b/g, 'crimini'],
   [/\bsemi[ -]sweet\b/g, 'semisweet'],
   // In parentheses, the shape selects a portion without being part of the name.

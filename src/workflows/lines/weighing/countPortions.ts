@@ -45,7 +45,8 @@ interface ItemWords {
 }
 
 function getItemWords(food: Food, phrase: FoodPhrase): ItemWords {
-  const foodStems = splitStems(food.name);
+  // A remark such as "(includes mini-muffins)" does not give the food's size.
+  const foodStems = splitStems(food.name.replace(/\(includes .*/i, ''));
   return {
     nameStems: [...foodStems, ...phrase.words.map(stemWord)],
     typedSizes: listSizes(phrase.stems).filter((size) => !foodStems.includes(size)),
@@ -74,8 +75,8 @@ function scoreSize(portion: Portion, food: Food, { nameStems, typedSizes }: Item
   const matchingCount = sizes.filter((size) => typedSizes.includes(size)).length;
   if (matchingCount > 0) return 1 + matchingCount + matchingCount / sizes.length;
 
-  // A food's first portion is its usual size, as `large` is for an egg. Only a drink's is `small`.
-  const canBeUsual = portion.name !== 'small' || food.category === 'drinks';
+  // A food's first portion is its usual size, as `large` is for an egg. Only a drink's is a small one.
+  const canBeUsual = !/^(small|mini)/.test(portion.name) || food.category === 'drinks';
   const isFirstSize = canBeUsual && portion === food.portions[0] && SIZE_STEMS.has(portion.name);
   if (isFirstSize || stems.some((stem) => USUAL_SIZE_STEMS.has(stem))) return 1;
   const hasOtherModifier = listHeadStems(portion)
