@@ -8,19 +8,9 @@ import { detachText, readCsvTable, type GetField } from '../files/csvTable';
 import { parseAmount } from '../files/parseAmount';
 import { openCsvArchive, type CsvArchive } from '../files/zipArchive';
 import type { SourceFood } from '../sourceFood';
+import { completeBarcodes } from './brandedBarcodes';
 import { readBrandedNutrients } from './brandedNutrients';
-
-/** The latest label seen so far for one product. */
-interface Revision {
-  fdcId: number;
-  availableTime: number;
-  modifiedTime: number;
-  supersededCount: number;
-  isDiscontinued: boolean;
-  name: string;
-  /** The `DETAIL_COLUMNS` fields as one JSON array, which takes a fraction of their memory. */
-  detailsJson: string;
-}
+import { addRevision, DETAIL_COLUMNS, parseDetails, type Revision } from './brandedRevisions';
 
 const REQUIRED_COLUMNS = [
   'fdc_id',
@@ -28,16 +18,6 @@ const REQUIRED_COLUMNS = [
   'serving_size',
   'serving_size_unit',
   'available_date',
-];
-const DETAIL_COLUMNS = [
-  'gtin_upc',
-  'brand_name',
-  'brand_owner',
-  'subbrand_name',
-  'branded_food_category',
-  'household_serving_fulltext',
-  'serving_size',
-  'serving_size_unit',
 ];
 
 function parseTime(date: string): number {
@@ -64,14 +44,6 @@ function hasPerServingAmounts(getField: GetField): boolean {
   );
 }
 
-function compareRevisions(left: Revision, right: Revision): number {
-  return (
-    left.availableTime - right.availableTime ||
-    left.modifiedTime - right.modifiedTime ||
-    left.fdcId - right.fdcId
-  );
-}
-
 async function readLatestRevisions(
   archive: CsvArchive,
   record: RecordOutcome,
@@ -82,7 +54,6 @@ async function readLatestRevisions(
       record('dropped', 'amounts per serving instead of per 100 g');
       return;
     }
-    const id = getId(getField);
     const revision: Revision = {
       fdcId: Number(getField('fdc_id')),
       availableTime: parseTime(getField('available_date')),
@@ -92,16 +63,7 @@ async function readLatestRevisions(
       name: '',
       detailsJson: JSON.stringify(DETAIL_COLUMNS.map(getField)),
     };
-    const previous = revisionsById.get(id);
-    if (!previous) {
-      revisionsById.set(detachText(id), revision);
-      return;
-    }
-    record('dropped', 'superseded by a later label');
-    const supersededCount = previous.supersededCount + 1;
-    Object.assign(previous, compareRevisions(revision, previous) > 0 ? revision : {}, {
-      supersededCount,
-    });
+    addRevision(revisionsById, getId(getField), revision, record);
   });
   return revisionsById;
 }
@@ -124,12 +86,11 @@ async function readNames(
 }
 
 function createRawProduct(id: string, revision: Revision, nutrients: NutrientSet): RawProduct {
-  const details = JSON.parse(revision.detailsJson) as string[];
-  const getField: GetField = (column) => details[DETAIL_COLUMNS.indexOf(column)] ?? '';
+  const getField = parseDetails(revision);
   const subbrand = normalizeText(getField('subbrand_name'));
   return {
     id,
-    barcode: parseUsBarcode(getField('gtin_upc')),
+    barcode: revision.completedBarcode ?? parseUsBarcode(getField('gtin_upc')),
     name: revision.name,
     brandNames: [getField('brand_name'), getField('brand_owner')],
     sourceCategory: getField('branded_food_category'),
@@ -155,6 +116,7 @@ export async function* readBrandedFoods(
   try {
     const revisionsById = await readLatestRevisions(archive, record);
     await readNames(archive, [...revisionsById.values()], record);
+    completeBarcodes(revisionsById, record);
     const getNutrients = await readBrandedNutrients(
       archive,
       Array.from(revisionsById.values(), ({ fdcId }) => fdcId),
