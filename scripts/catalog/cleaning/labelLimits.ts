@@ -39,6 +39,15 @@ export const CHOLESTEROL_RICH_PATTERN =
   /egg|yolk|omelet|brain|liver|p[aâ]t[eé]|kidney|giblet|gizzard|caviar|\broe\b|fish|shrimp|squid|anchov|salmon|huevo|[oœ]e?uf|foie/i;
 export const MAX_ORDINARY_CHOLESTEROL_MG = 600;
 
+/** Cholesterol comes with animal protein or fat. These exceed the amounts in egg yolk and in ghee. */
+export const MAX_CHOLESTEROL_MG = { perProteinG: 70, perFatG: 5, labelRounding: 50 };
+
+/** A menu item that is named after an animal food and has this much protein contains cholesterol. */
+export const MIN_ANIMAL_DISH_PROTEIN_G = 15;
+export const ANIMAL_FOOD_PATTERN =
+  /\b(beef|steak|pork|bacon|ham|sausage|chicken|turkey|fish|salmon|tuna|shrimp)\b/i;
+export const IMITATION_PATTERN = /veg|plant|meatless|beyond|impossible|gardein|tofu/i;
+
 export const MAX_SODIUM_PER_SERVING_MG = 8000;
 /** Salt, stock powder and catering trays are labelled by the 100 g or by the tray. */
 export const UNLIMITED_SODIUM_CATEGORIES = new Set<FoodCategory>([

@@ -76,3 +76,26 @@ test('cooking spray is not recorded as free of fat', () => {
     { sodiumMg: 0 },
   );
 });
+
+const MENU_ITEM = { category: 'restaurants', basis: 'serving' };
+
+test('removes zero cholesterol from a meat dish', () => {
+  const overrides = { ...MENU_ITEM, name: 'Chopped Steak' };
+  assert.deepEqual(cleanNutrients({ proteinG: 27, cholesterolMg: 0 }, overrides), { proteinG: 27 });
+});
+
+test('keeps zero cholesterol in an imitation of meat', () => {
+  const nutrients = { proteinG: 27, cholesterolMg: 0 };
+  assert.deepEqual(
+    cleanNutrients(nutrients, { ...MENU_ITEM, name: 'Vegan Steak Bake' }),
+    nutrients,
+  );
+});
+
+test('removes cholesterol from a drink without protein or fat', () => {
+  const overrides = { ...MENU_ITEM, name: 'Mojito' };
+  assert.deepEqual(cleanNutrients({ proteinG: 0, fatG: 0, cholesterolMg: 85 }, overrides), {
+    proteinG: 0,
+    fatG: 0,
+  });
+});

@@ -6,12 +6,16 @@ import { KCAL_PER_GRAM } from '@/domain/units';
 import type { RecordOutcome } from '../buildReport';
 import {
   ALCOHOL_PATTERN,
+  ANIMAL_FOOD_PATTERN,
   CHOLESTEROL_RICH_PATTERN,
   ENERGY_TOLERANCE_FACTOR,
+  IMITATION_PATTERN,
   MAXIMUM_IN_FORTIFIED_FOOD,
+  MAX_CHOLESTEROL_MG,
   MAX_GRAMS_PER_MILLILITER,
   MAX_ORDINARY_CHOLESTEROL_MG,
   MAX_SODIUM_PER_SERVING_MG,
+  MIN_ANIMAL_DISH_PROTEIN_G,
   ROUNDING_G,
   ROUNDING_KCAL,
   UNLIMITED_SODIUM_CATEGORIES,
@@ -50,6 +54,28 @@ function findUnlikelyCholesterol({ name, basis, nutrients }: Label): NutrientKey
   const isHigh =
     basis !== 'serving' && (nutrients.cholesterolMg ?? 0) > MAX_ORDINARY_CHOLESTEROL_MG;
   return isHigh && !CHOLESTEROL_RICH_PATTERN.test(name) ? ['cholesterolMg'] : [];
+}
+
+function findCholesterolWithoutSource({ name, nutrients, servingsPerBasis }: Label): NutrientKey[] {
+  const { cholesterolMg = 0, proteinG = Infinity, fatG = Infinity } = nutrients;
+  const { perProteinG, perFatG, labelRounding } = MAX_CHOLESTEROL_MG;
+  const maximumMg = perProteinG * proteinG + perFatG * fatG + labelRounding * servingsPerBasis;
+  return cholesterolMg > maximumMg && !CHOLESTEROL_RICH_PATTERN.test(name) ? ['cholesterolMg'] : [];
+}
+
+/** Menus put 0 where they have no figure. */
+function findZeroCholesterolInMeat({
+  name,
+  category,
+  nutrients,
+  servingsPerBasis,
+}: Label): NutrientKey[] {
+  if (category !== 'restaurants' || nutrients.cholesterolMg !== 0) return [];
+  const isAnimalDish =
+    (nutrients.proteinG ?? 0) / servingsPerBasis >= MIN_ANIMAL_DISH_PROTEIN_G &&
+    ANIMAL_FOOD_PATTERN.test(name) &&
+    !IMITATION_PATTERN.test(name);
+  return isAnimalDish ? ['cholesterolMg'] : [];
 }
 
 function findUnlikelySodium({ category, nutrients, servingsPerBasis }: Label): NutrientKey[] {
@@ -95,6 +121,8 @@ function findComponentsAboveTotal({ nutrients, servingsPerBasis }: Label): Nutri
 const CHECKS: [reason: string, findInvalidKeys: NutrientCheck][] = [
   ['impossible amount made unknown', findAboveMaximum],
   ['cholesterol too high for the food made unknown', findUnlikelyCholesterol],
+  ['cholesterol too high for the protein and fat made unknown', findCholesterolWithoutSource],
+  ['zero cholesterol in a meat dish made unknown', findZeroCholesterolInMeat],
   ['sodium too high for the serving made unknown', findUnlikelySodium],
   ['zeros from a tiny serving of oil made unknown', findRoundedZeros],
   ['part above its total made unknown', findComponentsAboveTotal],
