@@ -259,6 +259,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '18413': [['large', 60]], // Bread, pita, white, unenriched
   '18079': [['cup', 108, 0.25]], // Bread crumbs, dry, grated, plain
   '18239': [['medium', 57], ['mini', 28], ['small', 42], ['large', 67]], // Croissants, butter
+  '18274': [['medium', 113], ['mini', 17], ['small', 66], ['large', 139]], // Muffins, blueberry, commercially prepared
   '18228': [['cracker', 3, 5], ['cup, crushed', 70]], // Crackers, saltines
   '18159': [['cookie', 12.9], ['cookie, big', 40], ['cookie, bite size', 2.2]], // Cookies, chocolate chip, commercially prepared, regular
   '18293': [['pancake, 4 inch', 38, 2], ['pancake, 6 inch', 77]], // Pancakes, plain, prepared from recipe
