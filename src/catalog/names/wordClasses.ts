@@ -49,11 +49,13 @@ export const PART_STEMS = createStemSet(`
 export const DIVISIBLE_STEMS = createStemSet('beef pork lamb veal chicken turkey potato');
 
 /** Foods whose kinds are called by one word alone: "Bread, pita", "Cheese, feta". */
-export const KIND_STEMS = createStemSet('bread cheese cookie coffee lettuce sausage sauce');
+export const KIND_STEMS = createStemSet(
+  'bread cheese cookie coffee dressing lettuce sausage sauce',
+);
 
 /** The size of a package or a menu item, which does not change what the food is. */
 export const SIZE_PATTERN =
-  /\b(small|medium|large|bottles?|cans?|[\d.]+ ?(fl\.? ?|fluid )?(oz|ounce|ml|g|gr|lb|ct|count|pack|pk|piece|pc|liter)s?)\b/gi;
+  /\b(small|medium|large|tall|grande|venti|bottles?|cans?|[\d.]+ ?(fl\.? ?|fluid )?(oz|ounce|ml|g|gr|lb|ct|count|pack|pk|piece|pc|liter)s?)\b/gi;
 
 /** Marks generic foods that few adults log. */
 export const SPECIALIST_PATTERN =

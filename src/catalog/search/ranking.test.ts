@@ -96,3 +96,18 @@ test('another grade of the same cut follows distinct foods', () =>
     createGenericFood('Beef, brisket, lean, roasted'),
     createGenericFood('Beef, brisket, select, cooked'),
   ]));
+
+test("a trademark's own product precedes its owner's other foods", async () => {
+  const products = ['Cola', 'Soda', 'Diet', 'Lime', 'Cherry'].map((kind) =>
+    createBrandedFood(`Zorbo ${kind}`, 'Acme', { nutrients: {} }),
+  );
+  const otherFood = createBrandedFood('Energy drink', 'Zorbo', { sourceName: 'sr28' });
+  const catalog = await openTestCatalog([otherFood, ...products]);
+  assert.equal((await catalog.searchFoods('zorbo')).foods.at(-1).id, otherFood.id);
+});
+
+test('a menu item is also the dish in its parentheses', () =>
+  assertRanking('brownie', [
+    createBrandedFood('Fudge Brownie', 'Diner', { category: 'restaurants' }),
+    createBrandedFood('Brownie (Milk Shake)', 'Diner', { category: 'restaurants' }),
+  ]));

@@ -9,6 +9,9 @@ import { getBrandProbability, type Vocabulary } from './vocabulary';
 /** The share of a brand's weight that goes only to a product named by the brand alone. */
 const EPONYMOUS_PRODUCT_WEIGHT = 0.25;
 
+/** SR28 names include the brand on the pack, so a maker that a name lacks is only the owner. */
+const PARENT_COMPANY_WEIGHT = 0.25;
+
 /** A trademark's weight, and the addition if it is the product's whole name. */
 const TRADEMARK_WEIGHTS = { base: 0.52, wholeName: 0.35 };
 
@@ -36,12 +39,17 @@ function listBrandWordTerms(brand: string, scale: number, vocabulary: Vocabulary
 }
 
 export function listBrandTerms(
-  { brand, category }: StagedFood,
+  { brand, category, sourceName }: StagedFood,
   { words, totalSignificance }: NameAnalysis,
   vocabulary: Vocabulary,
 ): Term[] {
   if (brand === null) return [];
   const [firstBrandStem] = vocabulary.brands.get(brand)?.stems ?? [];
+  const isParentCompany =
+    sourceName === 'sr28' &&
+    category !== 'restaurants' &&
+    !words.some(({ stem }) => stem === firstBrandStem);
+  if (isParentCompany) return listBrandWordTerms(brand, PARENT_COMPANY_WEIGHT, vocabulary);
   const isEponymous = category !== 'restaurants' && words[0]?.stem === firstBrandStem;
   const brandShare = isEponymous ? 1 / (1 + totalSignificance) : 0;
   return listBrandWordTerms(brand, 1 - EPONYMOUS_PRODUCT_WEIGHT * (1 - brandShare), vocabulary);

@@ -42,6 +42,15 @@ function listAliasTerms(alias: string, roles: AliasRoles, nameSignificance: numb
   });
 }
 
+/** Menus put the dish in parentheses after its flavor, so "Oreo (Milk Shake)" is mostly a shake. */
+function getMenuRemarkSignificance(
+  { category, isGeneric }: StagedFood,
+  remarks: readonly string[],
+): number {
+  if (isGeneric || category !== 'restaurants') return 0;
+  return analyzeName(remarks.join().replace(SIZE_PATTERN, ''), new Set()).totalSignificance;
+}
+
 function isWeakUsage({ role, weight }: TermUsage): boolean {
   return role === 'alias' || role === 'incidental' || weight === 0;
 }
@@ -54,10 +63,11 @@ export function getFoodTerms(
 ): Map<string, TermUsage> {
   const analysis = analyzeFoodName(food, vocabulary);
   const { words, totalSignificance, remarks } = analysis;
+  const wholeSignificance = totalSignificance + getMenuRemarkSignificance(food, remarks);
   const terms = new Map<string, TermUsage>(
     words.map(({ stem, role, significance }) => [
       stem,
-      { role, weight: significance / (totalSignificance || 1) },
+      { role, weight: significance / (wholeSignificance || 1) },
     ]),
   );
   function addTerms(newTerms: readonly Term[]): void {
