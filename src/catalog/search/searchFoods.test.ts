@@ -91,3 +91,7 @@ test('no query is rejected', async () => {
     { seed: 1 },
   );
 });
+
+test('an absent four-letter word is not taken for the start of a longer one', async () => {
+  assert.deepEqual(await searchNames('pepo'), []);
+});

@@ -14,6 +14,8 @@ const MAX_CANDIDATE_COUNT = 30;
 /** A rare word may be a misspelling on a label, but a short one is more often a product name. */
 const SHORT_WORD = { maxLength: 5, trustedFrequency: 3 };
 const MIN_LONG_WORD_LENGTH = 8;
+/** Almost any four letters are one edit from the start of a word: "gyro" from "ground". */
+const MIN_MISSPELLED_PREFIX_LENGTH = 5;
 const MAX_DISTANCES = { short: 1, medium: 1.5, long: 2 };
 const MIN_FREQUENCY_RATIO = 30;
 const MIN_CANDIDATE_FREQUENCY = 10;
@@ -101,7 +103,8 @@ function getCorrectionCost(word: SuspectWord, { term, frequency }: Candidate): n
   const maxDistance = getMaxDistance(word);
   const distances = listPrefixDistances(word.stem, term);
   const wholeWordDistance = distances[term.length] ?? Infinity;
-  const prefixDistance = word.frequency === 0 ? Math.min(...distances) : Infinity;
+  const mayBeIncomplete = word.frequency === 0 && word.text.length >= MIN_MISSPELLED_PREFIX_LENGTH;
+  const prefixDistance = mayBeIncomplete ? Math.min(...distances) : Infinity;
   const cost = Math.min(
     wholeWordDistance <= maxDistance ? wholeWordDistance : Infinity,
     prefixDistance <= MAX_DISTANCES.short ? prefixDistance + INCOMPLETE_WORD_COST : Infinity,
