@@ -42,6 +42,9 @@ test('butter leads to lighter spreads and not to coconut oil', () =>
 
 test('an egg leads only to other egg foods', () => assertAllSwapsMatch(EGG, /^Egg/));
 
+test('a boiled egg leads to egg white, which the starter lists only raw', () =>
+  assertAllSwapsMatch('Egg, whole, cooked, hard-boiled', /^Egg, white/));
+
 test('cream cheese does not lead to a hard cheese', () =>
   assertAllSwapsMatch('Cheese, cream', /cream|neufchatel/));
 
@@ -59,6 +62,10 @@ test('milk powder does not lead to liquid milk', async () => {
     names.filter((name) => !name.includes('dry')),
     [],
   );
+});
+
+test('a sauce does not lead to an unrelated sauce', async () => {
+  assert.deepEqual(await listSwapNames('Sauce, tartar, ready-to-serve'), []);
 });
 
 test('olive oil needs no swap', async () => {

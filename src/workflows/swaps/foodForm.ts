@@ -4,7 +4,7 @@ import { isGenericFood, type FoodProfile } from './foodProfile';
 /** Equal weights of two foods are like portions only if the foods have the same form. */
 type FoodForm = 'dry' | 'concentrated' | 'raw' | 'ready';
 
-const READY_DRY_PATTERN = /\bdry[ -](roasted|heat|cured|curd|or hard)|(?<=salami,) dry/gi;
+const READY_DRY_PATTERN = /\bdry[ -](roasted|grated|heat|cured|curd|or hard)|(?<=salami,) dry/gi;
 const PREPARED_PATTERN = /(?<!not )\b(prepared|reconstituted|baked|from (dry )?mix)\b/i;
 const DRY_PATTERN = /\b(dry|dried|dehydrated|powder(ed)?(?! sugar)|mix|unpopped)\b/i;
 const CONCENTRATED_PATTERN = /\b(condensed|evaporated|concentrate)\b/i;

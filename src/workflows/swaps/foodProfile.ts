@@ -48,6 +48,10 @@ export function hasSpecificCategory({ category }: Food): boolean {
   return category !== 'other' && category !== 'restaurants';
 }
 
+export function isInRoleCategory(food: Food, role: MealRole): boolean {
+  return !hasSpecificCategory(food) || role.categories.includes(food.category);
+}
+
 function isNoun({ stem, significance }: NameWord): boolean {
   const isDetail = [DETAIL_STEMS, SIZE_STEMS, QUANTITY_STEMS].some((stems) => stems.has(stem));
   return significance > SIGNIFICANCE.minor && !isDetail;
@@ -77,7 +81,7 @@ function matchRole(
   const statedWords = words.filter(({ role }) => role !== 'incidental');
   const stems = new Set(addCoinedNouns(statedWords.map(({ stem }) => stem)));
   for (const role of MEAL_ROLES) {
-    if (hasSpecificCategory(food) && !role.categories.includes(food.category)) continue;
+    if (!isInRoleCategory(food, role)) continue;
     const phrases = listRolePhrases(role).filter(
       (phrase) =>
         phrase.every((stem) => stems.has(stem)) && phrase.some((stem) => headStems.includes(stem)),

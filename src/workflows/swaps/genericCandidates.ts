@@ -8,6 +8,7 @@ import {
   calculateNounOverlap,
   hasSameKind,
   hasSpecificCategory,
+  isInRoleCategory,
   listRolePhrases,
   listWords,
   subtractWords,
@@ -28,11 +29,18 @@ function isEverydayFood({ name }: Food): boolean {
   );
 }
 
+function isInLikeCategory({ food: original, role }: FoodProfile, food: Food): boolean {
+  if (role) return isInRoleCategory(food, role);
+  return !hasSpecificCategory(original) || original.category === food.category;
+}
+
+/** Without a role, another head noun makes another food: "Sauce, worcestershire" is no tartar sauce. */
 function hasSameRole(original: FoodProfile, candidate: FoodProfile): boolean {
   if (original.role || candidate.role) return original.role === candidate.role;
-  const hasSameCategory =
-    !hasSpecificCategory(original.food) || original.food.category === candidate.food.category;
-  return hasSameCategory && hasSameKind(original, candidate);
+  return (
+    hasSameKind(original, candidate) &&
+    subtractWords(candidate.kindWords, listWords(original)).length === 0
+  );
 }
 
 /**
@@ -53,6 +61,14 @@ function isNamedAlternative(original: FoodProfile, candidate: FoodProfile): bool
   );
 }
 
+function selectLikeForms(original: FoodProfile, candidates: readonly Candidate[]): Candidate[] {
+  const form = getFoodForm(original);
+  const matches = candidates.filter((candidate) => getFoodForm(candidate) === form);
+  const acceptsRaw =
+    matches.length === 0 && form === 'ready' && original.role?.keepsWeightWhenCooked;
+  return acceptsRaw ? candidates.filter((candidate) => getFoodForm(candidate) === 'raw') : matches;
+}
+
 /**
  * Returns the generic foods that can replace `original`. Products are never suggested: the user's
  * shop may not stock them, and choosing the lowest figures among labels would select their errors.
@@ -62,14 +78,16 @@ export async function findGenericCandidates(
   original: FoodProfile,
 ): Promise<Candidate[]> {
   const { role, kindWords, varietyWords } = original;
-  const stems = role ? [...new Set(listRolePhrases(role).flat())] : kindWords;
+  const stems = role
+    ? [...new Set(listRolePhrases(role).flatMap((phrase) => phrase.slice(-1)))]
+    : kindWords;
   const foods = await catalog.listGenericFoods(stems, [...kindWords, ...varietyWords]);
-  const form = getFoodForm(original);
-  return listCandidates(original, foods).filter(
+  const likeFoods = foods.filter(({ food }) => isInLikeCategory(original, food));
+  const candidates = listCandidates(original, likeFoods).filter(
     (candidate) =>
       hasSameRole(original, candidate) &&
       isNamedAlternative(original, candidate) &&
-      isEverydayFood(candidate.food) &&
-      getFoodForm(candidate) === form,
+      isEverydayFood(candidate.food),
   );
+  return selectLikeForms(original, candidates);
 }

@@ -9,6 +9,8 @@ export interface MealRole {
   hasInterchangeableVarieties?: boolean;
   /** Whether a product may be raw although its name does not say so. */
   isSoldRaw?: boolean;
+  /** Whether a raw food may stand for the cooked one where the catalogue lacks that. */
+  keepsWeightWhenCooked?: boolean;
   /** Whether menus always state this role in an item's name, so that it is never inferred. */
   isAlwaysNamed?: boolean;
 }
@@ -64,6 +66,11 @@ const DISH_ROLES: readonly MealRole[] = [
   {
     phrases: 'nuggets, tenders, chicken strips, boneless wings',
     categories: ['poultry', 'meals', 'legumes'],
+    isAlwaysNamed: true,
+  },
+  {
+    phrases: 'meatballs, meatloaf, meat loaf',
+    categories: ['meals', ...MEATS],
     isAlwaysNamed: true,
   },
   { phrases: 'sticks, breadsticks, bites', categories: ['meals'], isAlwaysNamed: true },
@@ -124,6 +131,7 @@ const INGREDIENT_ROLES: readonly MealRole[] = [
   { phrases: 'soy milk, soymilk, milk', categories: ['dairyAndEggs'] },
   {
     phrases: 'white egg, egg substitute, white egg omelet, egg omelet, omelet, omelette, egg',
+    keepsWeightWhenCooked: true,
     categories: ['dairyAndEggs'],
     isSoldRaw: true,
   },

@@ -12,7 +12,7 @@ import {
 } from './foodProfile';
 import { isDishRole } from './mealRoles';
 import { calculateCompositionDistance, createMenuRoleResolver } from './menuRoles';
-import { MENU_COMPONENT_PATTERN, SIZE_STEMS } from './swapWords';
+import { INDULGENT_STEMS, MENU_COMPONENT_PATTERN, SIZE_STEMS } from './swapWords';
 
 /** Items that are not known to be the same kind of dish must also be composed alike. */
 const MAX_COMPOSITION_DISTANCE = 0.45;
@@ -20,18 +20,27 @@ const MAX_COMPOSITION_DISTANCE = 0.45;
 /** Resolving a role can compare the item with the whole menu. */
 const MAX_RESOLVED_CANDIDATE_COUNT = 25;
 
-function listSizeWords({ name }: Food): string[] {
-  return splitStems(name.replace('1/2', 'half')).filter((stem) => SIZE_STEMS.has(stem));
+function listStems({ name }: Food): string[] {
+  return splitStems(name.replace('1/2', 'half'));
 }
 
 function isLikeOrder(original: FoodProfile, candidate: FoodProfile): boolean {
-  const isOtherSize =
-    hasSameWords(listWords(original), listWords(candidate)) ||
-    subtractWords(listSizeWords(candidate.food), listSizeWords(original.food)).length > 0;
+  const newStems = subtractWords(listStems(candidate.food), listStems(original.food));
   return (
-    !isOtherSize &&
-    MENU_COMPONENT_PATTERN.test(candidate.food.name) ===
-      MENU_COMPONENT_PATTERN.test(original.food.name)
+    // Another size of the item has the same words.
+    !hasSameWords(listWords(original), listWords(candidate)) &&
+    !newStems.some((stem) => SIZE_STEMS.has(stem) || INDULGENT_STEMS.has(stem)) &&
+    !MENU_COMPONENT_PATTERN.test(candidate.food.name)
+  );
+}
+
+/**
+ * Crisps can be composed like a sandwich, so the names must also be related: by their head noun, or
+ * because this menu calls such dishes by their filling.
+ */
+function hasRelatedName(original: FoodProfile, candidate: FoodProfile): boolean {
+  return (
+    hasSameKind(original, candidate) || (candidate.role !== null && !isDishRole(original.role))
   );
 }
 
@@ -41,16 +50,16 @@ export async function findMenuCandidates(
   original: FoodProfile,
   chain: string,
 ): Promise<Candidate[]> {
-  const foods = await catalog.listChainFoods(chain, [
-    ...listSizeWords(original.food),
-    ...listWords(original),
-  ]);
+  if (MENU_COMPONENT_PATTERN.test(original.food.name)) return [];
+  const sizeStems = listStems(original.food).filter((stem) => SIZE_STEMS.has(stem));
+  const foods = await catalog.listChainFoods(chain, [...sizeStems, ...listWords(original)]);
   const resolveRole = createMenuRoleResolver(foods.map(({ food }) => food));
   const originalRole = resolveRole(original);
 
   function hasSameRole(candidate: FoodProfile): boolean {
+    if (isDishRole(candidate.role)) return candidate.role === originalRole;
+    if (!hasRelatedName(original, candidate)) return false;
     const role = resolveRole(candidate);
-    if (isDishRole(candidate.role) && isDishRole(originalRole)) return role === originalRole;
     return (
       (role && originalRole ? role === originalRole : hasSameKind(original, candidate)) &&
       calculateCompositionDistance(original.food, candidate.food) <= MAX_COMPOSITION_DISTANCE

@@ -17,7 +17,7 @@ export const VERSION_STEMS: ReadonlySet<string> = new Set([
 export const DETAIL_STEMS = createStemSet(`
   fat milkfat calorie part added salt vitamin fortified cultured pasteurized skin top bone tub
   patty link pan crumbles popped frozen refrigerated prepackaged packaged home recipe
-  restaurant fast food bun crust separable eye tip center
+  restaurant fast food bun crust separable eye tip center dry grated shredded
 `);
 
 /** Words for the size of a menu item. */
@@ -26,6 +26,11 @@ export const SIZE_STEMS = createStemSet(`
   family footlong half side giant lunch slider
 `);
 
+/** Advice to order something with one of these is poor, even where its figures are lower. */
+export const INDULGENT_STEMS = createStemSet(
+  'sausage bacon fried crispy fries loaded supreme triple',
+);
+
 /** Words for a count or a measure, which do not change what the food is. */
 export const QUANTITY_STEMS = createStemSet(
   'single double triple piece pc oz fl inch ct kcal gram protein per ounce',
@@ -33,14 +38,14 @@ export const QUANTITY_STEMS = createStemSet(
 
 /**
  * Foods that are never suggested, in addition to `SPECIALIST_PATTERN`: vague survey entries,
- * special diets, cooking ingredients, and the fats that raise LDL as butter does, with what is made
+ * special diets and occasions, cooking ingredients, and the fats that raise LDL as butter does, with what is made
  * of them.
  */
 export const UNSUITABLE_PATTERN =
-  /\b(ns as to|sodium|sugar free|(no|reduced) sugar|kids|table fat|stock|broth|bouillon|gluten|lactose|coconut|palm|shortening|hydrogenated|margarine.*\b(stick|hard))\b|^(sandwich|soup|cookie|beef|pork|sausage|luncheon meat), nfs|^biscuit/i;
+  /\b(ns as to|sodium|sugar free|(no|reduced) sugar|kids|fruit ?cake|table fat|stock|broth|bouillon|gluten|lactose|coconut|palm|shortening|hydrogenated|margarine.*\b(stick|hard))\b|^(sandwich|soup|cookie|beef|pork|sausage|luncheon meat), nfs|^(biscuit|roll, sweet|sweet roll|doughnut|danish|croissant)/i;
 
 /** A survey food that stands for one brand: "Hamburger (McDonalds)". */
 export const BRAND_REMARK_PATTERN = /\((?!Include)[A-Z]/;
 
 /** Menu entries that are components or catering packs rather than something to order. */
-export const MENU_COMPONENT_PATTERN = /\b(for|add|extra|toppings?|catering|tray|bucket)\b/i;
+export const MENU_COMPONENT_PATTERN = /\b(for|add|group|dozen|catering|tray|bucket)\b/i;
