@@ -111,3 +111,12 @@ test('a menu item is also the dish in its parentheses', () =>
     createBrandedFood('Fudge Brownie', 'Diner', { category: 'restaurants' }),
     createBrandedFood('Brownie (Milk Shake)', 'Diner', { category: 'restaurants' }),
   ]));
+
+test("a chain's menu precedes its packaged product of the same kind", async () => {
+  const menuItems = ['Vanilla', 'Caramel', 'Hazelnut', 'Chai', 'Maple'].map((flavor) =>
+    createBrandedFood(`${flavor} Latte`, 'Diner', { category: 'restaurants' }),
+  );
+  const product = createBrandedFood('Instant Latte', 'Diner', { nutrients: {} });
+  const catalog = await openTestCatalog([product, ...menuItems]);
+  assert.equal((await catalog.searchFoods('diner latte')).foods.at(-1).id, product.id);
+});

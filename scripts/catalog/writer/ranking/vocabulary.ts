@@ -13,6 +13,8 @@ const MIN_TRADEMARK_SHARE = 0.2;
 export interface BrandProfile {
   stems: string[];
   foodCount: number;
+  /** Whether most of the brand's foods are menu items. */
+  isChain: boolean;
   /** Stems that name the brand's product lines, as "oreo" does where the brand is its maker. */
   trademarks: Set<string>;
 }
@@ -67,6 +69,9 @@ export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
     const profile = {
       stems: splitStems(brand ?? ''),
       foodCount: brandFoods.length,
+      isChain:
+        brandFoods.filter(({ category }) => category === 'restaurants').length >
+        brandFoods.length / 2,
       trademarks: new Set<string>(),
     };
     if (brand !== null) vocabulary.brands.set(brand, profile);
@@ -79,7 +84,8 @@ export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
   }
   for (const [profile, stem, useCount] of trademarkCandidates) {
     if (useCount < MIN_TRADEMARK_SHARE * vocabulary.nameUses.getCount(stem)) continue;
-    profile.trademarks.add(stem);
+    // A menu's hundreds of lattes do not make "latte" a trademark of the chain's bottled drinks.
+    if (!profile.isChain) profile.trademarks.add(stem);
     vocabulary.trademarkUses.increment(stem, useCount);
   }
   return vocabulary;
