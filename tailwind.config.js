@@ -33,6 +33,8 @@ module.exports = {
     fontSize: mapValues(TYPE_SCALE, ({ size, lineHeight }) => [size, lineHeight].map(convertToRem)),
     fontFamily: FONT_FAMILIES,
     borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+    // On phones NativeWind's preset would make `border-hairline` set a width on all four sides too.
+    extend: { borderWidth: { hairline: undefined } },
   },
   // Each Onest weight is its own family; with a fontWeight, Android falls back to Roboto.
   corePlugins: { fontWeight: false },
