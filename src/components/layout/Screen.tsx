@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -10,6 +10,8 @@ import { CONTENT_WIDTHS } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { DiscardGuard } from './DiscardGuard';
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { ScrollFade } from './ScrollFade';
 import { TitleBar, type FrameProps } from './TitleBar';
 import { ToastView } from './ToastView';
 
@@ -55,8 +57,8 @@ export function Screen({
   );
 
   return (
-    <View role="main" className="flex-1 bg-page" style={safeArea}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoider className="flex-1 bg-page">
+      <View role="main" className="flex-1" style={safeArea}>
         <View style={column}>{header ?? <TitleBar leading={backButton} {...titleBar} />}</View>
         <View className="flex-1">
           {isScrollable ? (
@@ -70,6 +72,7 @@ export function Screen({
               {children}
             </View>
           )}
+          {footer ? <ScrollFade color="page" /> : null}
           <ToastView
             className="absolute inset-x-2 bottom-1"
             topClassName="absolute inset-x-2 top-0"
@@ -80,8 +83,8 @@ export function Screen({
             {footer}
           </View>
         ) : null}
-      </KeyboardAvoidingView>
+      </View>
       {hasUnsavedChanges && <DiscardGuard />}
-    </View>
+    </KeyboardAvoider>
   );
 }

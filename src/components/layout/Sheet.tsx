@@ -2,24 +2,21 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTHS, MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { DiscardGuard } from './DiscardGuard';
+import { KeyboardAvoider } from './KeyboardAvoider';
+import { ScrollFade } from './ScrollFade';
 import { TitleBar, type FrameProps } from './TitleBar';
 import { ToastView } from './ToastView';
 
 const HANDLE_HEIGHT = 28;
-const TOP_MARGIN = 12;
+/** Must exceed 0: `BottomSheet` does not move to position 0 when its container is resized. */
+const MIN_POSITION = 12;
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
 interface SheetProps extends FrameProps {
@@ -54,16 +51,16 @@ export function Sheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const marginTop = insets.top + TOP_MARGIN;
+  const marginTop = insets.top;
   const [containerHeight, setContainerHeight] = useState(useWindowDimensions().height - marginTop);
-  const maxHeight = containerHeight - HANDLE_HEIGHT;
+  const maxHeight = containerHeight - MIN_POSITION - HANDLE_HEIGHT;
 
   function closeSheet(): void {
     if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+    <KeyboardAvoider className="flex-1 bg-scrim">
       <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={closeSheet} />
       <View
         pointerEvents="box-none"
@@ -119,6 +116,7 @@ export function Sheet({
               ) : (
                 <View className="flex-1">{children}</View>
               )}
+              <ScrollFade color="card" />
               {isTall && <ToastView className="px-2" />}
               {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
             </View>
@@ -127,6 +125,6 @@ export function Sheet({
         {!isTall && <ToastView className="absolute inset-x-2 top-0" />}
       </View>
       {hasUnsavedChanges && <DiscardGuard />}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
