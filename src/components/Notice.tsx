@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,6 +16,7 @@ interface NoticeProps {
 
 /** An inline explanation or error. */
 export function Notice({ message, isError = false, icon, children }: NoticeProps): ReactNode {
+  useAnnouncement(isError ? message : null);
   const color = isError ? 'error' : 'textSecondary';
   const defaultIcon = isError ? 'alert-circle-outline' : 'information-outline';
   return (

@@ -19,7 +19,9 @@ export function Spinner(): ReactNode {
 
   return (
     <View className="h-24 items-center justify-center">
-      {isVisible && <ActivityIndicator aria-label={t('common.loading')} color={palette.text} />}
+      {isVisible && (
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={palette.text} />
+      )}
     </View>
   );
 }

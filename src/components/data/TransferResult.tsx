@@ -1,13 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 
 export function TransferResult({ title, message }: { title: string; message: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <Card>
       <EmptyState icon="check" title={title} message={message} />

@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { getLocalDay, getLocalMidnight, type Day, type DayRange } from '@/domain/days';
 import { formatDay } from '@/locales/formatDay';
@@ -27,11 +28,13 @@ export function DateField({ value, range, onChange, ...frame }: DateFieldProps):
     setIsOpen(!isOpen);
   }
 
-  function selectDate(date: Date): void {
+  // Android's open dialog resets to `value` whenever one of its callbacks changes identity.
+  const closePicker = useLatestCallback(() => setIsOpen(false));
+  const selectDate = useLatestCallback((_: unknown, date: Date) => {
     // Android's dialog has closed itself. iOS's inline calendar also reports each change of month.
     setIsOpen(Platform.OS === 'ios');
     onChange(getLocalDay(date));
-  }
+  });
 
   return (
     <FieldFrame {...frame}>
@@ -55,8 +58,8 @@ export function DateField({ value, range, onChange, ...frame }: DateFieldProps):
           value={getLocalMidnight(value)}
           minimumDate={getLocalMidnight(range.start)}
           maximumDate={getLocalMidnight(range.end)}
-          onValueChange={(_, date) => selectDate(date)}
-          onDismiss={() => setIsOpen(false)}
+          onValueChange={selectDate}
+          onDismiss={closePicker}
         />
       )}
     </FieldFrame>

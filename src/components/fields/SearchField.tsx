@@ -25,7 +25,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
   }
 
   return (
-    <View className="min-h-[52px] flex-row items-center gap-2 rounded-full bg-field pl-4 pr-1">
+    <View className="min-h-[52px] flex-row items-center gap-2 rounded-full border border-field bg-field pl-4 pr-1 web:focus-within:border-text">
       <Icon name="magnify" />
       <TextInput
         ref={inputRef}

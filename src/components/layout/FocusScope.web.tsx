@@ -2,7 +2,17 @@ import { useEffect, useRef, type FocusEvent, type KeyboardEvent, type ReactNode 
 
 import type { FocusScopeProps } from './FocusScope';
 
+const SELECTABLE_ROLES = ['checkbox', 'radio', 'tab'];
+
 let lastFocusedScope: HTMLElement | null = null;
+
+/** react-native-web activates only buttons with Space; ARIA expects it of these roles too. */
+function activateSelectable(event: KeyboardEvent): void {
+  const target = event.target as HTMLElement;
+  if (event.defaultPrevented || !SELECTABLE_ROLES.includes(target.role ?? '')) return;
+  event.preventDefault();
+  target.click();
+}
 
 export function FocusScope({ isActive, isModal, onEscape, children }: FocusScopeProps): ReactNode {
   const scopeRef = useRef<HTMLDivElement>(null);
@@ -41,6 +51,7 @@ export function FocusScope({ isActive, isModal, onEscape, children }: FocusScope
 
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key === 'Escape') onEscape?.();
+    if (event.key === ' ') activateSelectable(event);
   }
 
   return (

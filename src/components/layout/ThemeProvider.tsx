@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
-import { useMemo, type ReactNode } from 'react';
-import { useColorScheme as useSystemColorScheme, View } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme as useSystemColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { useSettings } from '@/hooks/useSettings';
@@ -26,6 +26,12 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const colorVariables = useMemo(() => createColorVariables(scheme), [scheme]);
   const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
+
+  // Applies the setting to native views, such as Android's date dialog and the iOS share sheet.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   return (
     <ColorSchemeContext value={scheme}>
