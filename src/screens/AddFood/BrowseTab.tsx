@@ -12,6 +12,7 @@ import { Heading } from '@/components/Text';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/food/categories';
 import { formatNumber } from '@/domain/text/formatNumber';
 import { useSubcategories, useSubcategoryFoods } from '@/hooks/useCatalogQueries';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { i18n } from '@/locales/i18n';
 
 function formatFoodCount(subcategories: readonly Subcategory[]): string {
@@ -21,6 +22,7 @@ function formatFoodCount(subcategories: readonly Subcategory[]): string {
 
 function LevelHeader({ title, onBack }: { title: string; onBack(): void }): ReactNode {
   const { t } = useTranslation();
+  useHardwareBack(onBack);
   return (
     <View className="flex-row items-center gap-1 py-1 pl-2 pr-5">
       <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />

@@ -12,6 +12,7 @@ import { calculateDayProgress } from '@/domain/diary/dayProgress';
 import type { EntryContent } from '@/domain/diary/logEntry';
 import type { FoodAmount } from '@/domain/food/amounts';
 import { useAmountState } from '@/hooks/useAmountState';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { usePlanItems } from '@/hooks/usePlan';
 import { useRecords } from '@/hooks/useRecords';
 
@@ -43,6 +44,7 @@ export function PlanAmountForm({
   const { food } = selection;
   const amountState = useAmountState(selection.amount);
   const entry = { kind: 'food', food, amount: amountState.lastValidAmount } as const;
+  useHardwareBack(onBack);
 
   async function submitAmount(): Promise<void> {
     const amount = amountState.validateAmount();
