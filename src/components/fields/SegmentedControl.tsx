@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { ChoiceProps } from './choices';
@@ -12,6 +14,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const isTwoByTwo = useLayout().isCompact && choices.length === 4;
   return (
     <View
       role="radiogroup"
@@ -26,7 +29,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            className={`min-h-12 min-w-12 grow items-center justify-center rounded-full px-2 ${isSelected ? 'bg-action' : 'bg-field'}`}
+            className={`min-h-12 grow items-center justify-center rounded-full px-1 ${isTwoByTwo ? 'min-w-[45%]' : 'min-w-12'} ${isSelected ? 'bg-action' : 'bg-field'}`}
           >
             <Text variant="strong" color={isSelected ? 'onAction' : 'textSecondary'}>
               {choice.label}

@@ -62,7 +62,11 @@ export function Screen({
         <View style={column}>{header ?? <TitleBar leading={backButton} {...titleBar} />}</View>
         <View className="flex-1">
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <ScrollView
+              tabIndex={0}
+              className="web:-outline-offset-2"
+              keyboardShouldPersistTaps="handled"
+            >
               <View className="gap-4 pb-20" style={column}>
                 {children}
               </View>

@@ -13,7 +13,7 @@ export const diary = {
   summary: {
     title: 'Day summary',
     allNutrients: 'All nutrients',
-    ofTarget: 'of {{target}} {{unit}}',
+    ofTarget: 'of\u00a0{{target}}\u00a0{{unit}}',
   },
   progress: {
     atLeast: 'at least',
