@@ -1,0 +1,78 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MOTION_DURATION_MS } from '@/theme/tokens';
+
+const HANDLE_HEIGHT = 28;
+const ANIMATION = { duration: MOTION_DURATION_MS };
+const SNAP_POINTS = ['100%'];
+
+interface SlidingPanelProps {
+  /** Includes the handle. */
+  maxHeight: number;
+  /** Takes `maxHeight` instead of the height of `children`. */
+  isTall?: boolean;
+  canDragToClose: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+function DragHandle(): ReactNode {
+  return (
+    <View
+      className="items-center justify-center rounded-t-sheet bg-card"
+      style={{ height: HANDLE_HEIGHT }}
+    >
+      <View className="h-1 w-8 rounded-full bg-outline" />
+    </View>
+  );
+}
+
+/**
+ * Slides `children` in from the bottom. `BottomSheet` fills a container that is sized here, because
+ * its dynamic sizing stops at a stale position when the container and the content resize together,
+ * as they do for the keyboard.
+ */
+export function SlidingPanel({
+  maxHeight,
+  isTall,
+  canDragToClose,
+  onClose,
+  children,
+}: SlidingPanelProps): ReactNode {
+  const maxContentHeight = maxHeight - HANDLE_HEIGHT;
+  const [contentHeight, setContentHeight] = useState(maxContentHeight);
+
+  return (
+    <View
+      // Without `clip`, a browser scrolls the container to a field focused during the animation.
+      className="max-h-full overflow-hidden web:!overflow-clip"
+      style={{ height: isTall ? '100%' : contentHeight + HANDLE_HEIGHT }}
+    >
+      <BottomSheet
+        // A detached sheet does not clip content that has just grown.
+        detached
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        backgroundComponent={null}
+        handleComponent={DragHandle}
+        snapPoints={SNAP_POINTS}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        enablePanDownToClose={canDragToClose}
+        onClose={onClose}
+      >
+        <BottomSheetView
+          style={isTall ? { height: maxContentHeight } : { maxHeight: maxContentHeight }}
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height || contentHeight)}
+        >
+          {children}
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
+  );
+}
