@@ -45,7 +45,7 @@ test('accepted friends see only shared figures, until one removes the other @syn
   const sharedRow = invitee.page.getByRole('group', { name: inviter.username });
   const unsharedRow = inviter.page.getByRole('group', { name: invitee.username });
   const ownRow = invitee.page.getByRole('group', { name: 'You' });
-  await expect(sharedRow).toContainText(/120 mg.*−0\.5 kg/);
+  await expect(sharedRow).toContainText(/120\smg.*−0\.5\skg/);
   await expect(ownRow).toContainText('250 mg');
   await expect(unsharedRow).toContainText('Not shared');
 
