@@ -11,7 +11,7 @@ import {
   subtractWords,
 } from './foodProfile';
 import { findGenericCandidates } from './genericCandidates';
-import { findMenuCandidates } from './menuCandidates';
+import { assignChain, findMenuCandidates } from './menuCandidates';
 import { isWorthSwapping } from './nutrientRules';
 import { createSwap, type Swap } from './swap';
 
@@ -40,9 +40,10 @@ function isNearDuplicate(left: Candidate, right: Candidate): boolean {
 /** Returns up to three better choices than `food`, best first. They do not depend on the amount. */
 export async function findSwapFoods(catalog: Catalog, food: Food): Promise<Food[]> {
   if (!isWorthSwapping(food)) return [];
-  const profile = createFoodProfile(food);
-  const candidates = isMenuItem(food)
-    ? await findMenuCandidates(catalog, profile, food.brand)
+  const original = await assignChain(catalog, food);
+  const profile = createFoodProfile(original);
+  const candidates = isMenuItem(original)
+    ? await findMenuCandidates(catalog, profile, original.brand)
     : await findGenericCandidates(catalog, profile);
 
   const selected: Candidate[] = [];

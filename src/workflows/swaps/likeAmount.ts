@@ -47,7 +47,7 @@ function createWeight(grams: number): Amount {
  * volume. Returns null if the two cannot be compared.
  */
 export function findLikeAmount(original: FoodAmount, food: Food): Amount | null {
-  if (isMenuItem(original.food)) return matchServingCount(original, food);
+  if (isMenuItem(food)) return matchServingCount(original, food);
   const portion = findLikePortion(original, food);
   if (portion) return { quantity: original.amount.quantity, unit: portion };
   if (original.food.basis === 'serving') return matchServingCount(original, food);

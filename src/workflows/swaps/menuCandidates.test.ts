@@ -53,6 +53,11 @@ test('a trademarked item takes the role of the items that it resembles', async (
   ]);
 });
 
+test('a survey food that names a chain leads to that menu', async () => {
+  const surveyFood = { ...BURGER, name: 'Cheeseburger (Diner)', brand: null, category: 'meals' };
+  assert.deepEqual(await listSwapNames(surveyFood, SANDWICH), [SANDWICH.name]);
+});
+
 for (const [description, item] of [
   ["another chain's sandwich", createMenuItem(SANDWICH.name, LIGHT, 'Grill')],
   ['another kind of dish', createMenuItem('Chicken Soup', LIGHT)],

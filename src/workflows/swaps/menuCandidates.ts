@@ -6,13 +6,20 @@ import { listCandidates, type Candidate } from './candidate';
 import {
   hasSameKind,
   hasSameWords,
+  isGenericFood,
+  isMenuItem,
   listWords,
   subtractWords,
   type FoodProfile,
 } from './foodProfile';
 import { isDishRole } from './mealRoles';
 import { calculateCompositionDistance, createMenuRoleResolver } from './menuRoles';
-import { INDULGENT_STEMS, MENU_COMPONENT_PATTERN, SIZE_STEMS } from './swapWords';
+import {
+  BRAND_REMARK_PATTERN,
+  INDULGENT_STEMS,
+  MENU_COMPONENT_PATTERN,
+  SIZE_STEMS,
+} from './swapWords';
 
 /** Items that are not known to be the same kind of dish must also be composed alike. */
 const MAX_COMPOSITION_DISTANCE = 0.45;
@@ -42,6 +49,16 @@ function hasRelatedName(original: FoodProfile, candidate: FoodProfile): boolean 
   return (
     hasSameKind(original, candidate) || (candidate.role !== null && !isDishRole(original.role))
   );
+}
+
+/** Gives a survey food such as "Big Mac (McDonalds)" its chain. Other foods are returned unchanged. */
+export async function assignChain(catalog: Catalog, food: Food): Promise<Food> {
+  const remark = isGenericFood(food) && BRAND_REMARK_PATTERN.exec(food.name)?.[0];
+  if (!remark) return food;
+  const menuItem = (await catalog.searchFoods(remark)).foods.find(
+    (match) => isMenuItem(match) && hasSameWords(splitStems(match.brand), splitStems(remark)),
+  );
+  return menuItem ? { ...food, brand: menuItem.brand, category: menuItem.category } : food;
 }
 
 /** Returns the items of the same chain that can be ordered instead of `original`. */

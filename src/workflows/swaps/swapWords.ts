@@ -42,10 +42,10 @@ export const QUANTITY_STEMS = createStemSet(
  * of them.
  */
 export const UNSUITABLE_PATTERN =
-  /\b(ns as to|sodium|sugar free|(no|reduced) sugar|kids|fruit ?cake|table fat|stock|broth|bouillon|gluten|lactose|coconut|palm|shortening|hydrogenated|margarine.*\b(stick|hard))\b|^(sandwich|soup|cookie|beef|pork|sausage|luncheon meat), nfs|^(biscuit|roll, sweet|sweet roll|doughnut|danish|croissant)/i;
+  /\b(ns as to|sodium|sugar free|(no|reduced) sugar|kids|fruit ?cake|table fat|stock|broth|bouillon|gluten|lactose|coconut|palm|shortening|hydrogenated|margarine.*\b(stick|hard))\b|^(sandwich|soup|cookie|beef|pork|turkey|sausage|luncheon meat), nfs|^(biscuit|roll, sweet|sweet roll|doughnut|danish|croissant)/i;
 
 /** A survey food that stands for one brand: "Hamburger (McDonalds)". */
-export const BRAND_REMARK_PATTERN = /\((?!Include)[A-Z]/;
+export const BRAND_REMARK_PATTERN = /\((?!Include)[A-Z][^)]*/;
 
 /** Menu entries that are components or catering packs rather than something to order. */
 export const MENU_COMPONENT_PATTERN = /\b(for|add|group|dozen|catering|tray|bucket)\b/i;
