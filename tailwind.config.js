@@ -26,6 +26,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives placeholders this colour on the web, overriding `placeholderTextColor`.
+      gray: { 400: 'var(--color-textMuted)' },
       ...mapValues(PALETTES.dark, (_, name) => `var(--color-${name})`),
     },
     // Type is in rem and spacing in px, so a browser's text size scales text alone, as a phone's does.

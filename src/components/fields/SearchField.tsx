@@ -32,7 +32,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        className="min-w-0 flex-1 py-3 font-medium text-[1rem] text-text web:outline-none web:placeholder:text-textMuted"
+        className="min-w-0 flex-1 py-3 font-medium text-[1rem] text-text web:outline-none"
         placeholderTextColor={palette.textMuted}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}

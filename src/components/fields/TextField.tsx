@@ -45,7 +45,7 @@ export function TextField({
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
-          className={`min-w-0 flex-1 self-stretch py-3 font-medium text-[1rem] text-text web:outline-none web:placeholder:text-textMuted ${inputProps.multiline ? 'min-h-32' : ''}`}
+          className={`min-w-0 flex-1 self-stretch py-3 font-medium text-[1rem] text-text web:outline-none ${inputProps.multiline ? 'min-h-32' : ''}`}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           placeholderTextColor={palette.textMuted}
           keyboardAppearance={scheme}
