@@ -18,7 +18,7 @@ export function Spinner(): ReactNode {
   }, []);
 
   return (
-    <View className="h-24 items-center justify-center">
+    <View aria-busy className="h-24 items-center justify-center">
       {isVisible && (
         <ActivityIndicator accessibilityLabel={t('common.loading')} color={palette.text} />
       )}

@@ -1,12 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { PressHandler } from '@/components/Touchable';
 import { getOtherLipidUnit } from '@/domain/health/lipidInput';
 import type { LipidKey, LipidUnit } from '@/domain/health/lipidResult';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getHealthUnitName, getLipidName } from '@/locales/formatHealth';
 
 interface UnitQuestionProps {
@@ -32,7 +33,7 @@ export function UnitQuestion({
     value: text,
     otherUnit: getHealthUnitName(otherUnit),
   });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert">
