@@ -13,6 +13,13 @@ export interface Conventions {
   resolveDecimalMark(column: Column, text: string): DecimalMark;
 }
 
+/** Returns the order that a header such as `Date (DD/MM/YYYY)` states. */
+function findStatedDateOrder({ columnsByField }: SourceTable): DateOrder | null {
+  const name = columnsByField.get('date')?.[0]?.name ?? '';
+  if (name.endsWith('ddmmyyyy')) return 'dayFirst';
+  return name.endsWith('mmddyyyy') ? 'monthFirst' : null;
+}
+
 function listDateCells({ rows, columnsByField }: SourceTable): Set<string> {
   const index = columnsByField.get('date')?.[0]?.index ?? -1;
   return new Set(rows.map(({ cells }) => cells[index]?.trim() ?? ''));
@@ -49,6 +56,8 @@ export function createConventions(
   function resolveDateOrder(text: string): DateOrder {
     const [order, conflictingOrder] = requiredOrders;
     if (order && !conflictingOrder) return order;
+    const statedOrder = findStatedDateOrder(table);
+    if (!order && statedOrder) return statedOrder;
     if (!order && table.format.hasUsDates && text.includes('/')) return 'monthFirst';
     return askQuestion('dateOrder', text);
   }

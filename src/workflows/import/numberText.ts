@@ -14,6 +14,8 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const PLAIN_NUMBER = /^\d+(\.\d+)?$/;
 const DECIMAL_NUMBER = /^\d+[.,]\d+$/;
 const NUMBER_WITH_SUFFIX = /^\+?([-−]?[\d.,\s'’]*[\d.,])(?:e([-+]?\d+))?(.*)$/i;
+/** A laboratory's mark after a result outside its reference range, as in `245 H`. */
+const RANGE_FLAG = /(^|\s)\(?(h|l|high|low|\*)\)?$/i;
 const SPACE_SEPARATOR = /[\s'’](?=\d{3}(?!\d))/g;
 
 /** Returns the decimal mark that `text` proves, or null if it proves none. */
@@ -48,7 +50,8 @@ export function parseMeasurement(
 ): Measurement | null {
   const { digits, exponent, suffix } = splitNumberText(text);
   const value = parseDigits(digits, getDecimalMark);
-  const unit = suffix === '' ? null : parseUnit(suffix);
-  if (value === null || (suffix !== '' && unit === null)) return null;
+  const unitText = suffix.replace(RANGE_FLAG, '');
+  const unit = unitText === '' ? null : (parseUnit(suffix) ?? parseUnit(unitText));
+  if (value === null || (unitText !== '' && unit === null)) return null;
   return { value: exponent ? value * 10 ** Number(exponent) : value, unit };
 }

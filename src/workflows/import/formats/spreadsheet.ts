@@ -1,10 +1,13 @@
 import { MAX_NOTE_LENGTH } from '@/domain/diary/dayNote';
 import { getLikelyLipidUnit } from '@/domain/health/lipidInput';
 import { LIPID_KEYS, LIPID_UNITS, type LipidUnit } from '@/domain/health/lipidResult';
+import { WEIGHT_UNITS } from '@/domain/health/weightEntry';
 
+import { parseUnit, type Unit } from '../headerText';
+import type { Measurement } from '../numberText';
 import type { Row, TableContext } from '../row';
 import { SkippedRowError } from '../skippedRows';
-import type { RowRecord, TableFormat } from '../tableFormat';
+import type { Field, RowRecord, TableFormat } from '../tableFormat';
 import {
   createPanel,
   createWeightRecord,
@@ -13,14 +16,23 @@ import {
 } from './measurements';
 
 const WEIGHT_NAMES = ['Weight', 'Body weight', 'Wt', 'kg', 'lb'];
+const UNIT_NAMES = ['Unit', 'Units'];
 /** Beside these, "Weight" is a food's. */
 const FOOD_LOG_NAMES = ['Food', 'Food name', 'Meal', 'Exercise'];
 /** Beside these, "Cholesterol" is what was eaten and not a blood result. */
 const DIET_NAMES = ['Calories', 'Energy', 'kcal', 'Fat', 'Protein', 'Saturated fat'];
 
+/** A figure with no unit takes the Unit column's, unless that is one of `excludedUnits`. */
+function readFigure(row: Row, field: Field, excludedUnits: readonly Unit[]): Measurement | null {
+  const measurement = row.readMeasurement(field);
+  const unit = parseUnit(row.readText('unit'));
+  if (!measurement || measurement.unit || !unit || excludedUnits.includes(unit)) return measurement;
+  return { ...measurement, unit };
+}
+
 function readLipids(row: Row): LipidMeasurement[] {
   return LIPID_KEYS.flatMap((key) => {
-    const measurement = row.readMeasurement(key);
+    const measurement = readFigure(row, key, WEIGHT_UNITS);
     return measurement ? [{ ...measurement, key, field: key }] : [];
   });
 }
@@ -56,7 +68,7 @@ function createRowReader({ rows, askQuestion }: TableContext): (row: Row) => Row
     // First, so that a row without a date, such as a sheet's averages, is skipped for that reason.
     row.readDay();
     const records: RowRecord[] = [];
-    const weight = row.readMeasurement('weight');
+    const weight = readFigure(row, 'weight', LIPID_UNITS);
     if (weight) records.push(createWeightRecord(row, 'weight', weight, askQuestion));
     const lipids = readLipids(row);
     if (lipids.length > 0) {
@@ -75,6 +87,7 @@ export const LIPID_SPREADSHEET: TableFormat = {
   columns: {
     ...LIPID_NAMES,
     weight: WEIGHT_NAMES,
+    unit: UNIT_NAMES,
     fasting: ['Fasting', 'Fasted'],
     note: ['Note', 'Notes', 'Comment', 'Comments'],
   },
@@ -87,7 +100,7 @@ export const LIPID_SPREADSHEET: TableFormat = {
 /** MyFitnessPal's Measurement Summary has this form too. */
 export const WEIGHT_SPREADSHEET: TableFormat = {
   kind: 'spreadsheet',
-  columns: { weight: WEIGHT_NAMES },
+  columns: { weight: WEIGHT_NAMES, unit: UNIT_NAMES },
   requiredFields: [['weight']],
   excludedNames: FOOD_LOG_NAMES,
   createRowReader,

@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { readImportText } from '../../../../test/support/dataFiles';
+
+async function readRoundedValues(text, key) {
+  const { records } = await readImportText(text);
+  return records.filter(({ data }) => key in data).map(({ data }) => Math.round(data[key]));
+}
+
+test("a Unit column gives each row's weight its own unit", async () => {
+  const text = 'Date,Weight,Unit\n2024-03-04,180,lb\n2024-03-05,81,kg\n';
+  assert.deepEqual(await readRoundedValues(text, 'kg'), [82, 81]);
+});
+
+test("a Units column gives each row's lipids their own unit", async () => {
+  const text = 'Date,LDL,Units\n2020-03-04,3.1,mmol/L\n2024-03-04,110,mg/dL\n';
+  assert.deepEqual(await readRoundedValues(text, 'ldlMgDl'), [120, 110]);
+});
+
+test("a weight's Unit column does not apply to the lipids beside it", async () => {
+  const text = 'Date,LDL,Weight,Unit\n2024-03-04,110,81,kg\n';
+  assert.deepEqual(await readRoundedValues(text, 'ldlMgDl'), [110]);
+});
+
+test("a laboratory's range flag after a result is ignored", async () => {
+  const rows = ['160 H', '161*', '162 mg/dL (High)'].map((cell) => `2024-03-04,${cell}\n`);
+  const text = `Date,LDL Chol Calc (NIH)\n${rows.join('')}`;
+  assert.deepEqual(await readRoundedValues(text, 'ldlMgDl'), [160, 161, 162]);
+});
+
+test('a header that states the date order raises no question', async () => {
+  const { records } = await readImportText('Date (MM/DD/YYYY),Weight (kg)\n04/03/2024,80\n');
+  assert.equal(records[0].data.date, '2024-04-03');
+});
