@@ -19,8 +19,12 @@ const TODAY = '2027-01-09';
 const GUEST_SYNC = { syncRecords: async () => undefined };
 
 /** `name` is relative to `test/formats/`. */
+export function getSamplePath(name) {
+  return path.join(__dirname, '../formats', name);
+}
+
 export function readSample(name) {
-  return readFileSync(path.join(__dirname, '../formats', name), 'utf8');
+  return readFileSync(getSamplePath(name), 'utf8');
 }
 
 export function createIncomingFile(text, name = 'file.csv') {

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { sumNutrient } from '@/domain/diary/totals';
+
+import { openTestDatabase } from '../../test/support/database';
+import { getSamplePath, listLiveVersions } from '../../test/support/dataFiles';
+import { readDeviceState } from './deviceState';
+import { listRecentCopies } from './recentViews';
+import { listRecordsInRange } from './recordQueries';
+import { isReadable } from './recordVersions';
+import { listReplacedNotes } from './replacedNotes';
+import { listWaitingRows } from './syncQueue';
+import { listTransfers } from './transfers';
+
+/** better-sqlite3 opens a buffer as an in-memory copy, so migrations leave the file unchanged. */
+function openSample() {
+  return openTestDatabase({ path: readFileSync(getSamplePath('device-v1.db')) });
+}
+
+test('a version 1 database has readable records in all 20 of its tables', async () => {
+  const versions = await listLiveVersions(await openSample());
+  assert.deepEqual(
+    versions.filter((version) => !isReadable(version)),
+    [],
+  );
+  assert.equal(new Set(versions.map(({ table }) => table)).size, 20);
+});
+
+test("a version 1 database keeps a day's total", async () => {
+  const range = { start: '2026-06-01', end: '2026-06-01' };
+  const entries = await listRecordsInRange(await openSample(), 'logEntries', range);
+  assert.equal(sumNutrient(entries, 'cholesterolMg').amount, 372 + 28);
+});
+
+test('a version 1 database keeps its unsent changes', async () => {
+  const rows = await listWaitingRows(await openSample(), 10);
+  assert.deepEqual(
+    rows.map(({ id }) => id),
+    ['logEntries-1', 'logEntries-3'],
+  );
+});
+
+test('a version 1 database keeps the data that does not sync', async () => {
+  const database = await openSample();
+  assert.equal((await readDeviceState(database, 'account')).username, 'zoe');
+  assert.equal((await readDeviceState(database, 'sync')).owner.username, 'zoe');
+  assert.equal((await listRecentCopies(database))[0].name, 'Egg, whole, raw, fresh');
+  assert.equal((await listReplacedNotes(database))[0].text, '+1 walk, felt "fine"');
+  assert.equal((await listTransfers(database, 'restore')).length, 1);
+});
