@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useCatalog, useCatalogInstallation, useReinstallCatalog } from '@/hooks/useCatalog';
 import { usePalette } from '@/theme/theme';
+import { isStorageFullError } from '@/workflows/storageErrors';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -43,9 +44,10 @@ export function CatalogStatus({ hasQueryError }: { hasQueryError?: boolean }): R
 
   if (isInstalling) return <InstallationProgress fraction={fraction} />;
   if (!catalog.isError && !hasQueryError) return null;
+  const cause = isStorageFullError(catalog.error) ? 'storageFull' : 'failed';
   return (
     <View className="my-3">
-      <Notice isError message={t('addFood.catalog.failed')}>
+      <Notice isError message={t(`addFood.catalog.${cause}`)}>
         <Button variant="text" label={t('common.retry')} onPress={reinstallCatalog} />
       </Notice>
     </View>

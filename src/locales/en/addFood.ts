@@ -42,5 +42,7 @@ export const addFood = {
     meanwhile: 'Your own foods and Quick Entry work meanwhile.',
     failed:
       'The food catalogue could not be loaded. Your log and your own foods are safe. Check that storage is not full, then retry.',
+    storageFull:
+      'The food catalogue could not be set up because storage is full. Your log and your own foods are safe. Free some space, then retry.',
   },
 } as const;
