@@ -31,6 +31,12 @@ export interface UserDatabase
   subscribeToCommits(listener: CommitListener): () => void;
 }
 
+/**
+ * An entry is about 1 KB, so large pages need fewer file operations. The page size applies only to a
+ * new file. The cache (in KiB) can grow to hold the indexes of a ten-year diary.
+ */
+const CONNECTION_SETTINGS = 'PRAGMA page_size = 32768; PRAGMA cache_size = -32000';
+
 function createTransaction(
   connection: SqlConnection,
   environment: RecordEnvironment,
@@ -54,6 +60,7 @@ export async function openUserDatabase(
 ): Promise<UserDatabase> {
   const queue = createQueuedConnection(connection);
   try {
+    await connection.runScript(CONNECTION_SETTINGS);
     await migrateDatabase(queue);
   } catch (error) {
     await connection.close();

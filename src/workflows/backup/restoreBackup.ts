@@ -8,7 +8,6 @@ import { getNextTimestamp } from '@/domain/records/timestamps';
 
 import { processInBatches, type ProgressListener } from '../batchProcessing';
 import type { SyncEngine } from '../sync/syncEngine';
-import { runBulkTransaction } from '../transfers';
 import type { Backup } from './readBackup';
 
 export interface RestoreResult {
@@ -77,7 +76,7 @@ export async function restoreBackup(
   const isReadable = (version: RecordVersion): boolean =>
     !backup.unreadableKeys.has(formatRecordKey(version));
 
-  return runBulkTransaction(database, async (transaction) => {
+  return database.runTransaction(async (transaction) => {
     const transferId = await createTransfer(transaction, 'restore', backup.fileName);
     let restoredCount = 0;
     async function storeReplacements(replacements: Replacement[]): Promise<void> {

@@ -5,7 +5,6 @@ import { formatRecordKey } from '@/domain/records/recordVersion';
 import { getNextTimestamp } from '@/domain/records/timestamps';
 
 import { processInBatches, type ProgressListener } from '../batchProcessing';
-import { runBulkTransaction } from '../transfers';
 import type { ImportPlan } from './planImport';
 
 /** Older than any edit, so that importing a file on a second device cannot revert the first's edits. */
@@ -17,7 +16,7 @@ export function commitImport(
   plan: ImportPlan,
   onProgress?: ProgressListener,
 ): Promise<number> {
-  return runBulkTransaction(database, async (transaction) => {
+  return database.runTransaction(async (transaction) => {
     const transferId = await createTransfer(transaction, 'import', plan.fileName);
     let importedCount = 0;
     await processInBatches(plan.newRecords, { onProgress }, async (batch) => {
