@@ -1,12 +1,13 @@
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '@/sql/connection';
+import { createQueuedConnection } from '@/sql/queuedConnection';
 
 const MAX_CACHED_STATEMENTS = 100;
 
 /**
  * Adapts expo-sqlite to `SqlConnection`. Queries reuse their prepared statements, which halves the
- * asynchronous calls per query; a `QueuedConnection` ensures that no two run at once.
+ * asynchronous calls per query.
  */
 export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
   const statements = new Map<string, SQLiteStatement>();
@@ -34,7 +35,7 @@ export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
     }
   }
 
-  return {
+  const connection: SqlConnection = {
     selectRows,
     async runStatement(sql, parameters = []) {
       await database.runAsync(sql, [...parameters]);
@@ -45,4 +46,6 @@ export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
       await database.closeAsync();
     },
   };
+  // A transaction may start several queries at once, and a statement has only one cursor.
+  return { ...connection, selectRows: createQueuedConnection(connection).selectRows };
 }
