@@ -12,7 +12,7 @@ import { createQueryClient } from '@/hooks/queryClient';
 import { ServicesContext, type OpenServices } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
 import { i18n } from '@/locales/i18n';
-import { AppContent } from '@/navigation/AppContent';
+import { AppShell } from '@/navigation/AppShell';
 import { StartupProblemScreen } from '@/screens/Startup/StartupProblemScreen';
 import type { Services } from '@/services/services';
 
@@ -29,7 +29,7 @@ function OpenApp({ services, children }: AppProps<OpenServices>): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <AppContent />
+        <AppShell />
         {children}
       </QueryClientProvider>
     </ServicesContext>

@@ -5,11 +5,11 @@ import { chromium, type BrowserContext } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export type ChromiumOptions = NonNullable<Parameters<typeof chromium.launchPersistentContext>[1]>;
 
-export function findChromium(): string {
+function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),

@@ -10,7 +10,7 @@ import { createMemoryStore } from './memoryStore/memoryStore';
 import { checkDevReceipt } from './receipts';
 import { seedStore } from './seedStore';
 
-/** Metro serves the app from another port of this machine. */
+/** Metro serves the app from another localhost port. */
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 /** By default there are no rate limits, and a browser needs no Premium. */
@@ -21,7 +21,7 @@ export interface DevBackendOptions extends AppOptions, Partial<ServerContext> {
   printLine?: (line: string) => void;
 }
 
-export interface DevBackend {
+interface DevBackend {
   /** Not yet listening. Closing it also closes `store`. */
   app: FastifyInstance;
   store: Store;

@@ -21,7 +21,7 @@ type FoodName = keyof typeof FOOD_NUMBERS;
 
 /** Quantities of each food's usual portion. */
 export type Dish = Partial<Record<FoodName, number>>;
-export type Menu = Record<Meal, Dish[]>;
+type Menu = Record<Meal, Dish[]>;
 
 export const OLD_MENU: Menu = {
   breakfast: [

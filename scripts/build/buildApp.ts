@@ -7,7 +7,7 @@ import { runExpo } from './expo';
 import { findStandIns } from './standIns';
 
 export const PLATFORMS = ['android', 'ios', 'web'] as const;
-export type Platform = (typeof PLATFORMS)[number];
+type Platform = (typeof PLATFORMS)[number];
 
 async function listFiles(directory: string, pattern: RegExp): Promise<string[]> {
   const names = await readdir(directory, { recursive: true });

@@ -3,7 +3,7 @@ import type { Food } from '@/domain/food/food';
 import type { BuildReport } from './buildReport';
 import { readSourceFile, SOURCES, type SourceFile } from './sources';
 
-export type BarcodedProduct = Food & { barcode: string };
+type BarcodedProduct = Food & { barcode: string };
 
 export const PRODUCT_SOURCES = SOURCES.filter(
   ({ name }) => name === 'branded' || name === 'openFoodFacts',

@@ -6,13 +6,13 @@ import { selectCatalogFoods } from './selectFoods';
 import type { SourceFood } from './sourceFood';
 import type { SourceFile } from './sources';
 
-export interface BuildOptions {
+interface BuildOptions {
   files: readonly SourceFile[];
   outputDirectory: string;
   minimumFoodCount?: number;
 }
 
-export interface BuildResult {
+interface BuildResult {
   info: CatalogInfo;
   /** What was kept, dropped and corrected in each source. */
   summary: string;

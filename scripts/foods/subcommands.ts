@@ -7,12 +7,12 @@ import type { Food } from '@/domain/food/food';
 import { findSwapsByQuery } from './findSwapsByQuery';
 import { readLineArgument } from './readLineArgument';
 
-export interface SubcommandContext {
+interface SubcommandContext {
   catalog: Catalog;
   catalogPath: string;
 }
 
-export interface Subcommand {
+interface Subcommand {
   /** The argument's name in the usage text; null if the subcommand takes no arguments. */
   argumentName: string | null;
   /** Runs once per argument. The result is printed as one line of JSON. */

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { Client, type QueryResultRow } from 'pg';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

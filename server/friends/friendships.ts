@@ -3,7 +3,7 @@ import type { Friendship } from '@/domain/api/friends';
 import type { FriendshipRow, Tables, UserRow } from '../store/store';
 
 /** A friendship from the point of view of one of its two users. */
-export interface FriendshipView {
+interface FriendshipView {
   id: string;
   state: Friendship['state'];
   friend: UserRow;

@@ -1,8 +1,8 @@
-import type { Refusal } from '@/domain/api/sync';
 import type { RecordKey, RecordVersion } from '@/domain/records/recordVersion';
 import type { SqlConnection, SqlReader } from '@/sql/connection';
 
 import { serializeRecordKeys } from './recordKeys';
+import { clearRefusals } from './syncRefusals';
 
 /** SQLite's equivalent of `Date.toISOString`. */
 const ISO_FORMAT = "'%Y-%m-%dT%H:%M:%fZ'";
@@ -132,38 +132,6 @@ export async function dequeueRecords(
        CROSS JOIN sync_queue ON table_name = value ->> 0 AND record_id = value ->> 1
      )`,
     [serializeRecordKeys(keys)],
-  );
-}
-
-export async function markRefused(
-  connection: SqlConnection,
-  queueId: number,
-  reason: Refusal['reason'],
-): Promise<void> {
-  await connection.runStatement('UPDATE sync_queue SET refusal = ? WHERE id = ?', [
-    reason,
-    queueId,
-  ]);
-}
-
-/** Makes the next push retry the records that the server refused. */
-export async function clearRefusals(connection: SqlConnection): Promise<void> {
-  await connection.runStatement('UPDATE sync_queue SET refusal = NULL WHERE refusal IS NOT NULL');
-}
-
-export interface RefusedRecord extends Refusal {
-  name: string | null;
-  date: string | null;
-}
-
-export function listRefusedRecords(reader: SqlReader, limit: number): Promise<RefusedRecord[]> {
-  return reader.selectRows(
-    `SELECT queue.table_name AS "table", record_id AS id, refusal AS reason, date,
-       coalesce(data ->> '$.name', data ->> '$.food.name', data ->> '$.label') AS name
-     FROM sync_queue AS queue
-     CROSS JOIN records ON records.table_name = queue.table_name AND records.id = record_id
-     WHERE refusal IS NOT NULL ORDER BY queue.id LIMIT ?`,
-    [limit],
   );
 }
 

@@ -6,7 +6,7 @@ import { migrateDatabase } from './migrations';
 import { writeRecordChanges } from './recordChanges';
 
 /** The sources of record ids and timestamps, which tests replace. */
-export interface RecordEnvironment {
+interface RecordEnvironment {
   createId(): string;
   getCurrentTime(): Date;
 }

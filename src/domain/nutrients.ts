@@ -9,7 +9,7 @@ export type NutrientGroup = (typeof NUTRIENT_GROUPS)[number];
 export const GOAL_DIRECTIONS = ['limit', 'minimum'] as const;
 export type GoalDirection = (typeof GOAL_DIRECTIONS)[number];
 
-export interface NutrientDefinition {
+interface NutrientDefinition {
   unit: NutrientUnit;
   /** USDA nutrient numbers whose amounts add up to this nutrient. */
   usdaNumbers: readonly number[];

@@ -4,13 +4,8 @@ import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { readDeviceState } from '@/db/deviceState';
-import {
-  clearRefusals,
-  countQueueRows,
-  listRefusedRecords,
-  type QueueCounts,
-  type RefusedRecord,
-} from '@/db/syncQueue';
+import { countQueueRows, type QueueCounts } from '@/db/syncQueue';
+import { clearRefusals, listRefusedRecords, type RefusedRecord } from '@/db/syncRefusals';
 import type { SyncProgress } from '@/workflows/sync/syncContext';
 
 import { BACKGROUND_QUERY_OPTIONS } from './queryClient';

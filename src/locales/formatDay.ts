@@ -5,7 +5,7 @@ import { countDaysBetween, type Day } from '@/domain/days';
 import type { common } from './en/common';
 import { i18n } from './i18n';
 
-export type DayFormat = keyof typeof common.days.formats;
+type DayFormat = keyof typeof common.days.formats;
 
 export function formatDay(day: Day, format: DayFormat = 'medium'): string {
   return dayjs(day).format(i18n.t(`common.days.formats.${format}`));

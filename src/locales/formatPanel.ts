@@ -3,7 +3,8 @@ import type { LipidResultData } from '@/domain/health/lipidResult';
 import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 
 import { formatDay } from './formatDay';
-import { formatDifference, formatFasting } from './formatHealth';
+import { formatDifference } from './formatHealth';
+import { formatFasting } from './formatLipid';
 import { i18n } from './i18n';
 
 /** Returns `4 Jan 2027 · Fasting`, or only the date if fasting is not stated. */

@@ -13,7 +13,7 @@ const DARK_PALETTE = {
   action: '#ffffff',
   onAction: '#0f1117',
 
-  // Green and red mean within and over goal, and nothing else.
+  // Green and red are reserved for goal status.
   withinGoal: '#6dd58c',
   overGoal: '#ff6b6b',
   error: '#ffb4ab',

@@ -4,13 +4,13 @@ import { createQuickEntry } from '../support/foods';
 import { createCredentials, signInAsFreeUser } from './support/accounts';
 import {
   fillField,
-  getButton,
   readCode,
   signIn,
   signOut,
   submitCredentials,
   waitForSync,
 } from './support/accountScreens';
+import { getButton } from './support/dayLog';
 import { expect, seedRecords, test } from './support/fixtures';
 
 test.use({ deviceOptions: { startPath: '/settings' }, expectedError: /status of 40[013]/ });

@@ -3,9 +3,9 @@ import { getLocalDay } from '@/domain/days';
 import { createFoodEntry, createQuickEntry, EGG } from '../support/foods';
 import { createChanges, createVitalReading } from '../support/healthRecords';
 import { expirePremium, signInAsFreeUser, signInAsPremiumUser } from './support/accounts';
-import { getButton, signIn, signOut, waitForSync } from './support/accountScreens';
+import { signIn, signOut, waitForSync } from './support/accountScreens';
 import { chooseFile, createFile, downloadFile } from './support/dataScreens';
-import { getSummary } from './support/dayLog';
+import { getButton, getSummary } from './support/dayLog';
 import { expect, seedRecords, test } from './support/fixtures';
 
 const date = getLocalDay(new Date());

@@ -2,7 +2,8 @@ import { addDays, getLocalDay } from '@/domain/days';
 
 import { createQuickEntry } from '../support/foods';
 import { signInAsFreeUser } from './support/accounts';
-import { fillField, getButton } from './support/accountScreens';
+import { fillField } from './support/accountScreens';
+import { getButton } from './support/dayLog';
 import { expect, seedRecords, test } from './support/fixtures';
 
 const TODAY = getLocalDay(new Date());

@@ -3,8 +3,9 @@ import { getLocalDay } from '@/domain/days';
 import { serveDevExport } from '../../dev/serveDevExport';
 import { createTemporaryDatabase } from '../../scripts/server/temporaryDatabase';
 import { createCredentials, signInAsFreeUser } from './support/accounts';
-import { getButton, register, signIn, waitForSync } from './support/accountScreens';
+import { register, signIn, waitForSync } from './support/accountScreens';
 import { TEST_CATALOG_DIRECTORY } from './support/catalog';
+import { getButton } from './support/dayLog';
 import { expect, seedRecords, test } from './support/fixtures';
 import { EGG_NAME, logFood } from './support/foods';
 

@@ -15,13 +15,13 @@ const VOLUME_PATTERN = /^(cup|tbsp|tsp|fl oz)/;
 /** Scores how badly `quantity` of a portion expresses the usual amount; 0 is a perfect fit. */
 function calculateMismatch({ name, size }: Portion, quantity: number, usualGrams: number): number {
   const isFractionOfPiece = !Number.isInteger(quantity) && !VOLUME_PATTERN.test(name);
-  const isAwkwardUnit =
+  const isImpracticalUnit =
     /^(cubic inch|serving \(|fl oz)|not eaten|crushed|calorie|personal size|prawn/.test(name);
   return (
     Math.abs(Math.log((size * quantity) / usualGrams)) +
     (quantity === 1 ? 0 : 0.25 + 0.02 * quantity) +
     (isFractionOfPiece ? 1 : 0) +
-    (isAwkwardUnit ? 0.5 : 0)
+    (isImpracticalUnit ? 0.5 : 0)
   );
 }
 

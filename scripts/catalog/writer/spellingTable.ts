@@ -10,7 +10,7 @@ import type { StagedFood } from './stagedFood';
 const GENERIC_NAME_WEIGHT = TRUSTED_FREQUENCY;
 const WORD_PATTERN = /^[a-z]{3,}$/;
 
-export interface SpellingTableWriter {
+interface SpellingTableWriter {
   countTerms(food: StagedFood, terms: ReadonlyMap<string, TermUsage>): void;
   writeTable(): void;
 }

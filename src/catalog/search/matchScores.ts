@@ -17,7 +17,7 @@ export const MATCH_SCORES = {
 };
 
 /** Match scores by usage code. */
-export type ScoreTables = Record<'wholeWord' | 'prefix', number[]>;
+type ScoreTables = Record<'wholeWord' | 'prefix', number[]>;
 
 function scoreUsage({ role, weight }: TermUsage, isQueryHead: boolean): number {
   const nameScore = MATCH_SCORES.wholeName * weight;

@@ -16,7 +16,7 @@ const FOOD_NUMBER_RANGE = 2 ** 24;
 const MAX_SCORE = 2 ** 15;
 
 /** The matches in a run of consecutive blocks, which are ranked against each other. */
-export interface MatchWindow {
+interface MatchWindow {
   /** Best match first. */
   sortKeys: Float64Array;
   /** The first block of the following window; null after the last window. */

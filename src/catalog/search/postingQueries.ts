@@ -21,7 +21,7 @@ export interface ClausePostings {
   postingsByRange: string[];
 }
 
-export interface BlockPostings {
+interface BlockPostings {
   block: number;
   clausePostings: ClausePostings[];
 }

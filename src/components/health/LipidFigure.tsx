@@ -7,13 +7,13 @@ import { getLipidUnit, type LipidFigureKey } from '@/domain/health/lipidResult';
 import type { HealthTargets } from '@/domain/health/targets';
 import { useLayout } from '@/hooks/useLayout';
 import { useUnitSystem } from '@/hooks/useSettings';
+import { getHealthUnitName } from '@/locales/formatHealth';
 import {
   formatLipidRating,
   formatLipidTarget,
   formatLipidValue,
-  getHealthUnitName,
   getLipidName,
-} from '@/locales/formatHealth';
+} from '@/locales/formatLipid';
 import { LIPID_COLORS } from '@/theme/seriesColors';
 
 import { Text } from '../Text';

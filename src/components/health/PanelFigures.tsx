@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { calculateLipidFigures, hasPartAboveTotal } from '@/domain/health/lipidFigures';
 import { LIPID_FIGURE_KEYS, type LipidResult } from '@/domain/health/lipidResult';
 import type { HealthTargets } from '@/domain/health/targets';
-import { formatLipidRatio } from '@/locales/formatHealth';
+import { formatLipidRatio } from '@/locales/formatLipid';
 
 import { Notice } from '../Notice';
 import { Statistic, StatisticGrid } from '../Statistic';

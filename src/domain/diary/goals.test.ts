@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { findGoalOnDay, getBaseTarget } from './goals';
+import { baseGoalsFormSchema, findGoalOnDay, getBaseTarget } from './goals';
 
 function createGoal(nutrientKey, startDate, dailyTarget) {
   return { nutrientKey, startDate, dailyTarget, direction: 'limit' };
@@ -35,3 +35,13 @@ test('a null target ends a goal', () => {
   ];
   assert.equal(findGoalOnDay(goals, 'sodiumMg', '2027-01-05'), null);
 });
+
+for (const [key, min, max] of [
+  ['cholesterolMg', 50, 1000],
+  ['kcal', 800, 6000],
+]) {
+  test(`the ${key} goal ranges from ${min} to ${max}`, () => {
+    const isAccepted = (value) => baseGoalsFormSchema.shape[key].safeParse(String(value)).success;
+    assert.deepEqual([min - 1, min, max, max + 1].filter(isAccepted), [min, max]);
+  });
+}

@@ -1,7 +1,7 @@
 import { calculateDifference } from '../text/floatingPoint';
 import type { NutrientTotal } from './totals';
 
-export interface GoalProgress {
+interface GoalProgress {
   /** eaten / target, capped at 1. */
   fill: number;
   remaining: number;

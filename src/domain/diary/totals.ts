@@ -61,7 +61,7 @@ export function sumNutrientByDay(entries: readonly DatedEntry[], key: NutrientKe
     .sort((left, right) => (left.date < right.date ? -1 : 1));
 }
 
-/** Averages one total per logged day. A day with no known figure is a gap; 0 counts. */
+/** Averages one total per logged day. An `amount` of 0 counts; null is excluded. */
 export function averageDailyTotals(totals: readonly NutrientTotal[]): DailyAverage {
   const sumField = (field: keyof NutrientTotal): number =>
     totals.reduce((sum, total) => sum + (total[field] ?? 0), 0);

@@ -9,7 +9,7 @@ const COMMON_CODES = [
   '02054', '02175', '17082', '08245', '02048', '02071', '02105', '02101', '15255', '15675',
 ];
 
-export interface BundledExercise extends Exercise {
+interface BundledExercise extends Exercise {
   keywords: string;
   /** The index in `COMMON_CODES`, or its length for any other activity. */
   rank: number;

@@ -1,6 +1,6 @@
 // Codes and MET values: Herrmann SD, Willis EA, Ainsworth BE, et al. 2024 Adult Compendium of
-// Physical Activities. J Sport Health Sci 2024;13(1):6-12. Its terms require that MET values stay
-// unchanged and that activities with different values are not merged. The names are our own.
+// Physical Activities. J Sport Health Sci 2024;13(1):6-12. Under its terms of use, never edit a MET
+// value or combine rows whose values differ. The names are our own.
 
 interface CompendiumGroup {
   /** Search terms that match every activity in the group. */

@@ -13,7 +13,7 @@ export const exerciseSchema = z.object({ name: z.string().min(1), met: z.number(
 /** A custom exercise, or a bundled one whose id is `compendium:<code>`. */
 export type Exercise = Identified<z.infer<typeof exerciseSchema>>;
 
-/** One MET is 1 kcal per kg per hour, so the result includes resting energy. */
+/** `met` is in kcal/kg/h, where rest is 1, so the result includes resting energy. */
 export function calculateExerciseKcal(met: number, weightKg: number, minutes: number): number {
   return (met * weightKg * minutes) / 60;
 }

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createFood, EGG } from '../../../test/support/foods';
-import { calculateNutrients, getDefaultAmount, listAmountUnits, SINGLE_SERVING } from './amounts';
+import {
+  calculateNutrients,
+  getDefaultAmount,
+  isQuantityInRange,
+  listAmountUnits,
+  SINGLE_SERVING,
+} from './amounts';
 
 test('one large egg has 186 mg of cholesterol', () => {
   assert.equal(calculateNutrients({ food: EGG, amount: getDefaultAmount(EGG) }).cholesterolMg, 186);
@@ -36,4 +42,9 @@ test('the default amount is the label serving', () => {
     quantity: 2,
     unit: tablespoon,
   });
+});
+
+test('a count of portions ranges from 0.01 to 99', () => {
+  const isAccepted = (quantity) => isQuantityInRange({ quantity, unit: SINGLE_SERVING });
+  assert.deepEqual([0.009, 0.01, 99, 99.1].filter(isAccepted), [0.01, 99]);
 });

@@ -6,8 +6,6 @@ const BARCODE_LENGTH = 14;
 
 export const BARCODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;
 
-export type BarcodeType = (typeof BARCODE_TYPES)[number];
-
 const PRINTED_CODE_PATTERN = /^(\d{8}|\d{12,14})$/;
 const EAN8_PADDING = '000000';
 

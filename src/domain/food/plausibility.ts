@@ -22,7 +22,7 @@ const TOTAL_BY_COMPONENT: [component: NutrientKey, total: NutrientKey][] = [
   ['solubleFiberG', 'fiberG'],
 ];
 
-export interface ExcessComponent {
+interface ExcessComponent {
   component: NutrientKey;
   total: NutrientKey;
 }

@@ -28,7 +28,7 @@ export const weeklyFiguresSchema = z.object({
 
 export type WeeklyFigures = z.infer<typeof weeklyFiguresSchema>;
 
-export interface WeeklyRecords {
+interface WeeklyRecords {
   entries: readonly LogEntryData[];
   /** Entries of the week that failed to parse. They make the average a lower bound. */
   unreadableEntryCount: number;

@@ -3,7 +3,7 @@ import type { LipidFigureKey, LipidKey } from './lipidResult';
 /** Sampson's equation is valid for triglycerides below this. */
 const SAMPSON_TRIG_LIMIT_MG_DL = 800;
 
-export type MeasuredLipids = Record<LipidKey, number | null>;
+type MeasuredLipids = Record<LipidKey, number | null>;
 
 export interface LipidFigures extends Record<LipidFigureKey, number | null> {
   /** True when `ldlMgDl` comes from Sampson's equation, and must be labelled so. */

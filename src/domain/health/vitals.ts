@@ -23,7 +23,7 @@ const VITAL_UNITS = ['mmHg', 'bpm', 'mgDl', 'mmolL', 'percent', 'mmolMol', 'in',
 export type VitalUnit = (typeof VITAL_UNITS)[number];
 
 /** How a vital is written in one unit. */
-export interface VitalScale {
+interface VitalScale {
   unit: VitalUnit;
   decimals: number;
   /** The values that a form accepts. This is not a healthy range. */

@@ -3,7 +3,7 @@ import { sumNutrient } from '../diary/totals';
 import { KCAL_PER_GRAM } from '../units';
 
 export const FAT_KEYS = ['fatG', 'satFatG', 'monoFatG', 'polyFatG'] as const;
-export type FatKey = (typeof FAT_KEYS)[number];
+type FatKey = (typeof FAT_KEYS)[number];
 
 export interface EnergyShare {
   percent: number;

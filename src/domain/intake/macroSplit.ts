@@ -2,13 +2,13 @@ import type { EntryContent } from '../diary/logEntry';
 import { sumNutrient } from '../diary/totals';
 import { KCAL_PER_GRAM } from '../units';
 
-export const MACRO_KEYS = ['carbG', 'proteinG', 'fatG'] as const;
-export type MacroKey = (typeof MACRO_KEYS)[number];
+export const MACRONUTRIENT_KEYS = ['carbG', 'proteinG', 'fatG'] as const;
+export type MacroKey = (typeof MACRONUTRIENT_KEYS)[number];
 export type MacroPercents = Record<MacroKey, number>;
 
 export const TARGET_MACRO_PERCENTS: MacroPercents = { carbG: 40, proteinG: 30, fatG: 30 };
 
-export interface MacroSplit {
+interface MacroSplit {
   percents: MacroPercents;
   /** Foods that lack at least one of the three macronutrients. */
   incompleteFoodCount: number;
@@ -18,13 +18,14 @@ export interface MacroSplit {
 export function calculateMacroSplit(entries: readonly EntryContent[]): MacroSplit | null {
   const sumKcal = (key: MacroKey): number =>
     (sumNutrient(entries, key).amount ?? 0) * KCAL_PER_GRAM[key];
-  const totalKcal = MACRO_KEYS.reduce((sum, key) => sum + sumKcal(key), 0);
+  const totalKcal = MACRONUTRIENT_KEYS.reduce((sum, key) => sum + sumKcal(key), 0);
   if (totalKcal === 0) return null;
 
   const getPercent = (key: MacroKey): number => (sumKcal(key) / totalKcal) * 100;
   const incompleteFoods = entries.filter(
     (entry) =>
-      entry.kind === 'food' && MACRO_KEYS.some((key) => entry.food.nutrients[key] === undefined),
+      entry.kind === 'food' &&
+      MACRONUTRIENT_KEYS.some((key) => entry.food.nutrients[key] === undefined),
   );
   return {
     percents: {

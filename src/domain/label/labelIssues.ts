@@ -21,6 +21,7 @@ const MAX_SERVING_WEIGHT_G = 1000;
 /** The kJ and kcal figures use different factors per nutrient, so they agree only roughly. */
 const ENERGY_TOLERANCE = { fraction: 0.1, kcal: 5 };
 
+/** In the order that labels print them. */
 const MACRONUTRIENT_KEYS = ['fatG', 'carbG', 'proteinG'] as const;
 
 /** Returns the most that the amount described by the label's figures can weigh. */

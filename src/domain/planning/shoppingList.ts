@@ -14,7 +14,7 @@ export type ShoppingRow = ShoppingItem & {
   hasIncreased: boolean;
 };
 
-export interface ShoppingSection {
+interface ShoppingSection {
   key: ShoppingItem['section'];
   rows: ShoppingRow[];
 }

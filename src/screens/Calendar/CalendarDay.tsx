@@ -7,8 +7,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { formatDay } from '@/locales/formatDay';
 import { getTint, usePalette } from '@/theme/theme';
 
-import { DayButton, type DayProps } from './DayButton';
 import { formatCellTotal, STATUS_STYLES } from './dayStatus';
+import { SelectableDay, type DayProps } from './SelectableDay';
 
 export const CalendarDay = memo(function CalendarDay(props: DayProps): ReactNode {
   const { progress, isSelected, isToday } = props;
@@ -16,7 +16,7 @@ export const CalendarDay = memo(function CalendarDay(props: DayProps): ReactNode
   const palette = usePalette();
   const { color, icon } = STATUS_STYLES[progress.status];
   return (
-    <DayButton {...props} className="w-[14.28%] p-0.5">
+    <SelectableDay {...props} className="w-[14.28%] p-0.5">
       <View
         className={`min-h-14 grow items-center rounded-field border-2 py-0.5 ${isSelected ? 'border-action' : 'border-transparent'}`}
         style={{ backgroundColor: icon ? getTint(palette[color]) : 'transparent' }}
@@ -31,6 +31,6 @@ export const CalendarDay = memo(function CalendarDay(props: DayProps): ReactNode
           </Text>
         )}
       </View>
-    </DayButton>
+    </SelectableDay>
   );
 });

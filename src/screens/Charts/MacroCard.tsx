@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Text } from '@/components/Text';
 import {
   calculateMacroSplit,
-  MACRO_KEYS,
+  MACRONUTRIENT_KEYS,
   TARGET_MACRO_PERCENTS,
   type MacroKey,
   type MacroPercents,
@@ -18,10 +18,10 @@ import { getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';
 import type { IntakeHistory } from '@/workflows/charts/histories';
 
-const TARGET_RATIO = MACRO_KEYS.map((key) => TARGET_MACRO_PERCENTS[key]).join(':');
+const TARGET_RATIO = MACRONUTRIENT_KEYS.map((key) => TARGET_MACRO_PERCENTS[key]).join(':');
 
 function MacroPie({ title, percents }: { title: string; percents: MacroPercents }): ReactNode {
-  const slices = MACRO_KEYS.map((key) => ({
+  const slices = MACRONUTRIENT_KEYS.map((key) => ({
     value: percents[key],
     color: getNutrientColor(key),
     description: `${getNutrientName(key)} ${formatPercent(percents[key], 1)}`,
@@ -73,7 +73,7 @@ export const MacroCard = memo(function MacroCard({
         <MacroPie title={t('trends.macros.target')} percents={TARGET_MACRO_PERCENTS} />
       </View>
       <View role="list">
-        {MACRO_KEYS.map((key) => (
+        {MACRONUTRIENT_KEYS.map((key) => (
           <MacroRow key={key} macroKey={key} percent={split.percents[key]} />
         ))}
       </View>

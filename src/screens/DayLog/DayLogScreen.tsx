@@ -18,7 +18,7 @@ import { NoteSection } from './NoteSection';
 import { NutrientGoalsSection } from './NutrientGoalsSection';
 import { SummaryCard } from './SummaryCard';
 import { SyncNotices } from './SyncNotices';
-import { WeekStrip } from './WeekStrip';
+import { WeekRings } from './WeekRings';
 
 const DayLogContent = memo(function DayLogContent({
   day,
@@ -36,7 +36,7 @@ const DayLogContent = memo(function DayLogContent({
   );
   const log = (
     <>
-      <WeekStrip days={week.days} selectedDay={day} />
+      <WeekRings days={week.days} selectedDay={day} />
       <SyncNotices day={day} />
       {!hasTwoColumns && summary}
       <MealList day={day} entries={entries} previousDayEntries={previousDayEntries} />

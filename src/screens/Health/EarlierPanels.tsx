@@ -9,7 +9,8 @@ import { calculateLipidFigures } from '@/domain/health/lipidFigures';
 import { getLipidUnit, LIPID_KEYS, type LipidResult } from '@/domain/health/lipidResult';
 import type { UnitSystem } from '@/domain/units';
 import { useUnitSystem } from '@/hooks/useSettings';
-import { formatLipidValue, getHealthUnitName, getLipidName } from '@/locales/formatHealth';
+import { getHealthUnitName } from '@/locales/formatHealth';
+import { formatLipidValue, getLipidName } from '@/locales/formatLipid';
 import { formatPanelCaption } from '@/locales/formatPanel';
 
 const COLLAPSED_ROW_COUNT = 3;

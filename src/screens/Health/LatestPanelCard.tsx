@@ -15,7 +15,7 @@ import type { LipidResult } from '@/domain/health/lipidResult';
 import type { HealthLog } from '@/hooks/useHealthLog';
 import { useUnitSystem } from '@/hooks/useSettings';
 import { formatDay } from '@/locales/formatDay';
-import { formatLipidChange, getLipidName } from '@/locales/formatHealth';
+import { formatLipidChange, getLipidName } from '@/locales/formatLipid';
 import { formatPanelCaption } from '@/locales/formatPanel';
 
 interface ComparisonRowProps {

@@ -22,7 +22,8 @@ import {
 import { createOptionalNumberField } from '@/domain/text/fieldSchemas';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
 import type { UnitSystem } from '@/domain/units';
-import { getHealthUnitName, getLipidName } from '@/locales/formatHealth';
+import { getHealthUnitName } from '@/locales/formatHealth';
+import { getLipidName } from '@/locales/formatLipid';
 import { i18n } from '@/locales/i18n';
 
 /** A lower figure in mg/dL is no real target, but a figure in mmol/L typed in the wrong unit. */

@@ -23,7 +23,8 @@ import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnitSystem } from '@/hooks/useSettings';
 import { formatDay } from '@/locales/formatDay';
-import { getHealthUnitName, getLipidName } from '@/locales/formatHealth';
+import { getHealthUnitName } from '@/locales/formatHealth';
+import { getLipidName } from '@/locales/formatLipid';
 
 import { createPanelFormSchema, getPanelFormValues } from './panelFormSchema';
 import { UnitQuestion } from './UnitQuestion';

@@ -8,7 +8,8 @@ import type { PressHandler } from '@/components/Touchable';
 import { getOtherLipidUnit } from '@/domain/health/lipidInput';
 import type { LipidKey, LipidUnit } from '@/domain/health/lipidResult';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { getHealthUnitName, getLipidName } from '@/locales/formatHealth';
+import { getHealthUnitName } from '@/locales/formatHealth';
+import { getLipidName } from '@/locales/formatLipid';
 
 interface UnitQuestionProps {
   lipidKey: LipidKey;

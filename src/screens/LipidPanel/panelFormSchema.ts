@@ -21,7 +21,7 @@ import { i18n } from '@/locales/i18n';
 
 const MAX_NOTE_LENGTH = 500;
 
-export interface PanelFormValues extends Record<LipidKey, string> {
+interface PanelFormValues extends Record<LipidKey, string> {
   date: string;
   isFasting: boolean | null;
   note: string;

@@ -14,7 +14,7 @@ import {
   formatLipidChange,
   formatLipidValue,
   getLipidName,
-} from '@/locales/formatHealth';
+} from '@/locales/formatLipid';
 import { LIPID_COLORS } from '@/theme/seriesColors';
 
 import { ChangeRow } from './ChangeRow';

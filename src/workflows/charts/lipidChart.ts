@@ -10,13 +10,8 @@ import {
 } from '@/domain/health/lipidResult';
 import { listMedicineEvents } from '@/domain/health/medicine';
 import type { UnitSystem } from '@/domain/units';
-import {
-  formatLipid,
-  formatLipidTarget,
-  formatMedicineEvent,
-  getHealthUnitName,
-  getLipidName,
-} from '@/locales/formatHealth';
+import { formatMedicineEvent, getHealthUnitName } from '@/locales/formatHealth';
+import { formatLipid, formatLipidTarget, getLipidName } from '@/locales/formatLipid';
 import { i18n } from '@/locales/i18n';
 import { LIPID_COLORS } from '@/theme/seriesColors';
 import type { ColorName } from '@/theme/tokens';

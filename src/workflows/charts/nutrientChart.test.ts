@@ -18,7 +18,7 @@ function createChart(entries, goals = []) {
   );
 }
 
-test('a day of 0 mg is a point, and a day with no known figure is a gap', () => {
+test('a day of 0 mg is a point, and a day of unknown figures is not', () => {
   const chart = createChart([createQuickEntry(0), createFoodEntry({ date: '2027-01-05' })]);
   assert.deepEqual(chart.series[0].points, [{ date: '2027-01-04', value: 0 }]);
 });

@@ -33,7 +33,7 @@ const EXPORTED_TABLES = [
 
 const DAYS_PER_BATCH = 30;
 
-export interface ExportOptions {
+interface ExportOptions {
   range: DayRange;
   unitSystem: UnitSystem;
 }

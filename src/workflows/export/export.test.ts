@@ -139,7 +139,7 @@ test('portions, weights and volumes survive export and import', async () => {
   ]);
 });
 
-test('screen, CSV and PDF agree on 120 g of a food whose serving is 50 g', async () => {
+test('screen, CSV and PDF agree on a weight that is not a whole number of servings', async () => {
   const entry = createFoodEntry({ food: EGG, amount: { quantity: 120, unit: 'g' } });
   const records = { logEntries: [entry] };
   const range = { start: entry.date, end: entry.date };

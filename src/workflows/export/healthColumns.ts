@@ -19,15 +19,13 @@ import {
 import { getWeightUnit, type WeightEntry } from '@/domain/health/weightEntry';
 import type { UnitSystem } from '@/domain/units';
 import {
-  formatLipidRatio,
-  formatLipidValue,
   formatVitalValue,
   formatWeightValue,
   getExerciseEntryName,
   getHealthUnitName,
-  getLipidName,
   getVitalName,
 } from '@/locales/formatHealth';
+import { formatLipidRatio, formatLipidValue, getLipidName } from '@/locales/formatLipid';
 import { formatNutrientValue } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 

@@ -3,7 +3,7 @@ import { addDays, isDay, type Day } from '@/domain/days';
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The day that a text names under each order; null if it names none. */
-export type DateReadings = Record<DateOrder, Day | null>;
+type DateReadings = Record<DateOrder, Day | null>;
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_NAME = new RegExp(MONTH_NAMES.join('|'));

@@ -12,7 +12,7 @@ import { parseLine, type ParsedLine } from './parsing/parseLine';
 import { listSizes } from './weighing/countPortions';
 import { scaleAmount, weighFood } from './weighing/weighFood';
 
-export interface CorrectedLine {
+interface CorrectedLine {
   context: LineContext;
   text: string;
   selection: FoodAmount;

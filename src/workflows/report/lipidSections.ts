@@ -6,14 +6,8 @@ import type { HealthTargets } from '@/domain/health/targets';
 import { ALL_DAYS } from '@/domain/days';
 import type { UnitSystem } from '@/domain/units';
 import { formatDay } from '@/locales/formatDay';
-import {
-  formatLipidRatio,
-  formatLipidValue,
-  formatMedicine,
-  formatMedicinePeriod,
-  getHealthUnitName,
-  getLipidName,
-} from '@/locales/formatHealth';
+import { formatMedicine, formatMedicinePeriod, getHealthUnitName } from '@/locales/formatHealth';
+import { formatLipidRatio, formatLipidValue, getLipidName } from '@/locales/formatLipid';
 import { i18n } from '@/locales/i18n';
 
 import type { LipidHistory } from '../charts/histories';

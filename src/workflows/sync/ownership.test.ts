@@ -140,7 +140,7 @@ test("starting clean uploads nothing and leaves the other account's server copy"
   assert.deepEqual(await listServerNoteTexts('maria'), ['synced']);
 });
 
-test('records made after a deliberate sign-out upload only with consent', async () => {
+test('uploading what was written since the user signed out requires consent', async () => {
   const device = await openSyncedDevice();
   await signOut(device);
   await editRecords(device, createNote('signed out'));

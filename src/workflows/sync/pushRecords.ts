@@ -1,12 +1,7 @@
 import { readRecordVersions } from '@/db/recordVersions';
 import { mergeRemoteVersions } from '@/db/remoteVersions';
-import {
-  countQueueRows,
-  deleteQueueRows,
-  listWaitingRows,
-  markRefused,
-  type QueueRow,
-} from '@/db/syncQueue';
+import { countQueueRows, deleteQueueRows, listWaitingRows, type QueueRow } from '@/db/syncQueue';
+import { markRefused } from '@/db/syncRefusals';
 import type { Transaction } from '@/db/userDatabase';
 import type { EndpointReply } from '@/domain/api/endpoints';
 import { MAX_PUSH_RECORD_COUNT, MAX_RECORD_BYTES } from '@/domain/api/limits';

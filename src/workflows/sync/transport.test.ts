@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { countQueueRows, listRefusedRecords } from '@/db/syncQueue';
+import { countQueueRows } from '@/db/syncQueue';
+import { listRefusedRecords } from '@/db/syncRefusals';
 import { MAX_ACCOUNT_BYTES, MAX_PUSH_BODY_BYTES, MAX_RECORD_ID_LENGTH } from '@/domain/api/limits';
 
 import {

@@ -1,8 +1,5 @@
+import { getButton } from './dayLog';
 import { expect } from './fixtures';
-
-export function getButton(container, name) {
-  return container.getByRole('button', { name, exact: typeof name === 'string' });
-}
 
 export function fillField(container, label, text) {
   return container.getByLabel(label, { exact: true }).and(container.locator('input')).fill(text);

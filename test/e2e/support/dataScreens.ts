@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { getButton } from './accountScreens';
+import { getButton } from './dayLog';
 
 /** Presses `buttonName` and returns the downloaded file, in the form that `chooseFile` takes. */
 export async function downloadFile(page, buttonName) {

@@ -35,7 +35,7 @@ const POPULARITY_SCALES: Record<SourceName, (popularity: number) => number> = {
   openFoodFacts: (scanCount) => Math.log2(1 + scanCount),
 };
 
-export interface FoodSignals {
+interface FoodSignals {
   nameSignificance: number;
   /** The number of foods of the same brand. */
   brandSize: number;

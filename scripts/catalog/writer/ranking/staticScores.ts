@@ -25,7 +25,7 @@ const SCORES_PER_DOUBLING = {
 const BRANDED_DUPLICATE_SCORE = -36;
 const MAX_STATIC_SCORE = 255;
 
-export interface ScoredFood {
+interface ScoredFood {
   food: StagedFood;
   staticScore: number;
 }

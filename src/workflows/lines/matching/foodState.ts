@@ -10,7 +10,7 @@ import { COOKED_WORDS, PRESERVED_WORDS, RAW_WORDS, SERVING_UNITS } from '../pars
  * a can or a packet.
  */
 export type ExpectedState = 'raw' | 'cooked' | 'asEaten' | 'asSold';
-export type StateFit = 'matching' | 'unstated' | 'conflicting';
+type StateFit = 'matching' | 'unstated' | 'conflicting';
 
 const COOKED_NAME_PATTERN =
   /\b(cooked|boiled|baked|roasted|grilled|broiled|fried|sauteed|steamed|poached|scrambled|braised|stewed|rotisserie|microwaved|heated|prepared with [\w ]*(water|milk)|from canned)\b/i;

@@ -18,7 +18,7 @@ export interface MatchRequest {
   compareName: NameComparator;
 }
 
-export interface Candidate {
+interface Candidate {
   food: Food;
   /** The food's index in the search results. */
   rank: number;

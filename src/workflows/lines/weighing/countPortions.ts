@@ -6,7 +6,7 @@ import type { FoodPhrase } from '../parsing/foodPhrase';
 import { COUNT_UNITS } from '../parsing/vocabulary';
 import { selectPortion } from './selectPortion';
 
-export interface PortionMatch {
+interface PortionMatch {
   portion: Portion;
   /** Whether the portion differs from the typed unit or size. */
   isAssumed: boolean;

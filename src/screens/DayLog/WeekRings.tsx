@@ -11,8 +11,8 @@ import { selectDay, useToday } from '@/hooks/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { getTint, usePalette } from '@/theme/theme';
 
-import { DayButton, type DayProps } from '../Calendar/DayButton';
 import { STATUS_STYLES } from '../Calendar/dayStatus';
+import { SelectableDay, type DayProps } from '../Calendar/SelectableDay';
 import { WeekdayLabel } from '../Calendar/WeekdayLabel';
 
 const RING_SIZE = 36;
@@ -58,17 +58,17 @@ function DayRing({ progress: { day, status, fill } }: { progress: DayProgress })
 const WeekDay = memo(function WeekDay(props: DayProps): ReactNode {
   const { progress, isSelected, isToday } = props;
   return (
-    <DayButton
+    <SelectableDay
       {...props}
       className={`max-w-16 flex-1 items-center gap-1 rounded-row py-1.5 ${isSelected ? 'bg-raised' : 'bg-page'}`}
     >
       <WeekdayLabel day={progress.day} isEmphasized={isToday} />
       <DayRing progress={progress} />
-    </DayButton>
+    </SelectableDay>
   );
 });
 
-export function WeekStrip({
+export function WeekRings({
   days,
   selectedDay,
 }: {

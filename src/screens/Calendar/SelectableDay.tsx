@@ -15,19 +15,19 @@ export interface DayProps {
   onSelect(day: Day): void;
 }
 
-interface DayButtonProps extends DayProps {
+interface SelectableDayProps extends DayProps {
   className: string;
   children: ReactNode;
 }
 
-export function DayButton({
+export function SelectableDay({
   progress,
   isSelected,
   isDisabled,
   onSelect,
   className,
   children,
-}: DayButtonProps): ReactNode {
+}: SelectableDayProps): ReactNode {
   return (
     <Touchable
       aria-label={describeDayProgress(progress)}

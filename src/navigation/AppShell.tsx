@@ -20,7 +20,7 @@ function BackgroundTasks(): ReactNode {
   return null;
 }
 
-export function AppContent(): ReactNode {
+export function AppShell(): ReactNode {
   return (
     <>
       <RootNavigator />
