@@ -25,6 +25,9 @@ const STATED_VOLUME_PATTERN = new RegExp(`\\(([\\d./ ]+)(${VOLUME_UNIT})\\)$`);
 /** These measure the food in another state, or together with something that is not eaten. */
 const INDIRECT_PORTION_PATTERN = /whipped|yield|with ice|in shell|with (pits|hulls|shell)|unpopped/;
 
+/** The significant digits of a weight that is derived from a volume. */
+const WEIGHT_PRECISION = 4;
+
 /** Cuts that fill a cup alike. */
 const SIMILAR_CUTS = [
   ['chopped', 'diced', 'minced', 'cubed', 'cube', 'piece'],
@@ -76,6 +79,6 @@ export function weighVolume(
   if (!portion || !portionMilliliters) return null;
   const portionCount = milliliters / portionMilliliters;
   return food.basis === '100g'
-    ? { quantity: portionCount * portion.size, unit: 'g' }
+    ? { quantity: Number((portionCount * portion.size).toPrecision(WEIGHT_PRECISION)), unit: 'g' }
     : { quantity: portionCount, unit: portion };
 }
