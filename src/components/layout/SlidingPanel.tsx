@@ -42,7 +42,8 @@ export function SlidingPanel({
   children,
 }: SlidingPanelProps): ReactNode {
   const maxContentHeight = maxHeight - HANDLE_HEIGHT;
-  const [contentHeight, setContentHeight] = useState(maxContentHeight);
+  const [measuredHeight, setMeasuredHeight] = useState(maxContentHeight);
+  const contentHeight = isTall ? maxContentHeight : measuredHeight;
 
   return (
     <View
@@ -66,11 +67,19 @@ export function SlidingPanel({
         enablePanDownToClose={canDragToClose}
         onClose={onClose}
       >
-        <BottomSheetView
-          style={isTall ? { height: maxContentHeight } : { maxHeight: maxContentHeight }}
-          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height || contentHeight)}
-        >
-          {children}
+        <BottomSheetView>
+          <View className="bg-card" style={{ height: contentHeight }}>
+            {/* Anchored at the bottom, so that the footer stays still while the height changes. */}
+            <View
+              className="absolute inset-x-0 bottom-0"
+              style={isTall ? { height: maxContentHeight } : { maxHeight: maxContentHeight }}
+              onLayout={(event) =>
+                setMeasuredHeight(event.nativeEvent.layout.height || measuredHeight)
+              }
+            >
+              {children}
+            </View>
+          </View>
         </BottomSheetView>
       </BottomSheet>
     </View>
