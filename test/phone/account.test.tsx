@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { ApiError } from '@/services/api/api';
@@ -7,6 +7,7 @@ import { claimRecords } from '@/workflows/sync/ownership';
 import { EXPIRED_ACCOUNT, FREE_ACCOUNT, PREMIUM_ACCOUNT } from '../support/accounts';
 import { renderApp, TODAY } from './support/renderApp';
 import { createTestApi } from './support/services';
+import { pressControl, typeText } from './support/userActions';
 
 const OFFLINE_MESSAGE = "You're offline – try again later";
 const NO_ENTITLEMENT = { premiumUntil: null, receipt: null };
@@ -30,23 +31,24 @@ function renderSignedIn(path, handlers = {}, services = {}) {
 }
 
 function createBilling(overrides) {
-  const getNothing = async () => NO_ENTITLEMENT;
-  return { getEntitlement: getNothing, purchase: getNothing, restore: getNothing, ...overrides };
+  const getEmptyEntitlement = async () => NO_ENTITLEMENT;
+  return {
+    getEntitlement: getEmptyEntitlement,
+    purchase: getEmptyEntitlement,
+    restore: getEmptyEntitlement,
+    ...overrides,
+  };
 }
 
 function refuseWith(code) {
   return () => Promise.reject(new ApiError(code, code));
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitForm(buttonName, textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await typeText(label, text);
   }
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 }
 
 async function expectText(text) {
@@ -112,14 +114,14 @@ describe('Premium', () => {
   test('is restored through the server', async () => {
     const billing = createBilling({ restore: async () => ENTITLEMENT });
     await renderSignedIn('premium', { redeemReceipt: () => PREMIUM_ACCOUNT }, { billing });
-    await pressButton('Restore purchase');
+    await pressControl('Restore purchase');
     await expectText('Premium is active');
   });
 
   test("is not granted on the store's word alone", async () => {
     const billing = createBilling({ purchase: async () => ENTITLEMENT });
     await renderSignedIn('premium', { redeemReceipt: refuseWith('invalidReceipt') }, { billing });
-    await pressButton('Get Premium');
+    await pressControl('Get Premium');
     await expectText('The app store could not confirm this purchase.');
     expect(screen.queryByText(/^Active until/)).toBeNull();
   });

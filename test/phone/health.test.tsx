@@ -12,14 +12,7 @@ import {
   createWeighIn,
 } from '../support/healthRecords';
 import { renderApp } from './support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { pressControl, typeText } from './support/userActions';
 
 test('a panel without LDL shows it calculated and labelled', async () => {
   const lipidResults = [createPanel({ totalMgDl: 207, hdlMgDl: 36, trigMgDl: 250 })];
@@ -30,14 +23,14 @@ test('a panel without LDL shows it calculated and labelled', async () => {
 
 test('a panel needs at least one result', async () => {
   await renderApp('lipid-panel');
-  await pressButton('Save');
+  await pressControl('Save');
   expect(await screen.findByText('Enter at least one result')).toBeOnTheScreen();
 });
 
 test('a result above 1,000 mg/dL is directed to the note', async () => {
   await renderApp('lipid-panel');
-  await fillField('Triglycerides (mg/dL)', '1001');
-  await pressButton('Save');
+  await typeText('Triglycerides (mg/dL)', '1001');
+  await pressControl('Save');
   expect(
     await screen.findByText(/1,000 mg\/dL. Put a higher result in the note/),
   ).toBeOnTheScreen();
@@ -45,9 +38,9 @@ test('a result above 1,000 mg/dL is directed to the note', async () => {
 
 test('a queried value can be saved in the unit that was chosen', async () => {
   const { database } = await renderApp('lipid-panel');
-  await fillField('LDL (mg/dL)', '12');
-  await pressButton('Save');
-  await pressButton('Save as mg/dL');
+  await typeText('LDL (mg/dL)', '12');
+  await pressControl('Save');
+  await pressControl('Save as mg/dL');
   await screen.findByText(/^Saved the panel/);
   expect(await listRecords(database, 'lipidResults')).toMatchObject([{ ldlMgDl: 12 }]);
 });
@@ -65,24 +58,24 @@ test('changing the unit of a stored weigh-in converts it', async () => {
   await renderApp('weigh-ins', {
     records: createChanges({ weightEntries: [createWeighIn({ kg: 93.5 })] }),
   });
-  await pressButton(/206.1 lb/);
-  fireEvent.press(await screen.findByRole('radio', { name: 'kg' }));
+  await pressControl(/206.1 lb/);
+  await pressControl('kg', 'radio');
   expect(await screen.findByLabelText('Weight (kg)')).toHaveDisplayValue('93.5');
 });
 
 test('Undo restores a deleted weigh-in', async () => {
   await renderApp('weigh-ins', { records: createChanges({ weightEntries: [createWeighIn()] }) });
-  await pressButton(/176.4 lb/);
-  await pressButton('Delete');
+  await pressControl(/176.4 lb/);
+  await pressControl('Delete');
   await screen.findByText('No weigh-ins yet');
-  await pressButton('Undo');
+  await pressControl('Undo');
   expect(await screen.findByText('176.4 lb')).toBeOnTheScreen();
 });
 
 test('a medicine cannot stop before it starts', async () => {
   const medicines = [createMedicine({ startDate: '2026-06-01', stopDate: '2026-05-01' })];
   await renderApp('medicine?id=medicines-0', { records: createChanges({ medicines }) });
-  await pressButton('Save');
+  await pressControl('Save');
   expect(await screen.findByText('Choose a date on or after the start')).toBeOnTheScreen();
 });
 
@@ -100,7 +93,7 @@ test('Vitals offers the upgrade to a free user', async () => {
 test('a vital is listed in the unit of the unit system', async () => {
   const vitalReadings = [createVitalReading('glucose', 7, 'mmolL')];
   await renderApp('vitals', { records: createChanges({ vitalReadings }) });
-  await pressButton(/126 mg\/dL/);
+  await pressControl(/126 mg\/dL/);
   expect(await screen.findByRole('button', { name: 'Set target' })).toBeOnTheScreen();
 });
 
@@ -108,9 +101,9 @@ test.each(['reading', 'target'])(
   'a blood pressure %s with swapped numbers is rejected',
   async (kind) => {
     await renderApp(`vitals/bloodPressure/${kind}`, { account: PREMIUM_ACCOUNT });
-    await fillField('Systolic (mmHg)', '80');
-    await fillField('Diastolic (mmHg)', '120');
-    await pressButton('Save');
+    await typeText('Systolic (mmHg)', '80');
+    await typeText('Diastolic (mmHg)', '120');
+    await pressControl('Save');
     expect(await screen.findByText('Diastolic is the lower of the two numbers')).toBeOnTheScreen();
   },
 );
@@ -121,8 +114,8 @@ test('saving one target does not round the others', async () => {
     settings: { unitSystem: 'metric' },
     records: [{ table: 'healthTargets', id: 'ldlMgDl', data: { value: 70 } }],
   });
-  await fillField('Weight (kg)', '75');
-  await pressButton('Save');
+  await typeText('Weight (kg)', '75');
+  await pressControl('Save');
   await screen.findByText('Saved your targets');
   expect(await readHealthTargets(database)).toEqual({ ldlMgDl: 70, weightKg: 75 });
 });

@@ -4,12 +4,19 @@ import { NewerDatabaseError } from '@/db/migrations';
 
 import { openTestDatabase } from '../support/database';
 import { renderApp } from './support/renderApp';
-import { pressControl } from './support/userActions';
+import { pressControl, typeText } from './support/userActions';
 
 test('Skip on onboarding opens the log', async () => {
   await renderApp('', { settings: { isOnboarded: false } });
   await pressControl('Skip');
   expect(await screen.findByRole('button', { name: 'Add food' })).toBeOnTheScreen();
+});
+
+test('Skip on onboarding applies the default goal instead of a typed one', async () => {
+  await renderApp('', { settings: { isOnboarded: false } });
+  await typeText(/cholesterol/i, '200');
+  await pressControl('Skip');
+  expect(await screen.findByText('300 mg remaining')).toBeOnTheScreen();
 });
 
 test('Retry opens a database that failed to open', async () => {
