@@ -22,6 +22,7 @@ interface DeviceState {
   account: Account;
   /** Absent while the records are a guest's. */
   sync: SyncState;
+  bundledTablesVersion: string;
 }
 
 export async function readDeviceState<Key extends keyof DeviceState>(

@@ -3,12 +3,14 @@ import { test } from 'node:test';
 
 import { commitChanges, openTestDatabase } from '../../test/support/database';
 import { createChanges, createExerciseEntry } from '../../test/support/healthRecords';
-import { readOwnExercises } from './exercises';
+import { loadBundledTables } from './bundledTables';
+import { readExerciseLibrary } from './exercises';
 
 async function listRecentExercises(exerciseEntries) {
   const database = await openTestDatabase();
+  await loadBundledTables(database);
   await commitChanges(database, createChanges({ exerciseEntries }));
-  const { recent } = await readOwnExercises(database);
+  const { recent } = await readExerciseLibrary(database);
   return recent.map(({ name, lastMinutes }) => [name, lastMinutes]);
 }
 

@@ -1,4 +1,4 @@
-import { listBundledExercises } from '@/domain/exercise/bundledExercises';
+import type { BundledExercise } from '@/domain/exercise/bundledExercises';
 import type { Exercise } from '@/domain/exercise/exercise';
 import type { SqlReader } from '@/sql/connection';
 
@@ -11,14 +11,18 @@ export interface RecentExercise extends Exercise {
   lastMinutes: number;
 }
 
-export interface OwnExercises {
+export interface ExerciseLibrary {
   /** Most recently logged first. */
   recent: RecentExercise[];
   custom: Exercise[];
+  bundled: BundledExercise[];
 }
 
-export async function readOwnExercises(reader: SqlReader): Promise<OwnExercises> {
-  const [custom, entries] = await Promise.all([
+export async function readExerciseLibrary(reader: SqlReader): Promise<ExerciseLibrary> {
+  const [bundled, custom, entries] = await Promise.all([
+    reader.selectRows<BundledExercise>(
+      'SELECT id, name, met, keywords, rank FROM bundled_exercises ORDER BY rowid',
+    ),
     listRecords(reader, 'exercises'),
     selectRecords(
       reader,
@@ -28,7 +32,7 @@ export async function readOwnExercises(reader: SqlReader): Promise<OwnExercises>
     ),
   ]);
 
-  const exercises = [...custom, ...listBundledExercises()];
+  const exercises = [...custom, ...bundled];
   const recentById = new Map<string, RecentExercise>();
   for (const entry of entries) {
     if (entry.source !== 'manual' || recentById.has(entry.exerciseId)) continue;
@@ -38,5 +42,6 @@ export async function readOwnExercises(reader: SqlReader): Promise<OwnExercises>
   return {
     recent: [...recentById.values()].slice(0, MAX_RECENT_EXERCISE_COUNT),
     custom: custom.sort((left, right) => left.name.localeCompare(right.name)),
+    bundled,
   };
 }

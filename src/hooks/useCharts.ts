@@ -8,10 +8,10 @@ import type { NutrientKey } from '@/domain/nutrients';
 import { getPeriodRange, type Period } from '@/domain/periods';
 import type { SqlReader } from '@/sql/connection';
 import {
-  readIntakeHistory,
+  readIntakeOverview,
   readLipidHistory,
   readWeightHistory,
-  type IntakeHistory,
+  type IntakeOverview,
   type LipidHistory,
   type WeightHistory,
 } from '@/workflows/charts/histories';
@@ -43,8 +43,8 @@ function useHistory<History>(
   });
 }
 
-export function useIntakeHistory(period: Period): UseQueryResult<IntakeHistory> {
-  return useHistory('intakeHistory', period, readIntakeHistory, [
+export function useIntakeOverview(period: Period): UseQueryResult<IntakeOverview> {
+  return useHistory('intakeOverview', period, readIntakeOverview, [
     'logEntries',
     'goals',
     'profileFields',

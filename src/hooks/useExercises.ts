@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { readOwnExercises, type OwnExercises } from '@/db/exercises';
+import { readExerciseLibrary, type ExerciseLibrary } from '@/db/exercises';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useOwnExercises(): UseQueryResult<OwnExercises> {
+export function useExerciseLibrary(): UseQueryResult<ExerciseLibrary> {
   return useDatabaseQuery({
-    key: ['ownExercises'],
+    key: ['exerciseLibrary'],
     tables: ['exercises', 'exerciseEntries'],
-    load: readOwnExercises,
+    load: readExerciseLibrary,
   });
 }

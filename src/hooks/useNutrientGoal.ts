@@ -3,8 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { saveGoals } from '@/db/goals';
 import { readProfile } from '@/db/profile';
 import { listRecords } from '@/db/recordQueries';
+import { readReferenceIntakes } from '@/db/referenceIntakes';
 import { findGoalOnDay, type DailyGoal, type Goal } from '@/domain/diary/goals';
-import { findReferenceIntake, type ReferenceIntake } from '@/domain/intake/referenceIntakes';
+import type { ReferenceIntake } from '@/domain/intake/referenceIntakes';
 import type { NutrientKey } from '@/domain/nutrients';
 import { readFoodHistory } from '@/workflows/foods/foodHistory';
 
@@ -27,9 +28,10 @@ export function useNutrientGoal(key: NutrientKey): UseQueryResult<NutrientGoalDe
     async load(reader) {
       const foods = await readFoodHistory({ reader, catalog: undefined });
       const knownFoods = foods.filter(({ food }) => food.nutrients[key] !== undefined);
+      const references = await readReferenceIntakes(reader, await readProfile(reader), today);
       return {
         goal: findGoalOnDay(await listRecords(reader, 'goals'), key, today),
-        reference: findReferenceIntake(key, await readProfile(reader), today),
+        reference: references[key] ?? null,
         coverage: { foodCount: foods.length, knownCount: knownFoods.length },
       };
     },

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { loadBundledTables } from '@/db/bundledTables';
 import { NewerDatabaseError } from '@/db/migrations';
 import type { Services } from '@/services/services';
 import { loadFonts } from '@/theme/fonts';
@@ -18,6 +19,7 @@ type StartupState =
 async function openServices(services: Services, onBlocked: () => void): Promise<StartupState> {
   try {
     const database = await services.openDatabase(onBlocked);
+    await loadBundledTables(database);
     const session = await openSession(database, services);
     const sync = createSyncEngine(database, session);
     return { status: 'ready', services: { ...services, database, session, sync } };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { listBundledExercises, searchBundledExercises } from './bundledExercises';
+import { listBundledExercises, searchExercises } from './bundledExercises';
 
 const FIRST_RESULTS = {
   walk: ['Walking, moderate', 'Walking, brisk'],
@@ -28,11 +28,11 @@ for (const field of ['id', 'name']) {
 
 for (const [query, expectedNames] of Object.entries(FIRST_RESULTS)) {
   test(`"${query}" ranks ${expectedNames[0]} first`, () => {
-    const names = searchBundledExercises(query).map(({ name }) => name);
+    const names = searchExercises(listBundledExercises(), query).map(({ name }) => name);
     assert.deepEqual(names.slice(0, expectedNames.length), expectedNames);
   });
 }
 
 test('punctuation in a query is not syntax', () => {
-  assert.equal(searchBundledExercises('(yoga*%"')[0].name, 'Yoga');
+  assert.equal(searchExercises(listBundledExercises(), '(yoga*%"')[0].name, 'Yoga');
 });

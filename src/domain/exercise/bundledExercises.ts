@@ -9,7 +9,7 @@ const COMMON_CODES = [
   '02054', '02175', '17082', '08245', '02048', '02071', '02105', '02101', '15255', '15675',
 ];
 
-interface BundledExercise extends Exercise {
+export interface BundledExercise extends Exercise {
   keywords: string;
   /** The index in `COMMON_CODES`, or its length for any other activity. */
   rank: number;
@@ -25,8 +25,11 @@ export function listBundledExercises(): BundledExercise[] {
 }
 
 /** Returns the matches for `query`, everyday ones first. An empty `query` matches all. */
-export function searchBundledExercises(query: string): BundledExercise[] {
-  return rankByQuery(listBundledExercises(), query, ({ name, keywords }) => `${name} ${keywords}`)
+export function searchExercises(
+  exercises: readonly BundledExercise[],
+  query: string,
+): BundledExercise[] {
+  return rankByQuery(exercises, query, ({ name, keywords }) => `${name} ${keywords}`)
     .map((exercise, index) => ({ exercise, index }))
     .sort((left, right) => left.exercise.rank - right.exercise.rank || left.index - right.index)
     .map(({ exercise }) => exercise);

@@ -1,11 +1,11 @@
-import type { NutrientKey } from '../nutrients';
-import type { Sex } from '../profile';
+import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey, type NutrientUnit } from '../nutrients';
+import { SEXES, type Sex } from '../profile';
 
 /** The first age of each band, in whole years. The last band has no upper bound. */
 export const AGE_BAND_STARTS = [9, 14, 19, 31, 51, 71];
 
 /** Daily amounts in the nutrient's unit, one per age band. */
-export interface ReferenceIntakeRow extends Record<Sex, readonly number[]> {
+interface NutrientReference extends Record<Sex, readonly number[]> {
   kind: 'RDA' | 'AI';
 }
 
@@ -14,7 +14,7 @@ export interface ReferenceIntakeRow extends Record<Sex, readonly number[]> {
  * Pregnancy and lactation are not covered.
  */
 // prettier-ignore
-export const REFERENCE_INTAKE_TABLE: Partial<Record<NutrientKey, ReferenceIntakeRow>> = {
+const REFERENCE_INTAKE_TABLE: Partial<Record<NutrientKey, NutrientReference>> = {
   vitaminAMcg: { kind: 'RDA', female: [600, 700, 700, 700, 700, 700], male: [600, 900, 900, 900, 900, 900] },
   vitaminCMg: { kind: 'RDA', female: [45, 65, 75, 75, 75, 75], male: [45, 75, 90, 90, 90, 90] },
   vitaminDMcg: { kind: 'RDA', female: [15, 15, 15, 15, 15, 20], male: [15, 15, 15, 15, 15, 20] },
@@ -42,3 +42,24 @@ export const REFERENCE_INTAKE_TABLE: Partial<Record<NutrientKey, ReferenceIntake
   fiberG: { kind: 'AI', female: [26, 26, 25, 25, 21, 21], male: [31, 38, 38, 38, 30, 30] },
   proteinG: { kind: 'RDA', female: [34, 46, 46, 46, 46, 46], male: [34, 52, 56, 56, 56, 56] },
 };
+
+export interface ReferenceIntakeRow extends Pick<NutrientReference, 'kind'> {
+  nutrientKey: NutrientKey;
+  sex: Sex;
+  /** An index into `AGE_BAND_STARTS`. */
+  ageBand: number;
+  amount: number;
+  unit: NutrientUnit;
+}
+
+export function listReferenceIntakeRows(): ReferenceIntakeRow[] {
+  return NUTRIENT_KEYS.flatMap((nutrientKey) => {
+    const reference = REFERENCE_INTAKE_TABLE[nutrientKey];
+    if (!reference) return [];
+    const { kind } = reference;
+    const { unit } = NUTRIENTS[nutrientKey];
+    return SEXES.flatMap((sex) =>
+      reference[sex].map((amount, ageBand) => ({ nutrientKey, sex, ageBand, kind, amount, unit })),
+    );
+  });
+}

@@ -1,48 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { listNutrientKeys } from '../nutrients';
-import {
-  calculateReferencePercent,
-  findReferenceIntake,
-  isReferenceEstimated,
-} from './referenceIntakes';
+import { calculateReferencePercent, isReferenceEstimated } from './referenceIntakes';
 
 const TODAY = '2027-01-09';
 const EMPTY_PROFILE = { sex: null, age: null };
 const WOMAN_AGED_50 = { sex: 'female', age: { years: 50, statedOn: TODAY } };
 const REFERENCE = { kind: 'RDA', amount: 20 };
 
-test('every vitamin and mineral has a reference', () => {
-  const keys = [...listNutrientKeys('vitamins'), ...listNutrientKeys('minerals')];
-  assert.deepEqual(
-    keys.filter((key) => !findReferenceIntake(key, EMPTY_PROFILE, TODAY)),
-    [],
-  );
-});
-
-test('the reference moves to the next age band as the user ages', () => {
-  assert.equal(findReferenceIntake('ironMg', WOMAN_AGED_50, TODAY).amount, 18);
-  assert.equal(findReferenceIntake('ironMg', WOMAN_AGED_50, '2028-01-09').amount, 8);
-});
-
-test('without a profile the reference is the higher adult value', () => {
-  assert.deepEqual(findReferenceIntake('vitaminCMg', EMPTY_PROFILE, TODAY), {
-    kind: 'RDA',
-    amount: 90,
-  });
-});
-
 test('references are estimated until both sex and age are set', () => {
   const profiles = [EMPTY_PROFILE, { ...WOMAN_AGED_50, age: null }, WOMAN_AGED_50];
   assert.deepEqual(profiles.map(isReferenceEstimated), [true, true, false]);
-});
-
-test('sodium is compared with its limit, not its adequate intake', () => {
-  assert.deepEqual(findReferenceIntake('sodiumMg', WOMAN_AGED_50, TODAY), {
-    kind: 'limit',
-    amount: 2300,
-  });
 });
 
 test('a shortfall has a percentage when nearly every food gives the nutrient', () => {

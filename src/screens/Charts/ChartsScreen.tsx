@@ -6,9 +6,9 @@ import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
 import type { Period } from '@/domain/periods';
-import { useIntakeHistory } from '@/hooks/useCharts';
+import { useIntakeOverview } from '@/hooks/useCharts';
 import { useLayout } from '@/hooks/useLayout';
-import type { IntakeHistory } from '@/workflows/charts/histories';
+import type { IntakeOverview } from '@/workflows/charts/histories';
 
 import { LipidCard } from './LipidCard';
 import { MacroCard } from './MacroCard';
@@ -20,7 +20,7 @@ import { WeightCard } from './WeightCard';
 
 const PERIODS: Period[] = ['week', 'month', 'quarter'];
 
-function ChartCards({ history, period }: { history: IntakeHistory; period: Period }): ReactNode {
+function ChartCards({ history, period }: { history: IntakeOverview; period: Period }): ReactNode {
   const { hasTwoColumns } = useLayout();
   // The first two cards fill a phone's screen, so the rest mount after those have painted.
   const hasPainted = useDeferredValue(true, false);
@@ -63,7 +63,7 @@ function ChartCards({ history, period }: { history: IntakeHistory; period: Perio
 export function ChartsScreen(): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('week');
-  const query = useIntakeHistory(period);
+  const query = useIntakeOverview(period);
   return (
     <Screen isWide title={t('shell.tabs.Charts')}>
       <PeriodControl

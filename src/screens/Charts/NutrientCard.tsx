@@ -11,17 +11,17 @@ import { isBaseGoalKey, type DailyGoal } from '@/domain/diary/goals';
 import { averageNutrient, sumNutrientByDay } from '@/domain/diary/totals';
 import type { Day } from '@/domain/days';
 import { countGoalDays, filterAvailableGoals, resolveGoal } from '@/domain/intake/nutrientGoals';
-import { findReferenceIntake, isReferenceEstimated } from '@/domain/intake/referenceIntakes';
+import { isReferenceEstimated } from '@/domain/intake/referenceIntakes';
 import type { NutrientKey } from '@/domain/nutrients';
 import { useChartNutrient } from '@/hooks/useCharts';
 import { useIsPremium, useRequirePremium } from '@/hooks/usePremium';
 import { formatCompleteness } from '@/locales/formatIntake';
 import { formatNutrient, formatNutrientTotal, getNutrientName } from '@/locales/formatNutrient';
-import type { IntakeHistory } from '@/workflows/charts/histories';
+import type { IntakeOverview } from '@/workflows/charts/histories';
 import { createNutrientChart } from '@/workflows/charts/nutrientChart';
 
 interface NutrientStatisticProps {
-  history: IntakeHistory;
+  history: IntakeOverview;
   nutrientKey: NutrientKey;
 }
 
@@ -43,7 +43,7 @@ function AverageStatistic({ history, nutrientKey }: NutrientStatisticProps): Rea
 
 function ReferenceStatistic({ history, nutrientKey }: NutrientStatisticProps): ReactNode {
   const { t } = useTranslation();
-  const reference = findReferenceIntake(nutrientKey, history.profile, history.range.end);
+  const reference = history.references[nutrientKey];
   if (!reference) return null;
   const isEstimated = reference.kind !== 'limit' && isReferenceEstimated(history.profile);
   return (
@@ -58,7 +58,7 @@ function ReferenceStatistic({ history, nutrientKey }: NutrientStatisticProps): R
 export const NutrientCard = memo(function NutrientCard({
   history,
 }: {
-  history: IntakeHistory;
+  history: IntakeOverview;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import { groupByDay } from '@/domain/days';
 import { isReferenceEstimated } from '@/domain/intake/referenceIntakes';
 import { listNutrientKeys, type NutrientGroup } from '@/domain/nutrients';
 import { useLayout } from '@/hooks/useLayout';
-import type { IntakeHistory } from '@/workflows/charts/histories';
+import type { IntakeOverview } from '@/workflows/charts/histories';
 
 import { ReferenceIntakeRow } from './ReferenceIntakeRow';
 
@@ -21,7 +21,7 @@ const GROUPS: NutrientGroup[] = ['vitamins', 'minerals'];
 export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
   history,
 }: {
-  history: IntakeHistory;
+  history: IntakeOverview;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

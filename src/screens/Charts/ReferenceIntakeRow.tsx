@@ -5,12 +5,12 @@ import { BarRow } from '@/components/charts/BarRow';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { getDayStatus, type DayStatus } from '@/domain/diary/progress';
 import { averageDailyTotals, sumNutrient } from '@/domain/diary/totals';
-import { calculateReferencePercent, findReferenceIntake } from '@/domain/intake/referenceIntakes';
+import { calculateReferencePercent } from '@/domain/intake/referenceIntakes';
 import type { NutrientKey } from '@/domain/nutrients';
 import { formatCompleteness, formatPercent, formatReferenceIntake } from '@/locales/formatIntake';
 import { formatNutrientTotal, getNutrientName } from '@/locales/formatNutrient';
 import type { ColorName } from '@/theme/tokens';
-import type { IntakeHistory } from '@/workflows/charts/histories';
+import type { IntakeOverview } from '@/workflows/charts/histories';
 
 const LIMIT_COLORS: Partial<Record<DayStatus, ColorName>> = {
   under: 'withinGoal',
@@ -18,7 +18,7 @@ const LIMIT_COLORS: Partial<Record<DayStatus, ColorName>> = {
 };
 
 interface ReferenceIntakeRowProps {
-  history: IntakeHistory;
+  history: IntakeOverview;
   nutrientKey: NutrientKey;
   /** The food entries of each logged day, grouped once for all rows. */
   loggedDays: readonly LogEntry[][];
@@ -30,8 +30,7 @@ export function ReferenceIntakeRow({
   loggedDays,
 }: ReferenceIntakeRowProps): ReactNode {
   const { t } = useTranslation();
-  const { profile, range } = history;
-  const reference = findReferenceIntake(nutrientKey, profile, range.end);
+  const reference = history.references[nutrientKey];
   if (!reference) return null;
 
   const average = averageDailyTotals(

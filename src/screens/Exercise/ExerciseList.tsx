@@ -4,8 +4,8 @@ import { SectionList } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Heading } from '@/components/Text';
-import type { OwnExercises } from '@/db/exercises';
-import { searchBundledExercises } from '@/domain/exercise/bundledExercises';
+import type { ExerciseLibrary } from '@/db/exercises';
+import { searchExercises } from '@/domain/exercise/bundledExercises';
 import type { Exercise } from '@/domain/exercise/exercise';
 import { rankByQuery } from '@/domain/search/rankByQuery';
 
@@ -17,9 +17,12 @@ interface ExerciseSection {
 }
 
 /** A recent exercise is listed once, under Recent. */
-function listSections({ recent, custom }: OwnExercises, searchText: string): ExerciseSection[] {
+function listSections(
+  { recent, custom, bundled }: ExerciseLibrary,
+  searchText: string,
+): ExerciseSection[] {
   const customMatches = rankByQuery(custom, searchText, ({ name }) => name);
-  const bundledMatches = searchBundledExercises(searchText);
+  const bundledMatches = searchExercises(bundled, searchText);
   const matchIds = new Set([...customMatches, ...bundledMatches].map(({ id }) => id));
   const recentIds = new Set(recent.map(({ id }) => id));
 
@@ -32,23 +35,23 @@ function listSections({ recent, custom }: OwnExercises, searchText: string): Exe
 }
 
 interface ExerciseListProps {
-  own: OwnExercises;
+  library: ExerciseLibrary;
   searchText: string;
   weightKg: number | undefined;
 }
 
 export const ExerciseList = memo(function ExerciseList({
-  own,
+  library,
   searchText,
   weightKg,
 }: ExerciseListProps): ReactNode {
   const { t } = useTranslation();
-  const customIds = new Set(own.custom.map(({ id }) => id));
+  const customIds = new Set(library.custom.map(({ id }) => id));
   return (
     <SectionList<Exercise, ExerciseSection>
       // A new search starts from the top.
       key={searchText}
-      sections={listSections(own, searchText)}
+      sections={listSections(library, searchText)}
       renderSectionHeader={({ section }) => (
         <Heading variant="overline" color="textMuted" className="px-5 pb-2 pt-4">
           {t(`exercise.sections.${section.key}`)}

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { Sheet } from '@/components/layout/Sheet';
 import { QueryView } from '@/components/QueryView';
 import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useOwnExercises } from '@/hooks/useExercises';
+import { useExerciseLibrary } from '@/hooks/useExercises';
 import { useWeightOnDay } from '@/hooks/useWeightOnDay';
 import { formatRelativeDay } from '@/locales/formatDay';
 
@@ -20,7 +20,7 @@ export function ExercisePickerSheet(): ReactNode {
   const day = useSelectedDay();
   const today = useToday();
   const weightKg = useWeightOnDay(day).data?.kg;
-  const query = useOwnExercises();
+  const query = useExerciseLibrary();
   const [text, setText] = useState('');
   const searchText = useDeferredValue(text.trim());
 
@@ -43,7 +43,9 @@ export function ExercisePickerSheet(): ReactNode {
         <SearchField label={t('exercise.search')} value={text} onChangeText={setText} />
       </View>
       <QueryView query={query}>
-        {(own) => <ExerciseList own={own} searchText={searchText} weightKg={weightKg} />}
+        {(library) => (
+          <ExerciseList library={library} searchText={searchText} weightKg={weightKg} />
+        )}
       </QueryView>
     </Sheet>
   );

@@ -6,11 +6,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { WeighInForm } from '@/components/health/WeighInForm';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetQueryView } from '@/components/layout/SheetQueryView';
-import { listBundledExercises } from '@/domain/exercise/bundledExercises';
 import { DEFAULT_MINUTES, type Exercise } from '@/domain/exercise/exercise';
 import { useReturnToDayLog } from '@/hooks/useCloseScreen';
 import { useSelectedDay } from '@/hooks/useDays';
-import { useOwnExercises } from '@/hooks/useExercises';
+import { useExerciseLibrary } from '@/hooks/useExercises';
 import { useSaveRecord } from '@/hooks/useRecords';
 import { useWeightOnDay } from '@/hooks/useWeightOnDay';
 
@@ -70,11 +69,11 @@ function NewEntryForm({
 
 export function LogExerciseSheet({ route }: StaticScreenProps<{ exerciseId: string }>): ReactNode {
   const { t } = useTranslation();
-  const query = useOwnExercises();
+  const query = useExerciseLibrary();
   return (
     <SheetQueryView title={t('exercise.add')} query={query}>
-      {({ recent, custom }) => {
-        const exercises = [...recent, ...custom, ...listBundledExercises()];
+      {({ recent, custom, bundled }) => {
+        const exercises = [...recent, ...custom, ...bundled];
         const exercise = exercises.find(({ id }) => id === route.params.exerciseId);
         if (exercise) return <NewEntryForm key={exercise.id} {...exercise} />;
         return (

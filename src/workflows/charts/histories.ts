@@ -1,6 +1,7 @@
 import { readHealthTargets } from '@/db/healthTargets';
 import { readProfile } from '@/db/profile';
 import { listRecords, listRecordsInRange } from '@/db/recordQueries';
+import { readReferenceIntakes } from '@/db/referenceIntakes';
 import { EARLIEST_DAY, type Day, type DayRange } from '@/domain/days';
 import type { Goal } from '@/domain/diary/goals';
 import type { LogEntry } from '@/domain/diary/logEntry';
@@ -9,6 +10,7 @@ import type { LipidResult } from '@/domain/health/lipidResult';
 import { isTakenInRange, type Medicine } from '@/domain/health/medicine';
 import type { HealthTargets } from '@/domain/health/targets';
 import type { WeightEntry } from '@/domain/health/weightEntry';
+import type { ReferenceIntakes } from '@/domain/intake/referenceIntakes';
 import type { Profile } from '@/domain/profile';
 import type { SqlReader } from '@/sql/connection';
 
@@ -17,6 +19,11 @@ export interface IntakeHistory {
   entries: readonly LogEntry[];
   goals: readonly Goal[];
   profile: Profile;
+}
+
+export interface IntakeOverview extends IntakeHistory {
+  /** For `profile` on the last day of `range`. */
+  references: ReferenceIntakes;
 }
 
 export interface WeightHistory {
@@ -48,6 +55,14 @@ export async function readIntakeHistory(
     readProfile(reader),
   ]);
   return { range, entries, goals, profile };
+}
+
+export async function readIntakeOverview(
+  reader: SqlReader,
+  range: DayRange,
+): Promise<IntakeOverview> {
+  const history = await readIntakeHistory(reader, range);
+  return { ...history, references: await readReferenceIntakes(reader, history.profile, range.end) };
 }
 
 export async function readWeightHistory(
