@@ -35,7 +35,7 @@ export async function submitRestore(page: Page, backup: UploadFile): Promise<voi
   const chooserEvent = page.waitForEvent('filechooser');
   await pressButton(page, /^Choose .* file$/);
   await (await chooserEvent).setFiles(backup);
-  await pressButton(page, 'Restore this backup');
+  await pressButton(page, 'Restore these records');
 }
 
 /** Waits for the catalogue, if it is still being installed. */

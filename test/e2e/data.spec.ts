@@ -32,7 +32,7 @@ function confirmDialog(page, buttonName) {
 /** Starts on Delete all data, and ends on Settings. */
 async function deleteAllData(page) {
   await getButton(page, 'Delete all data').click();
-  await confirmDialog(page, 'Delete everything');
+  await confirmDialog(page, 'Delete from this device');
   await getButton(page, /^Skip/).click();
   await expect(getSummary(page)).toContainText('300 mg remaining');
   await page.goto('/settings');
@@ -77,7 +77,7 @@ test('a backup made before deleting all data brings the diary back @data', async
   await openDataScreen(page, 'Restore');
   await chooseFile(page, file);
   await expect(page.getByRole('region', { name: /^Backup of/ })).toContainText('Food entries2');
-  await getButton(page, 'Restore this backup').click();
+  await getButton(page, 'Restore these records').click();
   await expect(page.getByText('2 records were restored.')).toBeVisible();
   await expect(page.getByRole('region', { name: 'Safety copies' })).toContainText(file.name);
   await getButton(page, 'Open your log').click();
@@ -95,7 +95,7 @@ test('a cut-off backup is refused with its cause @data', async ({ page }) => {
   await chooseFile(page, createFile(name, buffer.subarray(0, -20)));
 
   await expect(page.getByRole('alert')).toContainText('This backup is cut off');
-  await expect(getButton(page, 'Restore this backup')).toBeHidden();
+  await expect(getButton(page, 'Restore these records')).toBeHidden();
 });
 
 test("deleting all data keeps the server's copy, as the screen says @data", async ({ page }) => {

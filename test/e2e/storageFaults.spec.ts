@@ -75,7 +75,7 @@ test('a restore that fills storage changes nothing and can be repeated @faults',
   expect((await listRecordRows(page)).length).toBe(3);
 
   await removeLimit();
-  await pressButton(page, 'Restore this backup');
+  await pressButton(page, 'Restore these records');
   await expect(page.getByText('3,000 records were restored')).toBeVisible();
   await assertIntegrity(page);
 });

@@ -40,7 +40,7 @@ test('Back up reports a file that could not be written', async () => {
 
 test('Restore can go back to its safety copy', async () => {
   const { database } = await renderWithPickedFile('restore', 'backup-v1.jsonl');
-  await pressControl('Restore this backup');
+  await pressControl('Restore these records');
   expect(await screen.findByText('12 records were restored.')).toBeOnTheScreen();
 
   await pressControl(/^Go back to before/);
@@ -62,7 +62,7 @@ test('Delete all data removes the records and the temporary files', async () => 
   const { database, services } = await renderApp('delete-data', { records });
 
   await pressControl('Delete all data');
-  await pressControl('Delete everything');
+  await pressControl('Delete from this device');
 
   expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen();
   expect(await listRecords(database, 'logEntries')).toEqual([]);

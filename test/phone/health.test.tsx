@@ -67,7 +67,7 @@ test('Undo restores a deleted weigh-in', async () => {
   await renderApp('weigh-ins', { records: createChanges({ weightEntries: [createWeighIn()] }) });
   await pressControl(/176.4 lb/);
   await pressControl('Delete');
-  await screen.findByText('No weigh-ins yet');
+  await screen.findByText('No weight recorded');
   await pressControl('Undo');
   expect(await screen.findByText('176.4 lb')).toBeOnTheScreen();
 });

@@ -9,11 +9,11 @@ import { useLayout } from '@/hooks/useLayout';
 import { CONTENT_WIDTHS } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
-import { DiscardGuard } from './DiscardGuard';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScrollFade } from './ScrollFade';
 import { TitleBar, type FrameProps } from './TitleBar';
 import { ToastView } from './ToastView';
+import { UnsavedChangesPrompt } from './UnsavedChangesPrompt';
 
 interface ScreenProps extends FrameProps {
   /** Replaces the title bar. */
@@ -88,7 +88,7 @@ export function Screen({
           </View>
         ) : null}
       </View>
-      {hasUnsavedChanges && <DiscardGuard />}
+      {hasUnsavedChanges && <UnsavedChangesPrompt />}
     </KeyboardAvoider>
   );
 }

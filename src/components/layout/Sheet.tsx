@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTHS } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
-import { DiscardGuard } from './DiscardGuard';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScrollFade } from './ScrollFade';
 import { SlidingPanel } from './SlidingPanel';
 import { TitleBar, type FrameProps } from './TitleBar';
 import { ToastView } from './ToastView';
+import { UnsavedChangesPrompt } from './UnsavedChangesPrompt';
 
 const TOP_MARGIN = 12;
 
@@ -98,7 +98,7 @@ export function Sheet({
         </SlidingPanel>
         {!isTall && <ToastView className="absolute inset-x-2 top-0" />}
       </View>
-      {hasUnsavedChanges && <DiscardGuard />}
+      {hasUnsavedChanges && <UnsavedChangesPrompt />}
     </KeyboardAvoider>
   );
 }

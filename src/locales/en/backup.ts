@@ -36,7 +36,7 @@ export const backup = {
     previewTitle: 'Backup of {{day}}',
     emptyBackup: 'This backup holds no records.',
     syncsFirst: 'You are signed in, so this needs a connection and reaches your other devices.',
-    confirm: 'Restore this backup',
+    confirm: 'Restore these records',
     progress: 'Restoring',
     finished: 'Restore finished',
     restored_zero: 'Nothing needed restoring.',

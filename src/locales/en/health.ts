@@ -32,7 +32,7 @@ export const health = {
     add: 'Add weigh-in',
     edit: 'Edit weigh-in',
     all: 'All weigh-ins',
-    empty: 'No weigh-ins yet',
+    empty: 'No weight recorded',
     saved: 'Saved {{weight}}',
     deleted: 'Deleted the weigh-in of {{date}}',
     versusTarget: '{{change}} from your target of {{target}}',

@@ -93,7 +93,7 @@ export const yourData = {
     openAccount: 'Open account settings',
     question: 'Delete all data on this device?',
     warning: 'This cannot be undone. Backups and exports that you saved elsewhere are kept.',
-    confirm: 'Delete everything',
+    confirm: 'Delete from this device',
     finished: 'All data was deleted from this device',
   },
 } as const;

@@ -8,7 +8,7 @@ import { isAfterSave } from '@/hooks/useCloseScreen';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 /** While mounted, asks for confirmation before the screen closes. */
-export function DiscardGuard(): ReactNode {
+export function UnsavedChangesPrompt(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
