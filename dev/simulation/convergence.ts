@@ -107,13 +107,22 @@ class Simulation {
   ): Promise<void> {
     if (!device.session.account.getValue()) await signIn(this.server, device);
     const remainingFaults = [...faults];
+    const responses: Promise<AxiosResponse>[] = [];
     device.faults.adapter = (config) => {
       const request = { ...config, params: { ...config.params, limit: pageSize } };
-      return this.sendWithFault(device, request, remainingFaults.shift() ?? { kind: 'none' });
+      const response = this.sendWithFault(
+        device,
+        request,
+        remainingFaults.shift() ?? { kind: 'none' },
+      );
+      responses.push(response);
+      return response;
     };
     await device.sync.syncRecords().catch((error: unknown) => {
       if (!hasErrorCode(error, 'offline', 'unauthorized', 'sessionEnded')) throw error;
     });
+    // A prefetched page can outlive its sync, and its fault may still edit a record.
+    await Promise.allSettled(responses);
     device.faults.adapter = null;
     this.history.addVersions(device, await device.listVersions({ isRemoteOnly: true }));
   }
@@ -158,10 +167,11 @@ async function runScenario(
   await simulation.assertConvergence(devices);
 }
 
-/** Runs random scenarios of three devices. It stops at, and shrinks, the first that diverges. */
+/** Runs `examples`, then random scenarios. It stops at, and shrinks, the first that diverges. */
 export async function checkConvergence(
   runCount: number,
   seed: number,
+  examples: [Scenario][] = [],
 ): Promise<fc.RunDetails<[Scenario]>> {
   const server = await startSimulatedServer();
   const devices = await Promise.all(
@@ -171,7 +181,7 @@ export async function checkConvergence(
     const property = fc.asyncProperty(scenarioArbitrary, (scenario) =>
       runScenario(server, devices, scenario),
     );
-    return await fc.check(property, { numRuns: runCount, seed });
+    return await fc.check(property, { numRuns: runCount, seed, examples });
   } finally {
     await Promise.all([server, ...devices].map((resource) => resource.close()));
   }
