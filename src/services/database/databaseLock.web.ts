@@ -15,10 +15,16 @@ export function acquireDatabaseLock(onBlocked: () => void): Promise<void> {
     if (hasRequestedLock) return location.reload();
     hasRequestedLock = true;
 
-    const noticeTimer = setTimeout(onBlocked, BLOCKED_NOTICE_DELAY_MS);
+    let isGranted = false;
+    setTimeout(async () => {
+      // A busy page can run this timer before it hears that the lock was granted.
+      const { pending = [] } = await navigator.locks.query();
+      if (!isGranted && pending.some(({ name }) => name === LOCK_NAME)) onBlocked();
+    }, BLOCKED_NOTICE_DELAY_MS);
+
     navigator.locks
       .request(LOCK_NAME, () => {
-        clearTimeout(noticeTimer);
+        isGranted = true;
         resolve();
         return new Promise(() => undefined);
       })

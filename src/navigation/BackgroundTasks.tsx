@@ -7,10 +7,8 @@ import { useAutomaticHealthImport } from '@/hooks/useHealthImport';
 import { useQueryLifecycle } from '@/hooks/useQueryLifecycle';
 import { useAutomaticSync } from '@/hooks/useSync';
 
-import { RootNavigator } from './RootNavigator';
-
 /** A component of its own, so that these hooks' updates do not re-render the navigator. */
-function BackgroundTasks(): ReactNode {
+export function BackgroundTasks(): ReactNode {
   useTodayRefresh();
   useCatalog();
   useQueryLifecycle();
@@ -18,13 +16,4 @@ function BackgroundTasks(): ReactNode {
   useAutomaticSync();
   useAutomaticHealthImport();
   return null;
-}
-
-export function AppShell(): ReactNode {
-  return (
-    <>
-      <RootNavigator />
-      <BackgroundTasks />
-    </>
-  );
 }
