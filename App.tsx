@@ -12,7 +12,8 @@ import { createQueryClient } from '@/hooks/queryClient';
 import { ServicesContext, type OpenServices } from '@/hooks/useServices';
 import { useStartup } from '@/hooks/useStartup';
 import { i18n } from '@/locales/i18n';
-import { AppShell } from '@/navigation/AppShell';
+import { BackgroundTasks } from '@/navigation/BackgroundTasks';
+import { RootNavigator } from '@/navigation/RootNavigator';
 import { StartupProblemScreen } from '@/screens/Startup/StartupProblemScreen';
 import type { Services } from '@/services/services';
 
@@ -29,8 +30,8 @@ function OpenApp({ services, children }: AppProps<OpenServices>): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <AppShell />
         {children}
+        <BackgroundTasks />
       </QueryClientProvider>
     </ServicesContext>
   );
@@ -46,13 +47,19 @@ export function App({ services, children }: AppProps<Services>): ReactNode {
   }, [isStarting]);
 
   if (status === 'loadingSettings') return null;
+
+  // Creating the element loads the navigator's modules while the database is still opening.
+  const navigator = <RootNavigator />;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider>
             {startup.status === 'ready' && (
-              <OpenApp services={startup.services}>{children}</OpenApp>
+              <OpenApp services={startup.services}>
+                {navigator}
+                {children}
+              </OpenApp>
             )}
             {!isStarting && status !== 'ready' && (
               <StartupProblemScreen problem={status} onRetry={retryStartup} />

@@ -1,10 +1,11 @@
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useHasLaunched } from '@/hooks/useHasLaunched';
 import { CONTENT_WIDTHS, MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -78,16 +79,11 @@ function DeleteBackground(): ReactNode {
   );
 }
 
-let hasMountedGestures = false;
-
 /**
  * Deletes a row that is swiped left. The rows shown at launch gain their gesture after the first
  * paint, because the first gesture initialises Reanimated and Gesture Handler.
  */
 export function SwipeToDelete(props: SwipeToDeleteProps): ReactNode {
-  const isSwipeable = useDeferredValue(true, hasMountedGestures);
-  useEffect(() => {
-    hasMountedGestures = true;
-  }, []);
+  const isSwipeable = useHasLaunched();
   return isSwipeable ? <SwipeableRow {...props} /> : props.children(false);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { getLocalDay, type Day } from '@/domain/days';
@@ -15,6 +15,7 @@ interface ClockState {
 interface DayState extends ClockState {
   /** null follows `today`, so the log moves to the new day at midnight. */
   selectedDay: Day | null;
+  firstWeekday: number;
 }
 
 function readClock(): ClockState {
@@ -22,7 +23,11 @@ function readClock(): ClockState {
   return { today: getLocalDay(now), currentMeal: getMealAtTime(now) };
 }
 
-const useDayStore = create<DayState>(() => ({ ...readClock(), selectedDay: null }));
+const useDayStore = create<DayState>(() => ({
+  ...readClock(),
+  selectedDay: null,
+  firstWeekday: 1,
+}));
 
 export function useToday(): Day {
   return useDayStore((state) => state.today);
@@ -42,7 +47,12 @@ export function selectDay(day: Day): void {
 }
 
 export function useFirstWeekday(): number {
-  return useMemo(getLocaleFirstWeekday, []);
+  return useDayStore((state) => state.firstWeekday);
+}
+
+/** Called while the database opens, because the first use of the locale is slow. */
+export function loadFirstWeekday(): void {
+  useDayStore.setState({ firstWeekday: getLocaleFirstWeekday() });
 }
 
 function refreshToday(): void {

@@ -7,6 +7,7 @@ import { loadFonts } from '@/theme/fonts';
 import { openSession } from '@/workflows/account/session';
 import { createSyncEngine } from '@/workflows/sync/syncEngine';
 
+import { loadFirstWeekday } from './useDays';
 import type { OpenServices } from './useServices';
 import { useSettings } from './useSettings';
 
@@ -36,6 +37,7 @@ export function useStartup(services: Services): [state: StartupState, retry: () 
     const opening = openServices(services, () => setState({ status: 'otherTab' }));
     // Missing fonts or settings have usable defaults, so their failure does not stop the app.
     await Promise.allSettled([loadFonts(), useSettings.persist.rehydrate()]);
+    loadFirstWeekday();
     // The theme can now render while SQLite is still starting.
     setState((current) => (current.status === 'loadingSettings' ? { status: 'opening' } : current));
     setState(await opening);

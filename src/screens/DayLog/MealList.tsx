@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { MEALS } from '@/domain/diary/meals';
+import { useHasLaunched } from '@/hooks/useHasLaunched';
 
 import { MealSection } from './MealSection';
 
@@ -20,6 +21,8 @@ interface MealListProps {
 export function MealList({ day, entries, previousDayEntries }: MealListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The summary and the first meal fill a phone's screen.
+  const meals = useHasLaunched() ? MEALS : MEALS.slice(0, 1);
   return (
     <View className="-mt-4">
       {/* Both states have one height, so that the day's first entry does not move the meals. */}
@@ -42,7 +45,7 @@ export function MealList({ day, entries, previousDayEntries }: MealListProps): R
         )}
       </View>
       <View className="gap-3">
-        {MEALS.map((meal) => (
+        {meals.map((meal) => (
           <MealSection
             key={meal}
             day={day}

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -48,6 +48,8 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
   const amountState = useAmountState(initialAmount);
   const addLogEntries = useAddLogEntries();
   const returnToDayLog = useReturnToDayLog();
+  // The full list is the longest part, so it renders after the controls have painted.
+  const hasPainted = useDeferredValue(true, false);
   useRecordFoodView(food);
 
   async function logFood(): Promise<void> {
@@ -77,7 +79,7 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
       <MealControl value={meal} onChange={setMeal} />
       <DayPreview entry={entry} />
       <FoodSwaps original={entry} meal={meal} />
-      <NutrientList entries={[entry]} />
+      {hasPainted && <NutrientList entries={[entry]} />}
     </Sheet>
   );
 }
