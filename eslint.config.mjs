@@ -60,7 +60,7 @@ function restrictLayerImports(directory, layerIndex) {
 }
 
 export default defineConfig(
-  globalIgnores(['dist', '**/.cache', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'test-results']),
   js.configs.recommended,
   typescript.configs.strict,
   {
