@@ -17,6 +17,10 @@ interface FoodSearchListProps extends FoodActions {
   noMatchActions?: ReactNode;
 }
 
+function createSection(heading: string, foods: readonly FoodListItem[]): FoodListItem[] {
+  return foods.length > 0 ? [{ heading }, ...foods] : [];
+}
+
 /** The user's matching foods followed by the catalogue's; often-logged foods if `text` is empty. */
 export function FoodSearchList({
   text,
@@ -30,12 +34,11 @@ export function FoodSearchList({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   function listItems(): FoodListItem[] {
-    if (libraryFoods.length === 0) return catalogFoods;
+    if (libraryFoods.length === 0 && !header) return catalogFoods;
+    const libraryHeading = t(query ? 'addFood.search.yourFoods' : 'addFood.search.oftenLogged');
     return [
-      { heading: t(query ? 'addFood.search.yourFoods' : 'addFood.search.oftenLogged') },
-      ...libraryFoods,
-      ...(catalogFoods.length > 0 ? [{ heading: t('addFood.search.allFoods') }] : []),
-      ...catalogFoods,
+      ...createSection(libraryHeading, libraryFoods),
+      ...createSection(t('addFood.search.allFoods'), catalogFoods),
     ];
   }
 
