@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { WeightEntry } from '@/domain/health/weightEntry';
 import { useToday } from '@/hooks/useDays';
@@ -15,7 +15,10 @@ interface WeighInRowProps {
   previous: WeightEntry | undefined;
 }
 
-export function WeighInRow({ entry, previous }: WeighInRowProps): ReactNode {
+export const WeighInRow = memo(function WeighInRow({
+  entry,
+  previous,
+}: WeighInRowProps): ReactNode {
   const navigation = useNavigation();
   const unitSystem = useUnitSystem();
   const day = formatRelativeDay(entry.date, useToday());
@@ -29,4 +32,4 @@ export function WeighInRow({ entry, previous }: WeighInRowProps): ReactNode {
       onPress={() => navigation.navigate('WeighIn', { id: entry.id })}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -25,7 +25,7 @@ import { formatVital, getVitalName } from '@/locales/formatHealth';
 import { VitalsScreen } from './VitalsScreen';
 import { VitalSummary } from './VitalSummary';
 
-function ReadingRow({
+const ReadingRow = memo(function ReadingRow({
   reading,
   target,
 }: { reading: VitalReading } & Pick<VitalHistory, 'target'>): ReactNode {
@@ -41,7 +41,7 @@ function ReadingRow({
       onPress={() => navigation.navigate('VitalReading', { vital: reading.vital, id: reading.id })}
     />
   );
-}
+});
 
 function ReadingList({ history }: { history: VitalHistory }): ReactNode {
   const { t } = useTranslation();
@@ -52,6 +52,7 @@ function ReadingList({ history }: { history: VitalHistory }): ReactNode {
       renderItem={({ item }) => <ReadingRow reading={item} target={history.target} />}
       ListHeaderComponent={<VitalSummary history={history} />}
       ListEmptyComponent={<EmptyState icon="chart-line" title={t('vitals.noReadings')} />}
+      windowSize={5}
       contentContainerClassName="pb-20"
     />
   );

@@ -21,6 +21,7 @@ function WeighInList({ entries }: { entries: readonly WeightEntry[] }): ReactNod
       renderItem={({ item, index }) => (
         <WeighInRow entry={item} previous={newestFirst[index + 1]} />
       )}
+      windowSize={5}
       contentContainerClassName="pb-20"
       ListEmptyComponent={<EmptyState icon="scale-bathroom" title={t('health.weighIn.empty')} />}
     />
