@@ -20,6 +20,12 @@ import { WeightCard } from './WeightCard';
 
 const PERIODS: Period[] = ['week', 'month', 'quarter'];
 
+/** Keeps a period's data loaded, so that choosing it does not wait for the database. */
+function PeriodPrefetch({ period }: { period: Period }): ReactNode {
+  useIntakeOverview(period);
+  return null;
+}
+
 function ChartCards({ history, period }: { history: IntakeOverview; period: Period }): ReactNode {
   const { hasTwoColumns } = useLayout();
   // The first two cards fill a phone's screen, so the rest mount after those have painted.
@@ -56,6 +62,7 @@ function ChartCards({ history, period }: { history: IntakeOverview; period: Peri
         }
       />
       {hasPainted && <ReferenceIntakeCard history={history} />}
+      {hasPainted && PERIODS.map((value) => <PeriodPrefetch key={value} period={value} />)}
     </>
   );
 }
