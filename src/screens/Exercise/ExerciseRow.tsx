@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,11 @@ interface ExerciseRowProps {
   weightKg: number | undefined;
 }
 
-export function ExerciseRow({ exercise, isCustom, weightKg }: ExerciseRowProps): ReactNode {
+export const ExerciseRow = memo(function ExerciseRow({
+  exercise,
+  isCustom,
+  weightKg,
+}: ExerciseRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -50,4 +54,4 @@ export function ExerciseRow({ exercise, isCustom, weightKg }: ExerciseRowProps):
       )}
     </View>
   );
-}
+});
