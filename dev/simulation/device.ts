@@ -42,7 +42,7 @@ function createMemoryTokenStore(): TokenStore {
 }
 
 export async function openSimulatedDevice(server: SimulatedServer): Promise<SimulatedDevice> {
-  const connection = openNodeConnection(':memory:', { cachesStatements: true });
+  const connection = openNodeConnection(':memory:');
   const faults: SimulatedDevice['faults'] = { clockErrorMs: 0, adapter: null };
   const tokenStore = createMemoryTokenStore();
   const adapter: AxiosAdapter = (config) => (faults.adapter ?? server.adapter)(config);

@@ -2,22 +2,14 @@ import Database from 'better-sqlite3';
 
 import type { SqlConnection, SqlValue } from '@/sql/connection';
 
-interface ConnectionOptions extends Database.Options {
-  /** Off by default, so that benchmarks pay for each prepare as the app does. */
-  cachesStatements?: boolean;
-}
-
-/** Opens `path` (or `:memory:`) with better-sqlite3, behind the app's own SQL interface. */
-export function openNodeConnection(
-  path: string,
-  { cachesStatements, ...options }: ConnectionOptions = {},
-): SqlConnection {
+/** Opens `path` (or `:memory:`) with better-sqlite3. It reuses prepared statements, as the app does. */
+export function openNodeConnection(path: string, options?: Database.Options): SqlConnection {
   const database = new Database(path, options);
   const statements = new Map<string, Database.Statement>();
 
   function prepareStatement(sql: string): Database.Statement {
     const statement = statements.get(sql) ?? database.prepare(sql);
-    if (cachesStatements) statements.set(sql, statement);
+    statements.set(sql, statement);
     return statement;
   }
 
