@@ -28,19 +28,20 @@ function PeriodPrefetch({ period }: { period: Period }): ReactNode {
 
 function ChartCards({ history, period }: { history: IntakeOverview; period: Period }): ReactNode {
   const { hasTwoColumns } = useLayout();
-  // The first two cards fill a phone's screen, so the rest mount after those have painted.
-  const hasPainted = useDeferredValue(true, false);
+  // The first two cards fill a phone's screen, so the rest render after those have painted.
+  const deferredHistory = useDeferredValue<IntakeOverview | null>(history, null);
+  const deferredPeriod = useDeferredValue(period);
 
-  const energyCards = hasPainted && (
+  const energyCards = deferredHistory && (
     <>
-      <SaturatedFatCard history={history} />
-      <MacroCard history={history} />
+      <SaturatedFatCard history={deferredHistory} />
+      <MacroCard history={deferredHistory} />
     </>
   );
-  const bodyCards = hasPainted && (
+  const bodyCards = deferredHistory && (
     <>
-      <LipidCard screenPeriod={period} />
-      <WeightCard screenPeriod={period} />
+      <LipidCard screenPeriod={deferredPeriod} />
+      <WeightCard screenPeriod={deferredPeriod} />
     </>
   );
 
@@ -61,8 +62,7 @@ function ChartCards({ history, period }: { history: IntakeOverview; period: Peri
           </>
         }
       />
-      {hasPainted && <ReferenceIntakeCard history={history} />}
-      {hasPainted && PERIODS.map((value) => <PeriodPrefetch key={value} period={value} />)}
+      {deferredHistory && <ReferenceIntakeCard history={deferredHistory} />}
     </>
   );
 }
@@ -71,6 +71,7 @@ export function ChartsScreen(): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('week');
   const query = useIntakeOverview(period);
+  const canPrefetch = query.isFetched && !query.isFetching;
   return (
     <Screen isWide title={t('shell.tabs.Charts')}>
       <PeriodControl
@@ -82,6 +83,7 @@ export function ChartsScreen(): ReactNode {
       <QueryView query={query}>
         {(history) => <ChartCards history={history} period={period} />}
       </QueryView>
+      {canPrefetch && PERIODS.map((value) => <PeriodPrefetch key={value} period={value} />)}
     </Screen>
   );
 }
