@@ -22,7 +22,8 @@ export interface KillScenario {
 /** Launches the app with a catalogue download that never completes. */
 async function launchWithoutCatalog(page: Page): Promise<void> {
   await page.route('**/catalog.db', () => undefined);
-  await page.goto('/');
+  // The request follows the launch's last file write, so every run counts the same writes.
+  await Promise.all([page.waitForRequest('**/catalog.db'), page.goto('/')]);
   await waitForDatabase(page);
 }
 
