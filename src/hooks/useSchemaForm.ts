@@ -1,8 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { formatFieldIssue } from '@/locales/formatFieldIssue';
+
+import { createSchemaResolver } from './schemaResolver';
 
 export const translateIssue: z.core.$ZodErrorMap = (issue) =>
   issue.code === 'custom' && issue.params?.fieldIssue
@@ -14,5 +15,5 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm({ resolver: zodResolver(schema, { error: translateIssue }), defaultValues });
+  return useForm({ resolver: createSchemaResolver(schema, translateIssue), defaultValues });
 }
