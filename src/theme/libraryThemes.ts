@@ -1,16 +1,21 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not map `MD3DarkTheme` or `MD3LightTheme`, so either bundles all of Paper.
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { FONT_FAMILIES, PALETTES, type ColorScheme } from './tokens';
 
 export function createPaperTheme(scheme: ColorScheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = PALETTES[scheme];
   return {
-    ...base,
+    ...PaperDefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400' } }),
     colors: {
-      ...base.colors,
+      ...PaperDefaultTheme.colors,
       primary: palette.action,
       onPrimary: palette.onAction,
       background: palette.page,
@@ -23,7 +28,11 @@ export function createPaperTheme(scheme: ColorScheme): MD3Theme {
       outline: palette.outline,
       error: palette.error,
       backdrop: palette.scrim,
-      elevation: { ...base.colors.elevation, level2: palette.field, level3: palette.card },
+      elevation: {
+        ...PaperDefaultTheme.colors.elevation,
+        level2: palette.field,
+        level3: palette.card,
+      },
     },
   };
 }
