@@ -26,8 +26,8 @@ async function rejectStandIns(directory: string): Promise<void> {
   }
 }
 
-/** Exports the production entry to `dist/<platform>` and returns the paths of its bundles. */
-export async function buildApp(platform: Platform): Promise<string[]> {
+/** Exports the production entry to `dist/<platform>` and returns that directory. */
+export async function buildApp(platform: Platform): Promise<string> {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'dist', platform);
   // The Hermes compiler has no Linux build for Arm.
   const lacksHermesCompiler = process.platform === 'linux' && process.arch !== 'x64';
@@ -38,5 +38,5 @@ export async function buildApp(platform: Platform): Promise<string[]> {
   ]);
   await rejectStandIns(outputDirectory);
   if (platform === 'web') await compressWebBuild(outputDirectory);
-  return listFiles(outputDirectory, /\.(hbc|js)$/);
+  return outputDirectory;
 }
