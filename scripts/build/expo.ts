@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { buildIconFont } from './buildIconFont';
 
 /** The Expo CLI needs none of its hosted services to bundle this app. */
 const OFFLINE_ENVIRONMENT = {
@@ -13,11 +14,15 @@ const OFFLINE_ENVIRONMENT = {
 
 export const DEV_EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/dist');
 
-/** Runs the Expo CLI until it exits. Its output goes to stderr, leaving stdout to the caller. */
+/**
+ * Builds the icon font, which every bundle imports, then runs the Expo CLI until it exits. Its output
+ * goes to stderr, leaving stdout to the caller.
+ */
 export async function runExpo(
   args: string[],
   environment: Record<string, string> = {},
 ): Promise<void> {
+  await buildIconFont();
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: PROJECT_DIRECTORY,
     env: { ...OFFLINE_ENVIRONMENT, ...environment, ...process.env },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Checkbox } from 'react-native-paper';
 
+import { Icon } from './Icon';
 import { Touchable, type PressHandler } from './Touchable';
 
 interface CheckRowProps {
@@ -21,14 +21,15 @@ export function CheckRow({ isChecked, onToggle, trailing, children }: CheckRowPr
         role="checkbox"
         aria-checked={isChecked}
         onPress={onToggle}
-        className="min-h-14 flex-1 justify-center py-2.5 pl-[52px] pr-4 web:-outline-offset-2"
+        className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2.5 web:-outline-offset-2"
       >
-        {children}
+        {/* Paper's `Checkbox` draws only from the complete icon font, which the app omits. */}
+        <Icon
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={isChecked ? 'action' : 'textSecondary'}
+        />
+        <View className="flex-1">{children}</View>
       </Touchable>
-      {/* A sibling, because Paper's checkbox is itself a control and must not be nested in one. */}
-      <View aria-hidden pointerEvents="none" className="absolute left-2.5">
-        <Checkbox.Android status={isChecked ? 'checked' : 'unchecked'} />
-      </View>
       {trailing ? <View className="pr-1">{trailing}</View> : null}
     </View>
   );

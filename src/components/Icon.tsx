@@ -1,11 +1,13 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
+import { ICON_CODE_POINTS, ICON_FONT_FAMILY } from '@/theme/icons';
 import { usePalette } from '@/theme/theme';
 import type { ColorName } from '@/theme/tokens';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_CODE_POINTS;
+
+const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FONT_FAMILY, userSelect: 'none' } });
 
 interface IconProps {
   name: IconName;
@@ -14,9 +16,22 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning for screen readers. */
-export function Icon({ name, color = 'textSecondary', size = 24 }: IconProps): ReactNode {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+export const Icon = memo(function Icon({
+  name,
+  color = 'textSecondary',
+  size = 24,
+}: IconProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: palette[color] }]}
+    >
+      {String.fromCodePoint(ICON_CODE_POINTS[name])}
+    </Text>
+  );
+});
 
 export function IconDisc({ name, color, size = 40 }: IconProps): ReactNode {
   return (

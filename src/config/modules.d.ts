@@ -8,6 +8,11 @@ declare module '*.db' {
   export default asset;
 }
 
+declare module '*.ttf' {
+  const font: import('expo-font').FontSource;
+  export default font;
+}
+
 /** Written by the catalogue builder, so it may not exist when the source is type-checked. */
 declare module '*/catalog/manifest.json' {
   const manifest: import('@/catalog/catalog').CatalogInfo;

@@ -1,5 +1,3 @@
-import { scaleLinear } from 'd3-scale';
-
 import type { Day, DayRange } from '../days';
 import { formatNumber } from '../text/formatNumber';
 import type { ValueAxis } from './valueAxis';
@@ -36,6 +34,17 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return text.length * fontSize * CHARACTER_WIDTH_RATIO;
 }
 
+type Interval = readonly [start: number, end: number];
+
+/** Maps `value` linearly from `domain` to `range`. A zero-width domain maps to the midpoint. */
+function scaleValue(value: number, domain: Interval, range: Interval): number {
+  const [domainStart, domainEnd] = domain;
+  const [rangeStart, rangeEnd] = range;
+  const fraction =
+    domainStart === domainEnd ? 0.5 : (value - domainStart) / (domainEnd - domainStart);
+  return rangeStart * (1 - fraction) + rangeEnd * fraction;
+}
+
 export function createPlotArea(range: DayRange, axis: ValueAxis, size: ChartSize): PlotArea {
   const { width, height, fontSize } = size;
   const tickWidths = axis.ticks.map((tick) => estimateTextWidth(formatTick(tick), fontSize));
@@ -43,17 +52,16 @@ export function createPlotArea(range: DayRange, axis: ValueAxis, size: ChartSize
   const top = 2 * fontSize + LABEL_GAP;
   const bottom = height - fontSize - 2 * LABEL_GAP;
 
-  const scaleTime = scaleLinear(
-    [Date.parse(range.start), Date.parse(range.end)],
-    [left + HORIZONTAL_INSET, width - HORIZONTAL_INSET],
-  );
+  const timeDomain: Interval = [Date.parse(range.start), Date.parse(range.end)];
+  const xRange: Interval = [left + HORIZONTAL_INSET, width - HORIZONTAL_INSET];
+  const { min, max } = axis;
   return {
     ...size,
     left,
     right: width,
     top,
     bottom,
-    getX: (day) => scaleTime(Date.parse(day)),
-    getY: scaleLinear([axis.min, axis.max], [bottom, top]).clamp(true),
+    getX: (day) => scaleValue(Date.parse(day), timeDomain, xRange),
+    getY: (value) => scaleValue(Math.min(Math.max(value, min), max), [min, max], [bottom, top]),
   };
 }

@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
 
 import type { ChartPoint, TimeSeries } from './timeSeries';
 
@@ -39,9 +39,6 @@ export function calculateValueAxis({ series, goals = [], isDaily = false }: Time
   const outlier = isDaily ? findOutlier(points, goalValues) : null;
   const values = points.filter((point) => point !== outlier).map(({ value }) => value);
 
-  const scale = scaleLinear()
-    .domain(getDomain([...values, ...goalValues], isDaily))
-    .nice(TICK_COUNT_HINT);
-  const [min = 0, max = 1] = scale.domain();
-  return { min, max, ticks: scale.ticks(TICK_COUNT_HINT), outlier };
+  const [min, max] = nice(...getDomain([...values, ...goalValues], isDaily), TICK_COUNT_HINT);
+  return { min, max, ticks: ticks(min, max, TICK_COUNT_HINT), outlier };
 }

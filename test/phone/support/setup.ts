@@ -20,6 +20,8 @@ timeoutManager.setTimeoutProvider({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// The icon font is a build product, which a fresh clone lacks.
+jest.mock('../../../assets/fonts/icons.ttf', () => 1, { virtual: true });
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock(
   'react-native-safe-area-context',
