@@ -24,3 +24,17 @@ test('concurrent queries that share a cached statement each return their own row
 
   assert.deepEqual(results, [[1], [2]]);
 });
+
+test('a script waits for the statement that was started before it', async () => {
+  const calls = [];
+  const connection = createExpoConnection({
+    prepareAsync: async (sql) => ({
+      executeAsync: async () => ({ getAllAsync: async () => calls.push(sql) }),
+    }),
+    execAsync: async (sql) => calls.push(sql),
+  });
+
+  await Promise.all([connection.runStatement('INSERT'), connection.runScript('ROLLBACK')]);
+
+  assert.deepEqual(calls, ['INSERT', 'ROLLBACK']);
+});

@@ -37,15 +37,21 @@ export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
 
   const connection: SqlConnection = {
     selectRows,
-    async runStatement(sql, parameters = []) {
-      await database.runAsync(sql, [...parameters]);
-    },
+    runStatement: async (sql, parameters) => void (await selectRows(sql, parameters)),
     runScript: (sql) => database.execAsync(sql),
     async close() {
       await finalizeStatements();
       await database.closeAsync();
     },
   };
-  // A transaction may start several queries at once, and a statement has only one cursor.
-  return { ...connection, selectRows: createQueuedConnection(connection).selectRows };
+  // A transaction may start several queries at once. A statement has only one cursor, and a
+  // ROLLBACK must not overtake a write.
+  const queue = createQueuedConnection(connection);
+  return {
+    selectRows: queue.selectRows,
+    runStatement: (sql, parameters) =>
+      queue.runExclusive(() => connection.runStatement(sql, parameters)),
+    runScript: (sql) => queue.runExclusive(() => connection.runScript(sql)),
+    close: () => queue.runExclusive(connection.close),
+  };
 }
