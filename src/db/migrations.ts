@@ -66,6 +66,19 @@ const MIGRATIONS: readonly string[] = [
     food TEXT NOT NULL
   );
   `,
+  `
+  -- The safety copy of a restore or import. Any later write of the record clears both columns.
+  ALTER TABLE records ADD COLUMN transfer_id INTEGER;
+  -- JSON of the data that the transfer replaced; NULL if the transfer created the record.
+  ALTER TABLE records ADD COLUMN previous_data TEXT;
+  CREATE INDEX records_by_transfer ON records (transfer_id) WHERE transfer_id IS NOT NULL;
+
+  UPDATE records SET transfer_id = copy.transfer_id, previous_data = copy.previous_data
+  FROM transfer_records AS copy
+  WHERE records.table_name = copy.table_name AND records.id = copy.record_id
+    AND records.updated_at = copy.updated_at;
+  DROP TABLE transfer_records;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {

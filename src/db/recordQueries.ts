@@ -1,6 +1,7 @@
 import type { DayRange } from '@/domain/days';
 import type { StoredRecord, TableName } from '@/domain/records/tables';
 import type { SqlReader, SqlValue } from '@/sql/connection';
+import { selectJsonRows } from '@/sql/jsonRows';
 
 /** Selects live records of `table`. `clauses` continues the WHERE clause, and may sort and limit. */
 export async function selectRecords<Table extends TableName>(
@@ -9,11 +10,13 @@ export async function selectRecords<Table extends TableName>(
   clauses: string,
   parameters: readonly SqlValue[] = [],
 ): Promise<StoredRecord<Table>[]> {
-  const rows = await reader.selectRows<{ id: string; data: string }>(
-    `SELECT id, data FROM records WHERE table_name = ? AND data IS NOT NULL ${clauses}`,
+  const rows = await selectJsonRows<[id: string, data: object]>(
+    reader,
+    `SELECT format('[%s,%s]', json_quote(id), data) AS json
+     FROM records WHERE table_name = ? AND data IS NOT NULL ${clauses}`,
     [table, ...parameters],
   );
-  return rows.map(({ id, data }) => ({ ...JSON.parse(data), id }));
+  return rows.map(([id, data]) => Object.assign(data, { id }) as StoredRecord<Table>);
 }
 
 export async function findRecord<Table extends TableName>(

@@ -1,4 +1,4 @@
-import { TABLE_SCHEMAS } from '@/domain/records/tables';
+import { TABLE_NAMES } from '@/domain/records/tables';
 
 import { writeDeviceState } from './deviceState';
 import { deleteQueueRows } from './syncQueue';
@@ -15,16 +15,10 @@ export async function wipeRecords(transaction: Transaction): Promise<void> {
     DELETE FROM replaced_notes;
     DELETE FROM recent_views;
     DELETE FROM transfers;
-    DELETE FROM transfer_records;
     PRAGMA main.secure_delete = OFF;
   `);
   await writeDeviceState(transaction, 'sync', null);
-  for (const table of [
-    ...Object.keys(TABLE_SCHEMAS),
-    'replacedNotes',
-    'recentViews',
-    'transfers',
-  ]) {
+  for (const table of [...TABLE_NAMES, 'replacedNotes', 'recentViews', 'transfers']) {
     transaction.markChanged(table);
   }
 }

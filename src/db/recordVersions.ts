@@ -4,23 +4,35 @@ import {
   type RecordVersion,
 } from '@/domain/records/recordVersion';
 import { TABLE_SCHEMAS, type TableName } from '@/domain/records/tables';
-import { formatPlaceholderRows, splitIntoBatches } from '@/sql/batches';
 import type { SqlConnection, SqlReader } from '@/sql/connection';
 
 import { serializeRecordKeys } from './recordKeys';
+import { createRecordRows, writeRecordRows, type RowOptions, type RowOrigin } from './recordRows';
+
+/** Selects the key, `updatedAt` and `column` of each stored record among `keys`. */
+async function selectByKeys<Row>(
+  reader: SqlReader,
+  keys: readonly RecordKey[],
+  column: string,
+): Promise<Row[]> {
+  if (keys.length === 0) return [];
+  return reader.selectRows<Row>(
+    `SELECT table_name AS "table", records.id, updated_at AS updatedAt, ${column}
+     FROM json_each(?) AS requested
+     CROSS JOIN records ON table_name = requested.value ->> 0 AND records.id = requested.value ->> 1`,
+    [serializeRecordKeys(keys)],
+  );
+}
 
 /** Returns the stored versions of `keys`, tombstones included, by `formatRecordKey`. */
 export async function readRecordVersions(
   reader: SqlReader,
   keys: readonly RecordKey[],
 ): Promise<Map<string, RecordVersion>> {
-  if (keys.length === 0) return new Map();
-  const rows = await reader.selectRows<RecordKey & { updatedAt: string; data: string | null }>(
-    `SELECT table_name AS "table", records.id, updated_at AS updatedAt,
-       coalesce(data, unreadable_data) AS data
-     FROM json_each(?) AS requested
-     CROSS JOIN records ON table_name = requested.value ->> 0 AND records.id = requested.value ->> 1`,
-    [serializeRecordKeys(keys)],
+  const rows = await selectByKeys<RecordKey & { updatedAt: string; data: string | null }>(
+    reader,
+    keys,
+    'coalesce(data, unreadable_data) AS data',
   );
   return new Map(
     rows.map((row) => [
@@ -28,6 +40,25 @@ export async function readRecordVersions(
       { ...row, data: row.data === null ? null : JSON.parse(row.data) },
     ]),
   );
+}
+
+/** A stored version without its data. */
+export interface RecordStamp extends RecordKey {
+  updatedAt: string;
+  isDeleted: 0 | 1;
+}
+
+/** Like `readRecordVersions`, for bulk operations that need no data. */
+export async function readRecordStamps(
+  reader: SqlReader,
+  keys: readonly RecordKey[],
+): Promise<Map<string, RecordStamp>> {
+  const stamps = await selectByKeys<RecordStamp>(
+    reader,
+    keys,
+    'data IS NULL AND unreadable_data IS NULL AS isDeleted',
+  );
+  return new Map(stamps.map((stamp) => [formatRecordKey(stamp), stamp]));
 }
 
 export async function hasLiveRecords(reader: SqlReader): Promise<boolean> {
@@ -48,33 +79,11 @@ export function isReadable({ table, data }: RecordVersion): boolean {
   return TABLE_SCHEMAS[table as TableName].safeParse(data).success;
 }
 
-interface WriteOptions {
-  /** Whether another device wrote the versions. */
-  isRemote?: boolean;
-  /** A version that fails this check is kept for sync, but hidden from every query. */
-  isReadable?(version: RecordVersion): boolean;
-  serializeData?(data: Record<string, unknown>): string;
-}
-
 /** Stores `versions` as given, without validating, timestamping or queueing them. */
-export async function writeRecordVersions(
+export function writeRecordVersions(
   connection: SqlConnection,
   versions: readonly RecordVersion[],
-  { isRemote = false, isReadable = () => true, serializeData = JSON.stringify }: WriteOptions = {},
+  options: RowOptions & RowOrigin = {},
 ): Promise<void> {
-  for (const batch of splitIntoBatches(versions)) {
-    const rows = batch.map((version) => {
-      const { table, id, updatedAt, data } = version;
-      const date = typeof data?.date === 'string' ? data.date : null;
-      const json = data === null ? null : serializeData(data);
-      const dataColumns = isReadable(version) ? [json, null] : [null, json];
-      return [table, id, updatedAt, date, ...dataColumns, Number(isRemote)];
-    });
-    await connection.runStatement(
-      `INSERT OR REPLACE INTO records
-         (table_name, id, updated_at, date, data, unreadable_data, is_remote)
-       VALUES ${formatPlaceholderRows(rows)}`,
-      rows.flat(),
-    );
-  }
+  return writeRecordRows(connection, createRecordRows(versions, options), options);
 }

@@ -6,6 +6,8 @@ import { clearRefusals } from './syncRefusals';
 
 /** SQLite's equivalent of `Date.toISOString`. */
 const ISO_FORMAT = "'%Y-%m-%dT%H:%M:%fZ'";
+/** The `op` that pushes a row of `records`. */
+const STORED_OPERATION = "iif(data IS NULL AND unreadable_data IS NULL, 'delete', 'upsert')";
 
 export interface QueueRow extends RecordKey {
   queueId: number;
@@ -23,16 +25,16 @@ function serializeOperations(versions: readonly RecordVersion[]): string {
   );
 }
 
-/** Queues `versions` to be pushed with their `updatedAt` unchanged. */
-export async function enqueueVersions(
+/** Queues the records that a restore or import wrote, with their `updatedAt` unchanged. */
+export async function enqueueTransfer(
   connection: SqlConnection,
-  versions: readonly RecordVersion[],
+  transferId: number,
   now: Date,
 ): Promise<void> {
   await connection.runStatement(
     `INSERT OR REPLACE INTO sync_queue (table_name, record_id, op, queued_at)
-     SELECT value ->> 0, value ->> 1, value ->> 2, ? FROM json_each(?)`,
-    [now.toISOString(), serializeOperations(versions)],
+     SELECT table_name, id, ${STORED_OPERATION}, ? FROM records WHERE transfer_id = ?`,
+    [now.toISOString(), transferId],
   );
 }
 
@@ -91,8 +93,7 @@ export async function correctEditTimestamps(
 export async function enqueueAllRecords(connection: SqlConnection, now: Date): Promise<void> {
   await connection.runStatement(
     `INSERT OR IGNORE INTO sync_queue (table_name, record_id, op, queued_at)
-     SELECT table_name, id, iif(coalesce(data, unreadable_data) IS NULL, 'delete', 'upsert'), ?
-     FROM records`,
+     SELECT table_name, id, ${STORED_OPERATION}, ? FROM records`,
     [now.toISOString()],
   );
   await clearRefusals(connection);

@@ -2,9 +2,9 @@ import type { RecordVersion } from '@/domain/records/recordVersion';
 import { getEditTimestamp } from '@/domain/records/timestamps';
 import type { SqlReader } from '@/sql/connection';
 
-import { serializeRecordKeys } from './recordKeys';
+import { KEY_FILTER, serializeRecordKeys } from './recordKeys';
 import { isReadable, writeRecordVersions } from './recordVersions';
-import { dequeueRecords, enqueueEdits, enqueueVersions } from './syncQueue';
+import { dequeueRecords, enqueueEdits } from './syncQueue';
 import type { Transaction } from './userDatabase';
 
 export type TransferKind = 'restore' | 'import';
@@ -15,13 +15,8 @@ export interface Transfer {
   kind: TransferKind;
   fileName: string;
   createdAt: string;
+  /** The records that it wrote and that have not changed since. */
   recordCount: number;
-}
-
-export interface Replacement {
-  version: RecordVersion;
-  /** undefined if the device has neither the record nor its tombstone. */
-  previous: RecordVersion | undefined;
 }
 
 export async function createTransfer(
@@ -41,58 +36,20 @@ export async function createTransfer(
 /** Returns the transfers of `kind` that have something to undo, newest first. */
 export function listTransfers(reader: SqlReader, kind: TransferKind): Promise<Transfer[]> {
   return reader.selectRows(
-    `SELECT id, kind, file_name AS fileName, created_at AS createdAt, count(*) AS recordCount
-     FROM transfer_records CROSS JOIN transfers ON id = transfer_id
-     WHERE kind = ? GROUP BY id ORDER BY id DESC`,
+    `SELECT transfers.id, kind, file_name AS fileName, created_at AS createdAt,
+       count(*) AS recordCount
+     FROM transfers CROSS JOIN records ON transfer_id = transfers.id
+     WHERE kind = ? GROUP BY transfers.id ORDER BY transfers.id DESC`,
     [kind],
   );
 }
 
-function markTablesChanged(transaction: Transaction, keys: readonly { table: string }[]): void {
+export function markTablesChanged(
+  transaction: Transaction,
+  keys: readonly { table: string }[],
+): void {
   for (const { table } of keys) transaction.markChanged(table);
   transaction.markChanged('syncQueue');
-}
-
-const jsonByFood = new WeakMap<object, string>();
-
-/** Equivalent to `JSON.stringify`, but serializes a food that many entries share only once. */
-function serializeData(data: Record<string, unknown>): string {
-  const { food } = data;
-  if (typeof food !== 'object' || food === null) return JSON.stringify(data);
-  const foodJson = jsonByFood.get(food) ?? JSON.stringify(food);
-  jsonByFood.set(food, foodJson);
-  const otherFields = JSON.stringify({ ...data, food: undefined }).slice(1, -1);
-  return `{${otherFields}${otherFields && ','}"food":${foodJson}}`;
-}
-
-/** Adds each `previous` to the safety copy, then stores and queues each `version` as stamped. */
-export async function writeReplacements(
-  transaction: Transaction,
-  transferId: number,
-  replacements: readonly Replacement[],
-  isVersionReadable?: (version: RecordVersion) => boolean,
-): Promise<void> {
-  if (replacements.length === 0) return;
-  const copyRows = replacements.map(({ version, previous }) => [
-    version.table,
-    version.id,
-    version.updatedAt,
-    previous ? JSON.stringify(previous.data) : null,
-  ]);
-  await transaction.runStatement(
-    `INSERT OR REPLACE INTO transfer_records
-       (transfer_id, table_name, record_id, updated_at, previous_data)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
-    [transferId, JSON.stringify(copyRows)],
-  );
-
-  const versions = replacements.map(({ version }) => version);
-  await writeRecordVersions(transaction, versions, {
-    isReadable: isVersionReadable,
-    serializeData,
-  });
-  await enqueueVersions(transaction, versions, transaction.getCurrentTime());
-  markTablesChanged(transaction, versions);
 }
 
 export interface CopiedRecord {
@@ -104,16 +61,14 @@ export interface CopiedRecord {
   isQueued: 0 | 1;
 }
 
-/** Returns the safety copy, without the records that were edited or deleted after the transfer. */
+/** Returns the safety copy. Records that were edited or deleted after the transfer have left it. */
 export function listCopiedRecords(reader: SqlReader, transferId: number): Promise<CopiedRecord[]> {
   return reader.selectRows(
-    `SELECT copy.table_name AS "table", records.id, copy.updated_at AS updatedAt,
+    `SELECT records.table_name AS "table", records.id, updated_at AS updatedAt,
        previous_data AS previousData, queue.id IS NOT NULL AS isQueued
-     FROM transfer_records AS copy
-     CROSS JOIN records ON records.table_name = copy.table_name AND records.id = copy.record_id
-       AND records.updated_at = copy.updated_at
+     FROM records
      LEFT JOIN sync_queue AS queue
-       ON queue.table_name = copy.table_name AND queue.record_id = copy.record_id
+       ON queue.table_name = records.table_name AND queue.record_id = records.id
      WHERE transfer_id = ?`,
     [transferId],
   );
@@ -141,21 +96,14 @@ export async function discardRecords(
   transaction: Transaction,
   records: readonly CopiedRecord[],
 ): Promise<void> {
-  await transaction.runStatement(
-    `DELETE FROM records WHERE rowid IN (
-       SELECT records.rowid FROM json_each(?)
-       CROSS JOIN records ON table_name = value ->> 0 AND records.id = value ->> 1
-     )`,
-    [serializeRecordKeys(records)],
-  );
+  await transaction.runStatement(`DELETE FROM records WHERE ${KEY_FILTER}`, [
+    serializeRecordKeys(records),
+  ]);
   await dequeueRecords(transaction, records);
   markTablesChanged(transaction, records);
 }
 
 export async function deleteTransfer(transaction: Transaction, transferId: number): Promise<void> {
-  await transaction.runStatement('DELETE FROM transfer_records WHERE transfer_id = ?', [
-    transferId,
-  ]);
   await transaction.runStatement('DELETE FROM transfers WHERE id = ?', [transferId]);
   transaction.markChanged('transfers');
 }

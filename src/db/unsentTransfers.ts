@@ -5,7 +5,7 @@ import {
 } from '@/domain/records/recordVersion';
 import { getNextTimestamp } from '@/domain/records/timestamps';
 
-import { serializeRecordKeys } from './recordKeys';
+import { KEY_FILTER, serializeRecordKeys } from './recordKeys';
 import type { Transaction } from './userDatabase';
 
 interface UnsentRecord extends RecordKey {
@@ -19,30 +19,22 @@ async function findUnsentRecords(
   keys: readonly RecordKey[],
 ): Promise<Map<string, UnsentRecord>> {
   const rows = await transaction.selectRows<UnsentRecord>(
-    `SELECT copy.table_name AS "table", copy.record_id AS id, copy.updated_at AS updatedAt,
+    `SELECT records.table_name AS "table", records.id, updated_at AS updatedAt,
        created_at AS transferredAt
      FROM json_each(?)
-     CROSS JOIN transfer_records AS copy
-       ON copy.table_name = value ->> 0 AND copy.record_id = value ->> 1
-     CROSS JOIN sync_queue AS queue
-       ON queue.table_name = copy.table_name AND queue.record_id = copy.record_id
-     CROSS JOIN records ON records.table_name = copy.table_name AND records.id = copy.record_id
+     CROSS JOIN sync_queue AS queue ON queue.table_name = value ->> 0 AND record_id = value ->> 1
+     CROSS JOIN records ON records.table_name = queue.table_name AND records.id = record_id
      CROSS JOIN transfers ON transfers.id = transfer_id
-     WHERE records.updated_at = copy.updated_at AND op = 'upsert'`,
+     WHERE op = 'upsert'`,
     [serializeRecordKeys(keys)],
   );
   return new Map(rows.map((row) => [formatRecordKey(row), row]));
 }
 
-async function restampAfter(transaction: Transaction, tombstone: RecordVersion): Promise<void> {
-  const parameters = [getNextTimestamp(tombstone.updatedAt), tombstone.table, tombstone.id];
-  await transaction.runStatement(
+function restampAfter(transaction: Transaction, tombstone: RecordVersion): Promise<void> {
+  return transaction.runStatement(
     'UPDATE records SET updated_at = ? WHERE table_name = ? AND id = ?',
-    parameters,
-  );
-  await transaction.runStatement(
-    'UPDATE transfer_records SET updated_at = ? WHERE table_name = ? AND record_id = ?',
-    parameters,
+    [getNextTimestamp(tombstone.updatedAt), tombstone.table, tombstone.id],
   );
 }
 
@@ -73,8 +65,7 @@ export async function reconcileUnsentTransfers(
 
   if (accountKeys.length === 0) return;
   await transaction.runStatement(
-    `DELETE FROM transfer_records WHERE (table_name, record_id) IN
-       (SELECT CAST(value ->> 0 AS TEXT), CAST(value ->> 1 AS TEXT) FROM json_each(?))`,
+    `UPDATE records SET transfer_id = NULL, previous_data = NULL WHERE ${KEY_FILTER}`,
     [serializeRecordKeys(accountKeys)],
   );
   transaction.markChanged('transfers');

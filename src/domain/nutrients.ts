@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { isJsonObject } from './jsonObject';
+
 export type NutrientUnit = 'kcal' | 'g' | 'mg' | 'mcg';
 
 export const NUTRIENT_GROUPS = ['fats', 'macronutrients', 'vitamins', 'minerals'] as const;
@@ -81,9 +83,12 @@ export type NutrientSet = Partial<Record<NutrientKey, number>>;
 
 export const nutrientKeySchema = z.enum(NUTRIENT_KEYS);
 
+function isNutrientAmount(value: unknown): boolean {
+  return typeof value === 'number' && Number.isFinite(value) && value >= 0;
+}
+
 function isNutrientSet(value: unknown): value is NutrientSet {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return false;
-  return Object.values(value).every((amount) => Number.isFinite(amount) && amount >= 0);
+  return isJsonObject(value) && Object.values(value).every(isNutrientAmount);
 }
 
 /**

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { readRecordSummary } from '@/db/recordCounts';
 import type { DayRange } from '@/domain/days';
 import type { RecordSummary } from '@/domain/records/recordSummary';
-import { TABLE_SCHEMAS, type TableName } from '@/domain/records/tables';
+import { TABLE_NAMES } from '@/domain/records/tables';
 import { formatDayRange } from '@/locales/formatDayRange';
 import { i18n } from '@/locales/i18n';
 import type { Delivery, OutgoingFile } from '@/services/files/files';
@@ -17,8 +17,6 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDataTask, type TaskStatus } from './useDataTask';
 import { useServices } from './useServices';
 import { useUnitSystem } from './useSettings';
-
-const ALL_TABLES = Object.keys(TABLE_SCHEMAS) as TableName[];
 
 export interface OutgoingFileStatus extends TaskStatus {
   /** Where the last file went, or null. */
@@ -50,13 +48,13 @@ function useFileJob(): { status: OutgoingFileStatus; runJob(job: FileJob): Promi
 }
 
 export function useDeviceSummary(): UseQueryResult<RecordSummary> {
-  return useDatabaseQuery({ key: ['deviceSummary'], tables: ALL_TABLES, load: readRecordSummary });
+  return useDatabaseQuery({ key: ['deviceSummary'], tables: TABLE_NAMES, load: readRecordSummary });
 }
 
 export function useExportSummary(range: DayRange | null): UseQueryResult<RecordSummary | null> {
   return useDatabaseQuery({
     key: ['exportSummary', range],
-    tables: ALL_TABLES,
+    tables: TABLE_NAMES,
     load: async (reader) => range && readExportSummary(reader, range),
     keepsPreviousData: true,
   });

@@ -1,4 +1,5 @@
 import { listTransfers, type Transfer, type TransferKind } from '@/db/transfers';
+import { TABLE_NAMES } from '@/domain/records/tables';
 import { i18n } from '@/locales/i18n';
 import { undoTransfer } from '@/workflows/transfers';
 
@@ -13,7 +14,7 @@ export type UndoTransfer = (transfer: Transfer) => Promise<void>;
 export function useTransfers(kind: TransferKind): Transfer[] {
   const { data = [] } = useDatabaseQuery({
     key: ['transfers', kind],
-    tables: ['transfers'],
+    tables: ['transfers', ...TABLE_NAMES],
     load: (reader) => listTransfers(reader, kind),
   });
   return data;

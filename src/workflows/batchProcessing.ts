@@ -5,8 +5,18 @@ export type ProgressListener = (fraction: number) => void;
 
 const MAX_BLOCKING_MS = 30;
 
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** The returned function lets the UI run if it has not done so for `MAX_BLOCKING_MS`. */
+export function createYielder(): () => Promise<void> {
+  let lastYieldMs = performance.now();
+  return async () => {
+    if (performance.now() - lastYieldMs < MAX_BLOCKING_MS) return;
+    await yieldToEventLoop();
+    lastYieldMs = performance.now();
+  };
 }
 
 /** Maps the progress of one stage onto the part of a job from `start` to `end`. */
@@ -30,13 +40,52 @@ export async function processInBatches<Item>(
   processBatch: (batch: Item[]) => void | Promise<void>,
 ): Promise<void> {
   const batches = splitIntoBatches(items, batchSize);
-  let lastYieldMs = performance.now();
+  const yieldIfDue = createYielder();
   for (const [index, batch] of batches.entries()) {
     await processBatch(batch);
     onProgress?.((index + 1) / batches.length);
-    if (performance.now() - lastYieldMs > MAX_BLOCKING_MS) {
-      await yieldToEventLoop();
-      lastYieldMs = performance.now();
-    }
+    await yieldIfDue();
   }
+}
+
+/** Yields first, so that `query` has reached the database's thread before `compute` blocks this one. */
+function computeDuringQuery<Result, Value>(
+  query: Promise<Result>,
+  compute: () => Value,
+): Promise<[Result, Value]> {
+  return Promise.all([query, yieldToEventLoop().then(compute)]);
+}
+
+interface ReadStages<Item, Row> extends BatchOptions {
+  readRows(batch: Item[]): Promise<Row[]>;
+  processRows(rows: Row[]): void;
+}
+
+/** Processes the rows of each slice of `items` while the database reads those of the next. */
+export async function readInBatches<Item, Row>(
+  items: readonly Item[],
+  { readRows, processRows, ...options }: ReadStages<Item, Row>,
+): Promise<void> {
+  let rows: Row[] = [];
+  await processInBatches(items, options, async (batch) => {
+    [rows] = await computeDuringQuery(readRows(batch), () => processRows(rows));
+  });
+  processRows(rows);
+}
+
+interface WriteStages<Item, Row> extends BatchOptions {
+  createRows(batch: Item[]): Row[];
+  writeRows(rows: Row[]): Promise<void>;
+}
+
+/** Creates the rows of each slice of `items` while the database writes those of the previous one. */
+export async function writeInBatches<Item, Row>(
+  items: readonly Item[],
+  { createRows, writeRows, ...options }: WriteStages<Item, Row>,
+): Promise<void> {
+  let rows: Row[] = [];
+  await processInBatches(items, options, async (batch) => {
+    [, rows] = await computeDuringQuery(writeRows(rows), () => createRows(batch));
+  });
+  await writeRows(rows);
 }

@@ -47,6 +47,7 @@ export const TABLE_SCHEMAS = {
 };
 
 export type TableName = keyof typeof TABLE_SCHEMAS;
+export const TABLE_NAMES = Object.keys(TABLE_SCHEMAS) as TableName[];
 export type RecordData<Table extends TableName> = z.infer<(typeof TABLE_SCHEMAS)[Table]>;
 export type StoredRecord<Table extends TableName> = Identified<RecordData<Table>>;
 

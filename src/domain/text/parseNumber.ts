@@ -5,13 +5,17 @@ const POINT_GROUPED_WITH_DECIMAL_COMMA = /^[1-9]\d{0,2}(\.\d{3})+,\d+$/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION = /^((\d+\s+)?\d+\s*[/⁄]\s*\d+|\d*\s*[¼-¾⅐-⅞])$/;
 
+export function isFraction(text: string): boolean {
+  return FRACTION.test(text);
+}
+
 function parseUnsignedNumber(text: string): number {
   if (COMMA_GROUPED.test(text)) return Number(text.replaceAll(',', ''));
   if (POINT_GROUPED_WITH_DECIMAL_COMMA.test(text)) {
     return Number(text.replaceAll('.', '').replace(',', '.'));
   }
   if (DECIMAL.test(text)) return Number(text.replace(',', '.'));
-  if (FRACTION.test(text)) return numericQuantity(text, { round: false });
+  if (isFraction(text)) return numericQuantity(text, { round: false });
   return NaN;
 }
 

@@ -170,6 +170,11 @@ for (const [name, transformText, expectedMessage] of [
   ["another app's JSON", () => '{"format":"other","version":1}', /not a Lipidary backup/],
   ['a newer backup', (text) => text.replace('"version":1', '"version":2'), /newer version/],
   ['an invalid record', (text) => text.replace(':372', ':"372"'), /damaged at line 2/],
+  [
+    'an invalid entry of a shared food',
+    (text) => text.replace(/"meal"(?=.*foodIndex)/, '"x"'),
+    /damaged at line 3/,
+  ],
   ['a missing food', (text) => text.replace('"foodIndex":0', '"foodIndex":1'), /damaged at line 3/],
   ['a repeated id', (text) => text.replace('entry-1', 'entry-0'), /damaged at line 3/],
 ]) {

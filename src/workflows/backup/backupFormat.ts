@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_RECORD_ID_LENGTH } from '@/domain/api/limits';
 import { timestampSchema } from '@/domain/days';
+import { isJsonObject } from '@/domain/jsonObject';
 
 // A backup is JSON Lines: a header, then one line per record. See docs/your-data.md.
 
@@ -19,7 +20,8 @@ export const headerSchema = signatureSchema.extend({
   recordCount: z.number().int().nonnegative(),
 });
 
-const jsonObjectSchema = z.record(z.string(), z.unknown());
+/** Unlike `z.record`, this does not visit and copy every field. */
+const jsonObjectSchema = z.custom<Record<string, unknown>>(isJsonObject);
 
 /**
  * Thousands of entries hold equal copies of a food, so `data.food` is stored apart: `food` on the

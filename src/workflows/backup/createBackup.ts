@@ -1,26 +1,28 @@
 import type { UserDatabase } from '@/db/userDatabase';
 import { listBackupRows, listLiveRowIds, type BackupRow } from '@/db/backupRows';
 import { getLocalDay } from '@/domain/days';
+import { isJsonObject } from '@/domain/jsonObject';
+import { serializeWithFood } from '@/domain/records/foodJson';
 import { TABLE_SCHEMAS } from '@/domain/records/tables';
 import { i18n } from '@/locales/i18n';
 import type { OutgoingFile } from '@/services/files/files';
 
-import { processInBatches, type ProgressListener } from '../batchProcessing';
+import { readInBatches, type ProgressListener } from '../batchProcessing';
 import { BACKUP_FORMAT, BACKUP_VERSION, type BackupHeader, type RecordLine } from './backupFormat';
 
 /** `foodIndexes` maps the JSON of each food written so far to its index, and is updated. */
 function formatRecordLine(row: BackupRow, foodIndexes: Map<string, number>): string {
-  const { table, id, updatedAt, dataJson, foodJson } = row;
-  const line: RecordLine = { table, id, updatedAt, data: JSON.parse(dataJson) };
+  const { table, id, updatedAt, data } = row;
+  const line: RecordLine = { table, id, updatedAt, data };
   if (row.isUnreadable || !Object.hasOwn(TABLE_SCHEMAS, table)) line.isOpaque = true;
-  if (foodJson !== null) {
-    line.foodIndex = foodIndexes.get(foodJson);
-    if (line.foodIndex === undefined) {
-      line.food = JSON.parse(foodJson);
-      foodIndexes.set(foodJson, foodIndexes.size);
-    }
-  }
-  return `${JSON.stringify(line)}\n`;
+  if (!isJsonObject(data.food)) return JSON.stringify(line);
+
+  const foodJson = JSON.stringify(data.food);
+  line.data = { ...data, food: undefined };
+  line.foodIndex = foodIndexes.get(foodJson);
+  if (line.foodIndex !== undefined) return JSON.stringify(line);
+  foodIndexes.set(foodJson, foodIndexes.size);
+  return serializeWithFood(line, foodJson);
 }
 
 /** Returns a snapshot of every live record. The session and the account are not records. */
@@ -40,9 +42,12 @@ export function createBackup(
 
     const chunks = [`${JSON.stringify(header)}\n`];
     const foodIndexes = new Map<string, number>();
-    await processInBatches(rowIds, { onProgress }, async (batch) => {
-      const rows = await listBackupRows(transaction, batch);
-      chunks.push(rows.map((row) => formatRecordLine(row, foodIndexes)).join(''));
+    await readInBatches(rowIds, {
+      onProgress,
+      readRows: (batch) => listBackupRows(transaction, batch),
+      processRows(rows) {
+        chunks.push(rows.map((row) => `${formatRecordLine(row, foodIndexes)}\n`).join(''));
+      },
     });
     return { name: i18n.t('backup.fileName', { day: getLocalDay(now) }), type: 'backup', chunks };
   });

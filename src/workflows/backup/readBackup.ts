@@ -1,4 +1,3 @@
-import { isReadable } from '@/db/recordVersions';
 import { summarizeRecords, type RecordSummary } from '@/domain/records/recordSummary';
 import { formatRecordKey, type RecordVersion } from '@/domain/records/recordVersion';
 import { i18n } from '@/locales/i18n';
@@ -10,10 +9,10 @@ import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
   headerSchema,
-  recordLineSchema,
   signatureSchema,
   type BackupHeader,
 } from './backupFormat';
+import { createRecordLineParser } from './recordLines';
 
 const MAX_BACKUP_MEGABYTES = 200;
 const HEADER_START = `{"format":"${BACKUP_FORMAT}"`;
@@ -24,8 +23,8 @@ export interface Backup {
   createdAt: string;
   summary: RecordSummary;
   versions: RecordVersion[];
-  /** The `formatRecordKey` of each version that only a newer release can read. */
-  unreadableKeys: Set<string>;
+  /** The `data` of each version that only a newer release can read. */
+  unreadableData: Set<object>;
 }
 
 function rejectBackup(cause: 'foreign' | 'newer' | 'truncated' | 'damaged', line = 1): never {
@@ -50,22 +49,6 @@ function parseHeader(text: string, isOnlyLine: boolean): BackupHeader {
   return headerSchema.safeParse(json).data ?? rejectBackup('damaged');
 }
 
-/** Returns null for a damaged line. `foods` holds the foods of the earlier lines, and is updated. */
-function parseRecordLine(
-  text: string,
-  foods: object[],
-): { version: RecordVersion; isUnreadable: boolean } | null {
-  const line = recordLineSchema.safeParse(parseJson(text)).data;
-  if (!line || (line.foodIndex ?? -1) >= foods.length) return null;
-
-  const { table, id, updatedAt, data, foodIndex } = line;
-  if (line.food) foods.push(line.food);
-  const food = foodIndex === undefined ? line.food : foods[foodIndex];
-  const version = { table, id, updatedAt, data: food ? { ...data, food } : data };
-  const isUnreadable = !isReadable(version);
-  return isUnreadable && !line.isOpaque ? null : { version, isUnreadable };
-}
-
 /** Reads and validates all of `file`. Rejects with a `RejectedFileError` that names the cause. */
 export async function readBackup(
   file: IncomingFile,
@@ -83,21 +66,21 @@ export async function readBackup(
   if (lines.length < recordCount || endsWithinLine) rejectBackup('truncated');
   if (lines.length > recordCount) rejectBackup('damaged', lines[recordCount]?.lineNumber);
 
-  const foods: object[] = [];
+  const parseRecordLine = createRecordLineParser();
   const versionsByKey = new Map<string, RecordVersion>();
-  const unreadableKeys = new Set<string>();
+  const unreadableData = new Set<object>();
   await processInBatches(lines, { onProgress }, (batch) => {
     for (const line of batch) {
       const { version, isUnreadable } =
-        parseRecordLine(line.text, foods) ?? rejectBackup('damaged', line.lineNumber);
+        parseRecordLine(parseJson(line.text)) ?? rejectBackup('damaged', line.lineNumber);
       const key = formatRecordKey(version);
       if (versionsByKey.has(key)) rejectBackup('damaged', line.lineNumber);
       versionsByKey.set(key, version);
-      if (isUnreadable) unreadableKeys.add(key);
+      if (isUnreadable) unreadableData.add(version.data);
     }
   });
 
   const versions = [...versionsByKey.values()];
   const summary = summarizeRecords(versions);
-  return { fileName: file.name, createdAt, summary, versions, unreadableKeys };
+  return { fileName: file.name, createdAt, summary, versions, unreadableData };
 }

@@ -1,13 +1,13 @@
 import { readDeviceState } from '@/db/deviceState';
-import { listRecordKeys, readRecordVersions } from '@/db/recordVersions';
-import { createTransfer, writeReplacements, type Replacement } from '@/db/transfers';
+import { listRecordKeys, readRecordVersions, type RecordStamp } from '@/db/recordVersions';
 import type { Transaction, UserDatabase } from '@/db/userDatabase';
 import { BASE_GOAL_KEYS } from '@/domain/diary/goals';
-import { formatRecordKey, type RecordVersion } from '@/domain/records/recordVersion';
+import type { RecordVersion } from '@/domain/records/recordVersion';
 import { getNextTimestamp } from '@/domain/records/timestamps';
 
-import { processInBatches, type ProgressListener } from '../batchProcessing';
+import type { ProgressListener } from '../batchProcessing';
 import type { SyncEngine } from '../sync/syncEngine';
+import { writeTransfer } from '../transfers';
 import type { Backup } from './readBackup';
 
 export interface RestoreResult {
@@ -21,15 +21,12 @@ interface RestoreServices {
   sync: Pick<SyncEngine, 'syncRecords'>;
 }
 
-/** Returns null unless the stored record is missing, deleted or older than `version`. */
-function findReplacement(
-  version: RecordVersion,
-  previous: RecordVersion | undefined,
-): Replacement | null {
-  if (!previous || version.updatedAt > previous.updatedAt) return { version, previous };
-  if (previous.data !== null) return null;
+/** Returns null unless the stored record is deleted or older than `version`. */
+function findReplacement(version: RecordVersion, stored: RecordStamp): RecordVersion | null {
+  if (version.updatedAt > stored.updatedAt) return version;
+  if (!stored.isDeleted) return null;
   // Only just later than the tombstone, so that a later edit on an offline device still wins.
-  return { version: { ...version, updatedAt: getNextTimestamp(previous.updatedAt) }, previous };
+  return { ...version, updatedAt: getNextTimestamp(stored.updatedAt) };
 }
 
 /** Returns the stored records if they are only the goals that a guest's onboarding wrote. */
@@ -46,7 +43,7 @@ async function readNewInstallationGoals(transaction: Transaction): Promise<Recor
 async function listGoalReplacements(
   transaction: Transaction,
   { versions }: Backup,
-): Promise<Replacement[]> {
+): Promise<RecordVersion[]> {
   const goals = versions.filter(({ table }) => table === 'goals');
   // A backup of goals alone may come from this installation, whose goals are then real edits.
   if (goals.length === versions.length) return [];
@@ -59,8 +56,29 @@ async function listGoalReplacements(
         updatedAt: getNextTimestamp(previous.updatedAt),
         data: null,
       };
-      return { previous, version: goals.find(({ id }) => id === previous.id) ?? tombstone };
+      return goals.find(({ id }) => id === previous.id) ?? tombstone;
     });
+}
+
+async function mergeBackup(
+  transaction: Transaction,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<RecordVersion[]> {
+  const goalReplacements = await listGoalReplacements(transaction, backup);
+  const goalTombstones = goalReplacements.filter(({ data }) => data === null);
+  return writeTransfer(
+    transaction,
+    {
+      kind: 'restore',
+      fileName: backup.fileName,
+      versions: [...goalTombstones, ...backup.versions],
+      resolveConflict: (version, stored) =>
+        goalReplacements.includes(version) ? version : findReplacement(version, stored),
+      isReadable: ({ data }) => data === null || !backup.unreadableData.has(data),
+    },
+    onProgress,
+  );
 }
 
 /**
@@ -73,26 +91,9 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<RestoreResult> {
   await sync.syncRecords();
-  const isReadable = (version: RecordVersion): boolean =>
-    !backup.unreadableKeys.has(formatRecordKey(version));
-
-  return database.runTransaction(async (transaction) => {
-    const transferId = await createTransfer(transaction, 'restore', backup.fileName);
-    let restoredCount = 0;
-    async function storeReplacements(replacements: Replacement[]): Promise<void> {
-      await writeReplacements(transaction, transferId, replacements, isReadable);
-      restoredCount += replacements.filter(({ version }) => version.data !== null).length;
-    }
-
-    await storeReplacements(await listGoalReplacements(transaction, backup));
-    await processInBatches(backup.versions, { onProgress }, async (batch) => {
-      const stored = await readRecordVersions(transaction, batch);
-      await storeReplacements(
-        batch.flatMap(
-          (version) => findReplacement(version, stored.get(formatRecordKey(version))) ?? [],
-        ),
-      );
-    });
-    return { restoredCount, keptCount: backup.versions.length - restoredCount };
-  });
+  const storedVersions = await database.runTransaction((transaction) =>
+    mergeBackup(transaction, backup, onProgress),
+  );
+  const restoredCount = storedVersions.filter(({ data }) => data !== null).length;
+  return { restoredCount, keptCount: backup.versions.length - restoredCount };
 }

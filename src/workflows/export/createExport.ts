@@ -10,7 +10,7 @@ import { i18n } from '@/locales/i18n';
 import type { OutgoingFile } from '@/services/files/files';
 import type { SqlReader } from '@/sql/connection';
 
-import { processInBatches, type ProgressListener } from '../batchProcessing';
+import { processInBatches, readInBatches, type ProgressListener } from '../batchProcessing';
 import { BYTE_ORDER_MARK } from '../readFileText';
 import { formatItemRows, formatTable, type CsvColumn } from './csvText';
 import { listDailyTotalColumns, listEntryColumns, sumDay } from './diaryColumns';
@@ -81,14 +81,18 @@ async function formatDiaryTables(
   const entryChunks: string[] = [];
 
   const days = await listRecordDays(reader, 'logEntries', range);
-  await processInBatches(days, { onProgress, batchSize: DAYS_PER_BATCH }, async (batch) => {
-    const entries = await listLogEntries(reader, findEnclosingRange(batch) ?? range);
-    const loggedDays = [...groupByDay(entries)];
-    const entriesInMealOrder = loggedDays.flatMap(([, dayEntries]) =>
-      MEALS.flatMap((meal) => dayEntries.filter((entry) => entry.meal === meal)),
-    );
-    totalChunks.push(formatItemRows(totalColumns, loggedDays.map(sumDay)));
-    entryChunks.push(formatItemRows(entryColumns, entriesInMealOrder));
+  await readInBatches(days, {
+    onProgress,
+    batchSize: DAYS_PER_BATCH,
+    readRows: (batch) => listLogEntries(reader, findEnclosingRange(batch) ?? range),
+    processRows(entries) {
+      const loggedDays = [...groupByDay(entries)];
+      const entriesInMealOrder = loggedDays.flatMap(([, dayEntries]) =>
+        MEALS.flatMap((meal) => dayEntries.filter((entry) => entry.meal === meal)),
+      );
+      totalChunks.push(formatItemRows(totalColumns, loggedDays.map(sumDay)));
+      entryChunks.push(formatItemRows(entryColumns, entriesInMealOrder));
+    },
   });
 
   return [

@@ -1,10 +1,9 @@
 import type { Day } from '@/domain/days';
 import type { FoodEntry, LogEntry } from '@/domain/diary/logEntry';
 import { sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
-import { getBaseQuantity, getBaseUnit } from '@/domain/food/amounts';
+import { getBaseQuantity, getBaseUnit, isMeasureUnit } from '@/domain/food/amounts';
 import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 import { removeFloatingPointError } from '@/domain/text/floatingPoint';
-import { getUnitName } from '@/locales/formatAmount';
 import { formatNutrientValue, getNutrientName } from '@/locales/formatNutrient';
 import { i18n } from '@/locales/i18n';
 
@@ -42,6 +41,7 @@ export function listEntryColumns(): CsvColumn<LogEntry>[] {
   // Translated once, because a lookup for each cell would take most of a large export's time.
   const headers = i18n.t('csv.columns', { returnObjects: true });
   const mealNames = i18n.t('common.meals', { returnObjects: true });
+  const unitNames = i18n.t('food.units', { returnObjects: true });
   const kindNames = i18n.t('csv.entryKinds', { returnObjects: true });
   return [
     { header: headers.date, getCell: (entry) => entry.date },
@@ -52,7 +52,9 @@ export function listEntryColumns(): CsvColumn<LogEntry>[] {
     },
     createFoodColumn(headers.brand, ({ food }) => food.brand),
     createFoodColumn(headers.quantity, ({ amount }) => removeFloatingPointError(amount.quantity)),
-    createFoodColumn(headers.unit, ({ amount }) => getUnitName(amount.unit)),
+    createFoodColumn(headers.unit, ({ amount: { unit } }) =>
+      isMeasureUnit(unit) ? unitNames[unit] : unit.name,
+    ),
     ...['g', 'ml'].map((unit) =>
       createFoodColumn(formatHeader(headers.amount, unit), ({ food, amount }) =>
         getBaseUnit(food.basis) === unit ? removeFloatingPointError(getBaseQuantity(amount)) : null,

@@ -1,36 +1,34 @@
-import { readRecordVersions } from '@/db/recordVersions';
-import { createTransfer, writeReplacements } from '@/db/transfers';
+import type { RecordStamp } from '@/db/recordVersions';
 import type { UserDatabase } from '@/db/userDatabase';
-import { formatRecordKey } from '@/domain/records/recordVersion';
+import type { RecordVersion } from '@/domain/records/recordVersion';
 import { getNextTimestamp } from '@/domain/records/timestamps';
 
-import { processInBatches, type ProgressListener } from '../batchProcessing';
+import type { ProgressListener } from '../batchProcessing';
+import { writeTransfer } from '../transfers';
 import type { ImportPlan } from './planImport';
 
 /** Older than any edit, so that importing a file on a second device cannot revert the first's edits. */
 const IMPORTED_UPDATED_AT = '2000-01-01T00:00:00.000Z';
 
+/** Keeps a live record, which a sync may have brought since the preview. */
+function resolveConflict(version: RecordVersion, stored: RecordStamp): RecordVersion | null {
+  return stored.isDeleted ? { ...version, updatedAt: getNextTimestamp(stored.updatedAt) } : null;
+}
+
 /** Stores the new records of `plan` as one undoable transfer. Returns the number stored. */
-export function commitImport(
+export async function commitImport(
   database: UserDatabase,
-  plan: ImportPlan,
+  { fileName, newRecords }: ImportPlan,
   onProgress?: ProgressListener,
 ): Promise<number> {
-  return database.runTransaction(async (transaction) => {
-    const transferId = await createTransfer(transaction, 'import', plan.fileName);
-    let importedCount = 0;
-    await processInBatches(plan.newRecords, { onProgress }, async (batch) => {
-      const storedVersions = await readRecordVersions(transaction, batch);
-      const replacements = batch.flatMap(({ table, id, data }) => {
-        const previous = storedVersions.get(formatRecordKey({ table, id }));
-        // A sync may have brought the record since the preview.
-        if (previous?.data) return [];
-        const updatedAt = previous ? getNextTimestamp(previous.updatedAt) : IMPORTED_UPDATED_AT;
-        return [{ version: { table, id, updatedAt, data }, previous }];
-      });
-      await writeReplacements(transaction, transferId, replacements);
-      importedCount += replacements.length;
-    });
-    return importedCount;
-  });
+  const versions = newRecords.map(({ table, id, data }) => ({
+    table,
+    id,
+    updatedAt: IMPORTED_UPDATED_AT,
+    data,
+  }));
+  const storedVersions = await database.runTransaction((transaction) =>
+    writeTransfer(transaction, { kind: 'import', fileName, versions, resolveConflict }, onProgress),
+  );
+  return storedVersions.length;
 }

@@ -1,17 +1,15 @@
-import { selectRecords } from '@/db/recordQueries';
-import { readRecordVersions } from '@/db/recordVersions';
+import { readRecordStamps } from '@/db/recordVersions';
 import { summarizeRecords, type RecordSummary } from '@/domain/records/recordSummary';
 import { formatRecordKey } from '@/domain/records/recordVersion';
 import type { SqlReader } from '@/sql/connection';
 
 import { processInBatches, scaleProgress, type ProgressListener } from '../batchProcessing';
 import { readRows, type ImportReading, type NumberedRecord, type ReadOptions } from './readRows';
-import { getIdPrefix, getNaturalId, getSubjectKey, hasSameFigures } from './recordIdentity';
+import { getIdPrefix, getNaturalId } from './recordIdentity';
 import type { SkippedRow } from './skippedRows';
 import type { ImportSource } from './splitTables';
-import type { RowRecord } from './tableFormat';
-
-type IdentifiedRecord = RowRecord & { id: string };
+import { matchStoredRecords } from './storedMatches';
+import type { IdentifiedRecord, RowRecord } from './tableFormat';
 
 /** What an import would do to this device. */
 export interface ImportPlan extends Omit<ImportReading, 'records'> {
@@ -20,54 +18,6 @@ export interface ImportPlan extends Omit<ImportReading, 'records'> {
   summary: RecordSummary;
   /** The number of new food entries that have no cholesterol figure. */
   unknownCholesterolCount: number;
-}
-
-/** Returns the stored records of the tables and days of `records`, by subject key. */
-async function readCandidates(
-  reader: SqlReader,
-  records: readonly RowRecord[],
-): Promise<Map<string, IdentifiedRecord[]>> {
-  const daysJson = JSON.stringify([...new Set(records.map(({ data }) => data.date))]);
-  const candidates = new Map<string, IdentifiedRecord[]>();
-  for (const table of new Set(records.map((record) => record.table))) {
-    const clause = 'AND date IN (SELECT value FROM json_each(?))';
-    for (const data of await selectRecords(reader, table, clause, [daysJson])) {
-      const record = { table, id: data.id, data } as IdentifiedRecord;
-      const key = getSubjectKey(record);
-      if (!candidates.has(key)) candidates.set(key, []);
-      candidates.get(key)?.push(record);
-    }
-  }
-  return candidates;
-}
-
-/** Pairs each of `records` with a stored record of the same content, using each at most once. */
-async function matchStoredRecords(
-  reader: SqlReader,
-  records: readonly NumberedRecord[],
-  onProgress: ProgressListener,
-): Promise<{ matchedKeys: Set<string>; duplicates: SkippedRow[]; unmatched: NumberedRecord[] }> {
-  const matchedKeys = new Set<string>();
-  const duplicates: SkippedRow[] = [];
-  const unmatched: NumberedRecord[] = [];
-
-  await processInBatches(records, { onProgress }, async (batch) => {
-    const candidates = await readCandidates(reader, batch);
-    for (const record of batch) {
-      const match = candidates
-        .get(getSubjectKey(record))
-        ?.find(
-          (stored) => !matchedKeys.has(formatRecordKey(stored)) && hasSameFigures(record, stored),
-        );
-      if (match) {
-        matchedKeys.add(formatRecordKey(match));
-        duplicates.push({ rowNumber: record.rowNumber, reason: 'duplicate' });
-      } else {
-        unmatched.push(record);
-      }
-    }
-  });
-  return { matchedKeys, duplicates, unmatched };
 }
 
 /** The returned function gives each record an id that is not among `matchedKeys` or given before. */
@@ -125,16 +75,19 @@ export async function planImport(
     options,
     scaleProgress(onProgress, 0, 0.5),
   );
-  // In date order, so that a batch needs the stored records of only a few days.
   records.sort(
     ({ data: left }, { data: right }) =>
       Number(left.date > right.date) - Number(left.date < right.date),
   );
-  const { matchedKeys, duplicates, unmatched } = await matchStoredRecords(
+  const { matchedKeys, matchedRecords } = await matchStoredRecords(
     reader,
     records,
     scaleProgress(onProgress, 0.5, 0.8),
   );
+  const unmatched = records.filter((record) => !matchedRecords.has(record));
+  const duplicates = records
+    .filter((record) => matchedRecords.has(record))
+    .map(({ rowNumber }): SkippedRow => ({ rowNumber, reason: 'duplicate' }));
 
   // A row whose id is in use was imported before, and has since been edited here or in the tracker.
   const allocateId = createIdAllocator(matchedKeys);
@@ -145,10 +98,10 @@ export async function planImport(
       ...record,
       id: getNaturalId(record) ?? allocateId(record),
     }));
-    const storedVersions = await readRecordVersions(reader, identified);
+    const stamps = await readRecordStamps(reader, identified);
     for (const record of identified) {
       const key = formatRecordKey(record);
-      if (storedVersions.get(key)?.data || newRecordsByKey.has(key)) {
+      if (stamps.get(key)?.isDeleted === 0 || newRecordsByKey.has(key)) {
         const reason = record.table === 'dayNotes' ? 'noteExists' : 'changed';
         duplicates.push({ rowNumber: record.rowNumber, reason });
       } else {

@@ -32,6 +32,7 @@ interface RowEnvironment {
 export class Row {
   readonly source: SourceRow;
   private readonly environment: RowEnvironment;
+  private contentText: string | undefined;
 
   constructor(source: SourceRow, environment: RowEnvironment) {
     this.source = source;
@@ -62,10 +63,11 @@ export class Row {
     return unescapeFormula(this.getCell(this.findColumn(field)));
   }
 
-  /** Returns a key that is equal for rows whose known columns differ only in the date and id. */
-  getContentKey(): string {
+  /** Returns the cells of the known columns other than the date and id, joined. */
+  getContentText(): string {
     const { cells } = this.source;
-    return this.environment.contentIndexes.map((index) => cells[index]).join('\0');
+    this.contentText ??= this.environment.contentIndexes.map((index) => cells[index]).join('\0');
+    return this.contentText;
   }
 
   hasText(field: Field, text: string): boolean {

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { i18n } from '@/locales/i18n';
 import type { IncomingFile } from '@/services/files/files';
 
-import { yieldToEventLoop, type ProgressListener } from '../batchProcessing';
+import { createYielder, type ProgressListener } from '../batchProcessing';
 import { readFileText, RejectedFileError } from '../readFileText';
 import { TABLE_FORMATS, UNKNOWN_FORMAT } from './formats/tableFormats';
 import { parseHeader, parseUnit } from './headerText';
@@ -70,6 +70,7 @@ function parseInChunks(
   delimiter: string,
   onChunk: (chunk: Papa.ParseResult<string[]>) => void,
 ): Promise<void> {
+  const yieldIfDue = createYielder();
   return new Promise((resolve, reject) => {
     const config = {
       delimiter,
@@ -77,7 +78,7 @@ function parseInChunks(
       complete: () => resolve(),
       chunk(chunk: Papa.ParseResult<string[]>, parser: Papa.Parser): void {
         parser.pause();
-        yieldToEventLoop()
+        yieldIfDue()
           .then(() => onChunk(chunk))
           .then(() => parser.resume())
           .catch(reject);

@@ -28,6 +28,8 @@ export type RowRecord = {
   [Table in ImportedTable]: { table: Table; data: RecordData<Table> };
 }[ImportedTable];
 
+export type IdentifiedRecord = RowRecord & { id: string };
+
 /** The headers that each field may have, the preferred one first. Case and punctuation are ignored. */
 export type ColumnNames = Partial<Record<Field, readonly string[]>>;
 

@@ -9,10 +9,11 @@ import {
   type MeasureUnit,
 } from '@/domain/food/amounts';
 import { MAX_FOOD_NAME_LENGTH, type Food, type FoodBasis } from '@/domain/food/food';
-import { scaleNutrients, type NutrientSet } from '@/domain/nutrients';
+import type { NutrientSet } from '@/domain/nutrients';
 
 import type { Row } from '../row';
 import type { Field, RowRecord } from '../tableFormat';
+import type { NutrientAmount } from './nutrients';
 
 export interface Serving {
   basis: FoodBasis;
@@ -23,8 +24,8 @@ export interface EatenFood extends Serving {
   name: string;
   brand?: string;
   /** The nutrients in `amount`, not in the basis. */
-  totals: NutrientSet;
-  lowerBounds?: NutrientSet;
+  totals: NutrientAmount[];
+  lowerBounds?: NutrientAmount[];
 }
 
 const MEASURES: { pattern: RegExp; unit: MeasureUnit; basis: FoodBasis }[] = [
@@ -65,8 +66,14 @@ export function createServing(quantity: number | null, unitName: string): Servin
   return { basis: 'serving', amount: { quantity: 1, unit: { name, size: 1 } } };
 }
 
+function createNutrientSet(amounts: readonly NutrientAmount[], factor: number): NutrientSet {
+  const nutrients: NutrientSet = {};
+  for (const { key, amount } of amounts) nutrients[key] = amount * factor;
+  return nutrients;
+}
+
 function createFoodAmount(row: Row, eaten: EatenFood): FoodAmount {
-  const { name, brand, basis, amount, totals, lowerBounds } = eaten;
+  const { name, brand, basis, amount, totals, lowerBounds = [] } = eaten;
   const factor = 1 / getNutrientFactor(basis, amount);
   const food: Food = {
     // Entries of one food share an id, by which the charts group their top sources.
@@ -77,10 +84,10 @@ function createFoodAmount(row: Row, eaten: EatenFood): FoodAmount {
     category: 'other',
     barcode: null,
     basis,
-    nutrients: scaleNutrients(totals, factor),
+    nutrients: createNutrientSet(totals, factor),
     portions: isMeasureUnit(amount.unit) ? [] : [amount.unit],
   };
-  if (lowerBounds) food.nutrientLowerBounds = scaleNutrients(lowerBounds, factor);
+  if (lowerBounds.length > 0) food.nutrientLowerBounds = createNutrientSet(lowerBounds, factor);
   return { food, amount };
 }
 
@@ -89,9 +96,9 @@ export function createEntryReader(readFood: (row: Row) => EatenFood): (row: Row)
   const foodsByContent = new Map<string, FoodAmount>();
   return (row) => {
     const { date, createdAt } = row.readDateFields();
-    const contentKey = row.getContentKey();
-    const foodAmount = foodsByContent.get(contentKey) ?? createFoodAmount(row, readFood(row));
-    foodsByContent.set(contentKey, foodAmount);
+    const content = row.getContentText();
+    const foodAmount = foodsByContent.get(content) ?? createFoodAmount(row, readFood(row));
+    foodsByContent.set(content, foodAmount);
 
     const { food, amount } = foodAmount;
     const meal = readMeal(row);

@@ -1,6 +1,6 @@
 import { QUICK_CHOLESTEROL_RANGE } from '@/domain/diary/logEntry';
 import { getBaseQuantity } from '@/domain/food/amounts';
-import { NUTRIENT_KEYS, type NutrientSet } from '@/domain/nutrients';
+import { NUTRIENT_KEYS } from '@/domain/nutrients';
 import type { NumberRange } from '@/domain/text/fieldSchemas';
 import { csv } from '@/locales/en/csv';
 
@@ -14,7 +14,13 @@ import {
   type EatenFood,
   type Serving,
 } from './foodEntries';
-import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrient } from './nutrients';
+import {
+  acceptsNutrientUnit,
+  NUTRIENT_COLUMNS,
+  readNutrient,
+  readNutrients,
+  type NutrientAmount,
+} from './nutrients';
 
 const LOWER_BOUND_PREFIX = /^at least\s*/i;
 const QUANTITY_RANGE: NumberRange = { min: 1e-6, max: 1e9 };
@@ -38,25 +44,25 @@ function readServing(row: Row): Serving {
   return { basis, amount: { quantity, unit: { name, size: baseQuantity / quantity } } };
 }
 
-function readFood(row: Row): EatenFood {
-  const totals: NutrientSet = {};
-  let lowerBounds: NutrientSet | undefined;
+function readFigures(row: Row): Pick<EatenFood, 'totals' | 'lowerBounds'> {
+  // Few rows have a lower bound, and one search of the row is faster than one for each nutrient.
+  if (!/at least/i.test(row.getContentText())) return { totals: readNutrients(row) };
+
+  const totals: NutrientAmount[] = [];
+  const lowerBounds: NutrientAmount[] = [];
   for (const key of NUTRIENT_KEYS) {
     const prefix = LOWER_BOUND_PREFIX.exec(row.readText(key))?.[0] ?? '';
     const amount = readNutrient(row, key, prefix.length);
-    if (amount === null) continue;
-    if (prefix) lowerBounds = { ...lowerBounds, [key]: amount };
-    else totals[key] = amount;
+    if (amount !== null) (prefix ? lowerBounds : totals).push({ key, amount });
   }
+  return { totals, lowerBounds };
+}
+
+function readFood(row: Row): EatenFood {
+  const { totals, lowerBounds } = readFigures(row);
   const { basis, amount } = readServing(row);
-  return {
-    name: readName(row, 'name'),
-    brand: readName(row, 'brand'),
-    basis,
-    amount,
-    totals,
-    lowerBounds,
-  };
+  const [name, brand] = [readName(row, 'name'), readName(row, 'brand')];
+  return { name, brand, basis, amount, totals, lowerBounds };
 }
 
 function readQuickEntry(row: Row): RowRecord {

@@ -1,3 +1,5 @@
+import { isFraction, parseNumber } from '@/domain/text/parseNumber';
+
 import type { Row } from '../row';
 import type { RowRecord, TableFormat } from '../tableFormat';
 import { createEntryReader, createServing, readName, type EatenFood } from './foodEntries';
@@ -8,9 +10,13 @@ function skipIfDeleted(row: Row): void {
   if (row.readBoolean('deleted')) row.skip('deleted');
 }
 
+function readQuantity(row: Row): number | null {
+  const text = row.readText('quantity');
+  return isFraction(text) ? parseNumber(text) : (row.readMeasurement('quantity')?.value ?? null);
+}
+
 function readFood(row: Row): EatenFood {
-  const quantity = row.readMeasurement('quantity')?.value ?? null;
-  const serving = createServing(quantity, readName(row, 'unit'));
+  const serving = createServing(readQuantity(row), readName(row, 'unit'));
   return { name: readName(row, 'name'), ...serving, totals: readNutrients(row) };
 }
 

@@ -1,6 +1,5 @@
 import type { Day } from '@/domain/days';
 import { MAX_NOTE_LENGTH, type DayNote } from '@/domain/diary/dayNote';
-import type { NutrientSet } from '@/domain/nutrients';
 
 import type { Row } from '../row';
 import type { RowRecord, TableFormat } from '../tableFormat';
@@ -10,18 +9,13 @@ import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrients } from './nutrient
 /** MyFitnessPal writes 0 for a missing figure. Only these are on nearly all of its foods. */
 const KEYS_WITH_TRUE_ZEROS = ['kcal', 'fatG', 'carbG', 'proteinG'];
 
-function readKnownNutrients(row: Row): NutrientSet {
-  return Object.fromEntries(
-    Object.entries(readNutrients(row)).filter(
-      ([key, amount]) => amount > 0 || KEYS_WITH_TRUE_ZEROS.includes(key),
-    ),
-  );
-}
-
 /** A row is a meal's total, with no food names. */
 function readMealTotal(row: Row): EatenFood {
   const name = `${readName(row, 'meal')} (MyFitnessPal)`.trim();
-  return { name, ...createServing(1, ''), totals: readKnownNutrients(row) };
+  const totals = readNutrients(row).filter(
+    ({ key, amount }) => amount > 0 || KEYS_WITH_TRUE_ZEROS.includes(key),
+  );
+  return { name, ...createServing(1, ''), totals };
 }
 
 /** The notes on a day's meals are joined into the day's note. */

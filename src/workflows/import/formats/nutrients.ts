@@ -1,4 +1,4 @@
-import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey, type NutrientSet } from '@/domain/nutrients';
+import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 import type { NumberRange } from '@/domain/text/fieldSchemas';
 import { KILOJOULES_PER_KCAL } from '@/domain/units';
 import { nutrients as englishText } from '@/locales/en/nutrients';
@@ -6,6 +6,11 @@ import { nutrients as englishText } from '@/locales/en/nutrients';
 import type { Unit } from '../headerText';
 import type { Row } from '../row';
 import type { ColumnNames, Field } from '../tableFormat';
+
+export interface NutrientAmount {
+  key: NutrientKey;
+  amount: number;
+}
 
 /**
  * Other trackers' names, beside the app's own. A plain "Omega-3" is deliberately absent: it includes
@@ -30,6 +35,7 @@ const OTHER_NAMES: Partial<Record<NutrientKey, string[]>> = {
   vitaminB12Mcg: ['B12 (Cobalamin)'],
 };
 
+const UNITS_BY_NUTRIENT = new Map(NUTRIENT_KEYS.map((key) => [key, NUTRIENTS[key].unit]));
 const MICROGRAMS_PER_UNIT: Partial<Record<Unit, number>> = { g: 1e6, mg: 1e3, mcg: 1 };
 /** An IU of vitamin A or E has no fixed mass, as it depends on the vitamin's form. */
 const VITAMIN_D_MCG_PER_IU = 0.025;
@@ -45,8 +51,8 @@ function hasImpliedUnit(key: NutrientKey): boolean {
 
 /** Returns the multiplier from `unit` to the nutrient's own unit, or null if there is none. */
 function getUnitFactor(key: NutrientKey, unit: Unit | null): number | null {
+  if (unit === UNITS_BY_NUTRIENT.get(key)) return 1;
   const ownUnit = NUTRIENTS[key].unit;
-  if (unit === ownUnit) return 1;
   if (unit === null) return hasImpliedUnit(key) ? 1 : null;
   if (key === 'kcal' && unit === 'kj') return 1 / KILOJOULES_PER_KCAL;
   if (key === 'vitaminDMcg' && unit === 'iu') return VITAMIN_D_MCG_PER_IU;
@@ -70,11 +76,12 @@ export function readNutrient(row: Row, key: NutrientKey, prefixLength = 0): numb
   return row.checkRange(key, measurement.value * factor, AMOUNT_RANGE);
 }
 
-export function readNutrients(row: Row): NutrientSet {
-  const nutrients: NutrientSet = {};
+/** Returns the amounts that the row gives. */
+export function readNutrients(row: Row): NutrientAmount[] {
+  const amounts: NutrientAmount[] = [];
   for (const key of NUTRIENT_KEYS) {
     const amount = readNutrient(row, key);
-    if (amount !== null) nutrients[key] = amount;
+    if (amount !== null) amounts.push({ key, amount });
   }
-  return nutrients;
+  return amounts;
 }

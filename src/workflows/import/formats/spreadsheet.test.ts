@@ -33,3 +33,13 @@ test('a header that states the date order raises no question', async () => {
   const { records } = await readImportText('Date (MM/DD/YYYY),Weight (kg)\n04/03/2024,80\n');
   assert.equal(records[0].data.date, '2024-04-03');
 });
+
+test('a weight in stones and pounds is converted', async () => {
+  const rows = ['12 st 7', '12st 7lbs', '13 Stone'].map((cell) => `2024-03-04,${cell}\n`);
+  assert.deepEqual(await readRoundedValues(`Date,Weight\n${rows.join('')}`, 'kg'), [79, 79, 83]);
+});
+
+test('a weight in decimal stones is skipped, because its decimals may be pounds', async () => {
+  const { skippedRows } = await readImportText('Date,Weight (st)\n2024-03-04,12.7\n');
+  assert.equal(skippedRows[0].reason, 'unsupportedUnit');
+});

@@ -1,0 +1,78 @@
+import { listRecordDays } from '@/db/recordCounts';
+import { selectRecords } from '@/db/recordQueries';
+import { ALL_DAYS, type Day } from '@/domain/days';
+import { formatRecordKey } from '@/domain/records/recordVersion';
+import type { SqlReader } from '@/sql/connection';
+
+import { processInBatches, type ProgressListener } from '../batchProcessing';
+import { getSubjectKey, hasSameFigures } from './recordIdentity';
+import type { IdentifiedRecord, RowRecord } from './tableFormat';
+
+interface StoredMatches {
+  /** The `formatRecordKey` of each stored record that was paired. */
+  matchedKeys: Set<string>;
+  matchedRecords: Set<RowRecord>;
+}
+
+/** Returns those of `records` whose table has a stored record on their day. */
+async function filterByStoredDays(
+  reader: SqlReader,
+  records: readonly RowRecord[],
+): Promise<RowRecord[]> {
+  const daysByTable = new Map<string, Set<Day>>();
+  for (const table of new Set(records.map((record) => record.table))) {
+    daysByTable.set(table, new Set(await listRecordDays(reader, table, ALL_DAYS)));
+  }
+  return records.filter(({ table, data }) => daysByTable.get(table)?.has(data.date));
+}
+
+/** Returns the stored records of the tables and days of `records`, by subject key. */
+async function readCandidates(
+  reader: SqlReader,
+  records: readonly RowRecord[],
+): Promise<Map<string, IdentifiedRecord[]>> {
+  const daysJson = JSON.stringify([...new Set(records.map(({ data }) => data.date))]);
+  const candidates = new Map<string, IdentifiedRecord[]>();
+  for (const table of new Set(records.map((record) => record.table))) {
+    const clause = 'AND date IN (SELECT value FROM json_each(?))';
+    for (const data of await selectRecords(reader, table, clause, [daysJson])) {
+      const record = { table, id: data.id, data } as IdentifiedRecord;
+      const key = getSubjectKey(record);
+      if (!candidates.has(key)) candidates.set(key, []);
+      candidates.get(key)?.push(record);
+    }
+  }
+  return candidates;
+}
+
+/**
+ * Pairs each of `records` with a stored record of the same content, using each at most once.
+ * `records` should be in date order, so that a batch needs the stored records of only a few days.
+ */
+export async function matchStoredRecords(
+  reader: SqlReader,
+  records: readonly RowRecord[],
+  onProgress: ProgressListener,
+): Promise<StoredMatches> {
+  const matchedKeys = new Set<string>();
+  const matchedRecords = new Set<RowRecord>();
+
+  await processInBatches(
+    await filterByStoredDays(reader, records),
+    { onProgress },
+    async (batch) => {
+      const candidates = await readCandidates(reader, batch);
+      for (const record of batch) {
+        const match = candidates
+          .get(getSubjectKey(record))
+          ?.find(
+            (stored) => !matchedKeys.has(formatRecordKey(stored)) && hasSameFigures(record, stored),
+          );
+        if (!match) continue;
+        matchedKeys.add(formatRecordKey(match));
+        matchedRecords.add(record);
+      }
+    },
+  );
+  return { matchedKeys, matchedRecords };
+}
