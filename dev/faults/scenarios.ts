@@ -9,6 +9,17 @@ const INITIAL_ENTRY_COUNT = 30;
 const LOGGED_ENTRY_COUNT = 3;
 const BACKUP_ENTRY_COUNT = 1000;
 
+/** Reverses migration 2, so that the next launch applies it to a database that has entries. */
+const SCHEMA_DOWNGRADE = `
+  CREATE TABLE transfer_records AS
+    SELECT table_name, id AS record_id, transfer_id, updated_at, previous_data
+    FROM records WHERE transfer_id IS NOT NULL;
+  DROP INDEX records_by_transfer;
+  ALTER TABLE records DROP COLUMN transfer_id;
+  ALTER TABLE records DROP COLUMN previous_data;
+  PRAGMA user_version = 1;
+`;
+
 export interface KillScenario {
   name: string;
   /** Stores what the profile holds before the operation. */
@@ -40,6 +51,13 @@ async function prepareReturningUser(page: Page): Promise<void> {
 /** One backup for all runs, so that each performs the same file writes. */
 let backupFile: ReturnType<typeof createBackupFile> | undefined;
 
+async function restoreBackupFile(page: Page): Promise<void> {
+  backupFile ??= createBackupFile(BACKUP_ENTRY_COUNT);
+  await page.goto('/restore');
+  await submitRestore(page, await backupFile);
+  await page.getByText('records were restored').waitFor();
+}
+
 /** In each scenario, every file write of `runOperation` belongs to the named operation. */
 export const KILL_SCENARIOS: readonly KillScenario[] = [
   {
@@ -55,16 +73,26 @@ export const KILL_SCENARIOS: readonly KillScenario[] = [
     },
     recordsPerChange: 1,
   },
-  // The only migration so far is the initial one, which runs on an empty profile.
-  { name: 'migration', runOperation: launchWithoutCatalog, recordsPerChange: 0 },
+  { name: 'firstLaunch', runOperation: launchWithoutCatalog, recordsPerChange: 0 },
+  {
+    name: 'migration',
+    async prepareProfile(page) {
+      await prepareReturningUser(page);
+      await restoreBackupFile(page);
+      await page.evaluate(
+        (sql) =>
+          globalThis.lipidaryDatabase?.runExclusive((connection) => connection.runScript(sql)),
+        SCHEMA_DOWNGRADE,
+      );
+    },
+    runOperation: launchWithCatalog,
+    recordsPerChange: 0,
+  },
   {
     name: 'restore',
     prepareProfile: prepareReturningUser,
     async runOperation(page, onConfirm) {
-      backupFile ??= createBackupFile(BACKUP_ENTRY_COUNT);
-      await page.goto('/restore');
-      await submitRestore(page, await backupFile);
-      await page.getByText('records were restored').waitFor();
+      await restoreBackupFile(page);
       onConfirm();
     },
     recordsPerChange: BACKUP_ENTRY_COUNT,
