@@ -1,4 +1,3 @@
-import type { RecordVersion } from '@/domain/records/recordVersion';
 import { getEditTimestamp } from '@/domain/records/timestamps';
 import type { SqlReader } from '@/sql/connection';
 
