@@ -5,18 +5,17 @@ export type ProgressListener = (fraction: number) => void;
 
 const MAX_BLOCKING_MS = 30;
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+/** Shared by all stages of a job, so that two stages in a row do not block for twice as long. */
+let lastYieldMs = 0;
+
+async function yieldToEventLoop(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  lastYieldMs = performance.now();
 }
 
-/** The returned function lets the UI run if it has not done so for `MAX_BLOCKING_MS`. */
-export function createYielder(): () => Promise<void> {
-  let lastYieldMs = performance.now();
-  return async () => {
-    if (performance.now() - lastYieldMs < MAX_BLOCKING_MS) return;
-    await yieldToEventLoop();
-    lastYieldMs = performance.now();
-  };
+/** Lets the UI run, unless that was last done less than `MAX_BLOCKING_MS` ago. */
+export async function yieldIfDue(): Promise<void> {
+  if (performance.now() - lastYieldMs >= MAX_BLOCKING_MS) await yieldToEventLoop();
 }
 
 /** Maps the progress of one stage onto the part of a job from `start` to `end`. */
@@ -40,7 +39,7 @@ export async function processInBatches<Item>(
   processBatch: (batch: Item[]) => void | Promise<void>,
 ): Promise<void> {
   const batches = splitIntoBatches(items, batchSize);
-  const yieldIfDue = createYielder();
+  await yieldIfDue();
   for (const [index, batch] of batches.entries()) {
     await processBatch(batch);
     onProgress?.((index + 1) / batches.length);

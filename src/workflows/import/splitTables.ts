@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { i18n } from '@/locales/i18n';
 import type { IncomingFile } from '@/services/files/files';
 
-import { createYielder, type ProgressListener } from '../batchProcessing';
+import { yieldIfDue, type ProgressListener } from '../batchProcessing';
 import { readFileText, RejectedFileError } from '../readFileText';
 import { TABLE_FORMATS, UNKNOWN_FORMAT } from './formats/tableFormats';
 import { parseHeader, parseUnit } from './headerText';
@@ -70,7 +70,6 @@ function parseInChunks(
   delimiter: string,
   onChunk: (chunk: Papa.ParseResult<string[]>) => void,
 ): Promise<void> {
-  const yieldIfDue = createYielder();
   return new Promise((resolve, reject) => {
     const config = {
       delimiter,
