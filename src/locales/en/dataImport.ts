@@ -35,11 +35,10 @@ export const dataImport = {
   imported_other: '{{count, number}} records were added.',
   questions: {
     dateOrder: 'Which date is {{example}}?',
-    decimalMark: 'Which mark comes before the decimals? The file has the number {{example}}.',
+    decimalMark: 'Which number is {{example}}?',
     lipidUnit: 'Which unit is the lipid result {{example}} in?',
     weightUnit: 'Which unit is the weight {{example}} in?',
   },
-  answers: { point: 'Point (1.5)', comma: 'Comma (1,5)' },
   skipReasons: {
     duplicate: 'Already in your log.',
     changed: 'Already in your log with other details, which are kept.',

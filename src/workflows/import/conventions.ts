@@ -1,10 +1,13 @@
 import type { Day } from '@/domain/days';
 
 import { findRequiredDateOrders, parseDateText, type DateOrder } from './dateText';
-import { detectDecimalMark, type DecimalMark } from './numberText';
+import { detectDecimalMark, inferMarkFromInteger, type DecimalMark } from './numberText';
 import type { AskQuestion } from './questions';
 import type { ImportSource, SourceTable } from './splitTables';
-import type { Column } from './tableFormat';
+import type { Column, Field } from './tableFormat';
+
+/** A note or name such as `5,2` says nothing about the file's decimal mark. */
+const TEXT_FIELDS: Field[] = ['date', 'id', 'meal', 'name', 'brand', 'unit', 'type', 'note'];
 
 /** Settles what one cell leaves open: from the rest of the file, or else by asking. */
 export interface Conventions {
@@ -25,23 +28,39 @@ function listDateCells({ rows, columnsByField }: SourceTable): Set<string> {
   return new Set(rows.map(({ cells }) => cells[index]?.trim() ?? ''));
 }
 
-function findDecimalMark({ rows }: SourceTable, columns: readonly Column[]): DecimalMark | null {
-  for (const { cells } of rows) {
-    for (const { index } of columns) {
-      const mark = detectDecimalMark(cells[index]?.trim() ?? '');
+/** Returns the first mark that `detectMark` finds in each of `columns`. */
+function findDecimalMarks(
+  { rows }: SourceTable,
+  columns: readonly Column[],
+  detectMark = detectDecimalMark,
+): DecimalMark[] {
+  return columns.flatMap(({ index }) => {
+    for (const { cells } of rows) {
+      const mark = detectMark(cells[index]?.trim() ?? '');
       if (mark) return mark;
     }
-  }
-  return null;
+    return [];
+  });
 }
 
-function findFileDecimalMark({ tables, delimiter }: ImportSource): DecimalMark | null {
-  for (const table of tables) {
-    const mark = findDecimalMark(table, [...table.columnsByField.values()].flat());
-    if (mark) return mark;
-  }
-  // Spreadsheets separate cells with a comma only where the decimal mark is a point.
-  return delimiter === ',' ? 'point' : null;
+function listColumns(table: SourceTable, isIncluded: (field: Field) => boolean): Column[] {
+  return [...table.columnsByField].flatMap(([field, columns]) =>
+    isIncluded(field) ? columns : [],
+  );
+}
+
+function findFileDecimalMarks({ tables }: ImportSource): DecimalMark[] {
+  return tables.flatMap((table) => {
+    const numberColumns = listColumns(table, (field) => !TEXT_FIELDS.includes(field));
+    return findDecimalMarks(table, numberColumns);
+  });
+}
+
+/** Returns the decimal marks that the thousands separators in integer columns imply. */
+function findImpliedDecimalMarks(table: SourceTable): DecimalMark[] {
+  const { integerFields = [] } = table.format;
+  const integerColumns = listColumns(table, (field) => integerFields.includes(field));
+  return findDecimalMarks(table, integerColumns, inferMarkFromInteger);
 }
 
 export function createConventions(
@@ -52,6 +71,7 @@ export function createConventions(
   const requiredOrders = findRequiredDateOrders(listDateCells(table));
   const daysByText = new Map<string, Day | null>();
   const marksByColumn = new Map<Column, DecimalMark>();
+  let fileMarks: DecimalMark[] | undefined;
 
   function resolveDateOrder(text: string): DateOrder {
     const [order, conflictingOrder] = requiredOrders;
@@ -69,6 +89,19 @@ export function createConventions(
     return isAmbiguous ? readings[resolveDateOrder(text)] : (dayFirst ?? monthFirst);
   }
 
+  /** Returns null if the file's numbers show no mark, or both. */
+  function inferDecimalMark(column: Column): DecimalMark | null {
+    let marks = findDecimalMarks(table, [column]);
+    if (marks.length === 0) {
+      fileMarks ??= findFileDecimalMarks(source);
+      marks = fileMarks;
+    }
+    const [mark, conflictingMark] = new Set([...marks, ...findImpliedDecimalMarks(table)]);
+    if (conflictingMark) return null;
+    // Spreadsheets separate cells with a comma only where the decimal mark is a point.
+    return mark ?? (source.delimiter === ',' ? 'point' : null);
+  }
+
   return {
     resolveDay(text) {
       if (!daysByText.has(text)) daysByText.set(text, parseDay(text));
@@ -76,10 +109,7 @@ export function createConventions(
     },
     resolveDecimalMark(column, text) {
       const mark =
-        marksByColumn.get(column) ??
-        findDecimalMark(table, [column]) ??
-        findFileDecimalMark(source) ??
-        askQuestion('decimalMark', text);
+        marksByColumn.get(column) ?? inferDecimalMark(column) ?? askQuestion('decimalMark', text);
       marksByColumn.set(column, mark);
       return mark;
     },

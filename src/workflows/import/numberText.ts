@@ -29,6 +29,12 @@ export function detectDecimalMark(text: string): DecimalMark | null {
   return text.includes(',') ? 'comma' : 'point';
 }
 
+/** Returns the decimal mark that the thousands separator of the integer `text` implies, or null. */
+export function inferMarkFromInteger(text: string): DecimalMark | null {
+  if (!AMBIGUOUS_NUMBER.test(text)) return null;
+  return text.includes(',') ? 'point' : 'comma';
+}
+
 function splitNumberText(text: string): { digits: string; exponent: string; suffix: string } {
   // NFKC maps full-width digits to ASCII.
   const match = NUMBER_WITH_SUFFIX.exec(text.normalize('NFKC'));
@@ -36,7 +42,7 @@ function splitNumberText(text: string): { digits: string; exponent: string; suff
   return { digits, exponent, suffix };
 }
 
-function parseAmbiguousNumber(text: string, decimalMark: DecimalMark): number {
+export function parseAmbiguousNumber(text: string, decimalMark: DecimalMark): number {
   if (decimalMark === 'point') return Number(text.replace(',', ''));
   return Number(text.replace('.', '').replace(',', '.'));
 }

@@ -5,6 +5,7 @@ import { getHealthUnitName } from '@/locales/formatHealth';
 import { i18n } from '@/locales/i18n';
 
 import { parseDateText } from './dateText';
+import { parseAmbiguousNumber } from './numberText';
 
 /** What a file may leave open, and the possible answers. */
 export const QUESTION_CHOICES = {
@@ -38,7 +39,7 @@ function formatAnswer(answer: Answer, example: string): string {
       return formatDay(parseDateText(example)[answer] ?? example);
     case 'point':
     case 'comma':
-      return i18n.t(`dataImport.answers.${answer}`);
+      return String(parseAmbiguousNumber(example, answer));
     default:
       return getHealthUnitName(answer);
   }

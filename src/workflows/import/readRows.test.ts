@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import Papa from 'papaparse';
 
 import { readImportText, readSample } from '../../../test/support/dataFiles';
+import { listAnswerChoices } from './questions';
 import { splitTables } from './splitTables';
 
 const SAMPLE_NAMES = [
@@ -82,6 +83,25 @@ test("all of a file's questions are asked at once", async () => {
 test("the file's other numbers settle whether 1,250 is a decimal", async () => {
   const [panel] = await readData('Date;LDL (mmol/L);HDL (mmol/L)\n2024-03-04;3,4;1,250\n');
   assert.equal(Math.round(panel.hdlMgDl), 48);
+});
+
+test('a note that looks like a number does not settle the decimal mark', async () => {
+  const [panel] = await readData('Date,LDL (mmol/L),Note\n2024-03-04,3.125,"5,2"\n');
+  assert.equal(Math.round(panel.ldlMgDl), 121);
+});
+
+test('3,720 is asked about if the file uses commas for both decimals and thousands', async () => {
+  const { questions } = await readImportText(
+    'Date;Name;Meal;Quantity;Calories;Sodium (mg)\n03/15/2024;Pizza;Dinner;1,5;1,656;3,720\n',
+  );
+  assert.deepEqual(questions, [{ id: 'decimalMark', example: '3,720' }]);
+});
+
+test("the answers about a decimal mark are the number's two readings", () => {
+  assert.deepEqual(listAnswerChoices({ id: 'decimalMark', example: '3,720' }), [
+    { value: 'point', label: '3720' },
+    { value: 'comma', label: '3.72' },
+  ]);
 });
 
 test("a cell's own unit overrides the header's", async () => {

@@ -3,7 +3,12 @@ import type { NumberRange } from '@/domain/text/fieldSchemas';
 
 import { unescapeFormula } from '../export/csvText';
 import type { Conventions } from './conventions';
-import { parseMeasurement, type DecimalMark, type Measurement } from './numberText';
+import {
+  inferMarkFromInteger,
+  parseMeasurement,
+  type DecimalMark,
+  type Measurement,
+} from './numberText';
 import type { AskQuestion } from './questions';
 import { SkippedRowError, type SkipReason } from './skippedRows';
 import type { SourceRow, SourceTable } from './splitTables';
@@ -118,9 +123,9 @@ export class Row {
 
   private resolveDecimalMark(field: Field, column: Column, digits: string): DecimalMark {
     const { table, conventions } = this.environment;
-    if (table.format.integerFields?.includes(field))
-      return digits.includes(',') ? 'point' : 'comma';
-    return conventions.resolveDecimalMark(column, digits);
+    const isInteger = table.format.integerFields?.includes(field);
+    const impliedMark = isInteger ? inferMarkFromInteger(digits) : null;
+    return impliedMark ?? conventions.resolveDecimalMark(column, digits);
   }
 
   /** Returns `value`, which was read from `field`, if it is within `range`. */
