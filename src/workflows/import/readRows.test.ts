@@ -115,6 +115,22 @@ test('a row of units below the header gives the columns their units', async () =
   ]);
 });
 
+test('a row of units may also describe the other columns', async () => {
+  assert.deepEqual(await readData('Date,Weight,Scale\nyyyy-mm-dd,kg,name\n2024-03-04,93.5,\n'), [
+    { date: '2024-03-04', kg: 93.5 },
+  ]);
+});
+
+test('a row of symbols below the header is not listed as skipped', async () => {
+  const { skippedRows } = await readImportText('Date,kg,Fee\n===,===,$\n2024-03-04,93.5,2\n');
+  assert.deepEqual(skippedRows, []);
+});
+
+test('full-width letters are read in a header and a meal', async () => {
+  const [entry] = await readData('Ｄａｔｅ,Meal,Calories\n2024-03-04,Ｌｕｎｃｈ,500\n');
+  assert.equal(entry.meal, 'lunch');
+});
+
 test('full-width digits are read as digits', async () => {
   assert.deepEqual(await readData('Date,kg\n２０２４-03-04,９３.５\n'), [
     { date: '2024-03-04', kg: 93.5 },
@@ -127,6 +143,15 @@ test("rows under an unknown header are not read as the previous table's", async 
   assert.deepEqual(
     [records.length, skippedRows.map(({ reason }) => reason)],
     [1, ['unknownTable']],
+  );
+});
+
+test('the rows of an unknown table above the first known header are listed as skipped', async () => {
+  const text = 'Date,Pulse\n2024-03-04,62\n\nWeights\nDate,Weight (kg)\n2024-03-04,80\n';
+  const { skippedRows } = await readImportText(text);
+  assert.deepEqual(
+    skippedRows.map(({ rowNumber, reason }) => [rowNumber, reason]),
+    [[2, 'unknownTable']],
   );
 });
 

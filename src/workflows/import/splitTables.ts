@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
 
+import { parseNumber } from '@/domain/text/parseNumber';
 import { i18n } from '@/locales/i18n';
 import type { IncomingFile } from '@/services/files/files';
 
 import { yieldIfDue, type ProgressListener } from '../batchProcessing';
 import { readFileText, RejectedFileError } from '../readFileText';
+import { parseDateText } from './dateText';
 import { TABLE_FORMATS, UNKNOWN_FORMAT } from './formats/tableFormats';
 import { parseHeader, parseUnit } from './headerText';
 import { hasDateHeader, matchColumns, type ColumnsByField, type TableFormat } from './tableFormat';
@@ -106,9 +108,16 @@ function startTable(tables: SourceTable[], titles: string[]): void {
   if (table || nextTable.format !== UNKNOWN_FORMAT) tables.push(nextTable);
 }
 
-/** Whether `cells` continues the header with the columns' units, or a dash for none. */
+/** Whether `cells` continues the header with the columns' units, or with only symbols. */
 function isUnitRow(table: SourceTable, cells: readonly string[]): boolean {
-  return table.rows.length === 0 && cells.every((cell) => /^[\s-]*$/.test(cell) || parseUnit(cell));
+  if (table.rows.length > 0 || /\d/.test(cells.join().normalize('NFKC'))) return false;
+  return cells.some(parseUnit) || cells.every((cell) => parseHeader(cell).name === '');
+}
+
+/** Tells a table's row from a title: it starts with a date and has a number. */
+function isDataRow([firstCell = '', ...otherCells]: readonly string[]): boolean {
+  const hasDate = Object.values(parseDateText(firstCell)).some((day) => day !== null);
+  return hasDate && otherCells.some((cell) => parseNumber(cell) !== null);
 }
 
 /** Adds `row` to the last of `tables`, or starts a new table if it is a header. */
@@ -125,8 +134,11 @@ function addRow(tables: SourceTable[], row: SourceRow): void {
       return parseUnit(unitText) && !parseHeader(title).unit ? `${title} ${unitText}` : title;
     });
     tables.splice(-1, 1, createTable(titles));
-  } else {
-    table?.rows.push(row);
+  } else if (table) {
+    table.rows.push(row);
+  } else if (isDataRow(cells)) {
+    // The first table has an unknown header. Its rows are kept so that the preview lists them.
+    tables.push({ ...createTable(cells.map(() => '')), rows: [row] });
   }
 }
 

@@ -78,7 +78,7 @@ function findColumns(columns: readonly Column[], names: readonly string[]): Colu
 }
 
 export function hasDateHeader(cells: readonly string[]): boolean {
-  const candidates = cells.filter((cell) => /date|day/i.test(cell));
+  const candidates = cells.filter((cell) => /date|day/i.test(cell.normalize('NFKC')));
   return candidates.length > 0 && findColumns(parseColumns(candidates), DATE_NAMES).length > 0;
 }
 

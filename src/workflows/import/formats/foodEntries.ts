@@ -45,7 +45,7 @@ const MEAL_PATTERNS: [RegExp, Meal][] = [
 
 /** A meal of any other name, such as Uncategorized, goes under Snacks. */
 export function readMeal(row: Row): Meal {
-  const name = row.readText('meal');
+  const name = row.readText('meal').normalize('NFKC');
   return MEAL_PATTERNS.find(([pattern]) => pattern.test(name))?.[1] ?? 'snacks';
 }
 
