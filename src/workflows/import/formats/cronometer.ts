@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/days';
+import { hasPartAboveTotal } from '@/domain/health/lipidFigures';
 import { LIPID_KEYS, type LipidKey, type LipidResultData } from '@/domain/health/lipidResult';
 import { parseNumber } from '@/domain/text/parseNumber';
 
@@ -41,10 +42,12 @@ function indexMetricsByName(): Map<string, LipidKey | 'weight'> {
 }
 
 function readAmount(row: Row): Measurement {
-  const { value } = row.readMeasurement('amount') ?? row.skip('emptyCell', 'amount');
+  const amount = row.readMeasurement('amount') ?? row.skip('emptyCell', 'amount');
   const unitText = row.readText('unit');
-  const unit = unitText ? (parseUnit(unitText) ?? row.skip('unsupportedUnit', 'unit')) : null;
-  return { value, unit };
+  if (!unitText) return amount;
+  const unit = parseUnit(unitText) ?? row.skip('unsupportedUnit', 'unit');
+  if (amount.unit && amount.unit !== unit) row.skip('unitMismatch', 'amount');
+  return { ...amount, unit };
 }
 
 /** A row holds one lipid, so the rows of a day are gathered into one panel. */
@@ -62,6 +65,7 @@ function createBiometricsReader({ askQuestion }: TableContext): (row: Row) => Ro
     );
     const earlierPanel = panelsByDay.get(panel.date);
     if (earlierPanel?.[key] === null) {
+      if (hasPartAboveTotal({ ...earlierPanel, [key]: panel[key] })) row.skip('partAboveTotal');
       earlierPanel[key] = panel[key];
       return [];
     }

@@ -102,6 +102,16 @@ test('Cronometer: VLDL is not total cholesterol from a device', async () => {
   assert.deepEqual(listSkips(await readImportText(text)), [[2, 'unsupportedMetric']]);
 });
 
+test("Cronometer: an LDL above the same day's total is skipped", async () => {
+  const text = 'Day,Metric,Unit,Amount\n2024-03-04,Total,mg/dL,121\n2024-03-04,LDL,mg/dL,242\n';
+  assert.deepEqual(listSkips(await readImportText(text)), [[3, 'partAboveTotal']]);
+});
+
+test("Cronometer: an amount whose unit contradicts the row's is skipped", async () => {
+  const text = 'Day,Metric,Unit,Amount\n2024-03-04,Weight,lbs,90 kg\n';
+  assert.deepEqual(listSkips(await readImportText(text)), [[2, 'unitMismatch']]);
+});
+
 test('MyFitnessPal: zero cholesterol is unknown, whereas zero fat is zero', async () => {
   const reading = await readSampleFile('myfitnesspal-nutrition');
   assert.deepEqual(listAmounts(reading, 'cholesterolMg'), [372.5, null, null]);

@@ -17,7 +17,8 @@ import type { Field, RowRecord } from '../tableFormat';
 
 // prettier-ignore
 export const LIPID_NAMES: Record<LipidKey, string[]> = {
-  totalMgDl: ['Total cholesterol', 'Cholesterol, total', 'Total chol', 'Serum cholesterol', 'TC', 'Total', 'Cholesterol', 'Chol'],
+  totalMgDl: ['Total cholesterol', 'Cholesterol, total', 'Total chol', 'Serum cholesterol', 'TC', 'Total-C', 'T-Chol',
+    'Total', 'Cholesterol', 'Chol'],
   ldlMgDl: ['LDL', 'LDL-C', 'LDL cholesterol', 'LDL chol', 'Cholesterol, LDL', 'LDL direct', 'LDL calculated', 'LDL calc',
     'LDL chol calc', 'LDL chol calc (NIH)', 'LDL cholesterol calc', 'Calculated LDL', 'LDL (bad)', 'Serum LDL cholesterol'],
   hdlMgDl: ['HDL', 'HDL-C', 'HDL cholesterol', 'HDL chol', 'Cholesterol, HDL', 'HDL (good)', 'Serum HDL cholesterol'],

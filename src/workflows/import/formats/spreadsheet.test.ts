@@ -43,3 +43,13 @@ test('a weight in decimal stones is skipped, because its decimals may be pounds'
   const { skippedRows } = await readImportText('Date,Weight (st)\n2024-03-04,12.7\n');
   assert.equal(skippedRows[0].reason, 'unsupportedUnit');
 });
+
+test('beside diet columns, LDL is read and a cholesterol with no unit is not', async () => {
+  const { records } = await readImportText('Date,Fat,Cholesterol,LDL\n2024-03-04,62,210,130\n');
+  assert.deepEqual([records[0].data.totalMgDl, records[0].data.ldlMgDl], [null, 130]);
+});
+
+test('beside diet columns, a cholesterol in mg/dL is a blood result', async () => {
+  const text = 'Date,Fat (%),Cholesterol (mg/dL)\n2024-03-04,22,210\n';
+  assert.deepEqual(await readRoundedValues(text, 'totalMgDl'), [210]);
+});

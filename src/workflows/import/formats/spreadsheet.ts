@@ -22,6 +22,10 @@ const FOOD_LOG_NAMES = ['Food', 'Food name', 'Meal', 'Exercise'];
 /** Beside these, "Cholesterol" is what was eaten and not a blood result. */
 const DIET_NAMES = ['Calories', 'Energy', 'kcal', 'Fat', 'Protein', 'Saturated fat'];
 
+function isResultUnit(unit: Unit | null): boolean {
+  return unit !== 'mg' && unit !== 'percent';
+}
+
 /** A figure with no unit takes the Unit column's, unless that is one of `excludedUnits`. */
 function readFigure(row: Row, field: Field, excludedUnits: readonly Unit[]): Measurement | null {
   const measurement = row.readMeasurement(field);
@@ -93,8 +97,16 @@ export const LIPID_SPREADSHEET: TableFormat = {
   },
   requiredFields: [LIPID_KEYS],
   excludedNames: [...FOOD_LOG_NAMES, ...DIET_NAMES],
-  acceptsUnit: (_field, unit) => unit !== 'mg' && unit !== 'percent',
+  acceptsUnit: (_field, unit) => isResultUnit(unit),
   createRowReader,
+};
+
+/** Beside `DIET_NAMES`, only the columns that must be blood results are read. */
+export const DIET_AND_LIPID_SPREADSHEET: TableFormat = {
+  ...LIPID_SPREADSHEET,
+  excludedNames: FOOD_LOG_NAMES,
+  acceptsUnit: (field, unit) =>
+    field === 'totalMgDl' ? unit === 'mgDl' || unit === 'mmolL' : isResultUnit(unit),
 };
 
 /** MyFitnessPal's Measurement Summary has this form too. */
