@@ -81,6 +81,15 @@ test('a lipid result that was typed in by hand is not imported again', async () 
   assert.deepEqual(plan.summary.countsByTable, { lipidResults: 1 });
 });
 
+test('a lipid result that gained a figure in a later file is not doubled', async () => {
+  const database = await openTestDatabase();
+  await importText(database, 'Date,LDL\n2024-03-04,130\n');
+
+  const plan = await importText(database, 'Date,LDL,HDL\n2024-03-04,130,50\n');
+
+  assert.deepEqual(plan.skippedRows, [{ rowNumber: 2, reason: 'changed' }]);
+});
+
 test('undoing an import removes only what it added', async () => {
   const database = await openWithImportedRows(EGG_ROW);
   await importRows(database, EGG_ROW, SOUP_ROW);

@@ -79,15 +79,16 @@ export async function planImport(
     ({ data: left }, { data: right }) =>
       Number(left.date > right.date) - Number(left.date < right.date),
   );
-  const { matchedKeys, matchedRecords } = await matchStoredRecords(
+  const { matchedKeys, reasonsByRecord } = await matchStoredRecords(
     reader,
     records,
     scaleProgress(onProgress, 0.5, 0.8),
   );
-  const unmatched = records.filter((record) => !matchedRecords.has(record));
-  const duplicates = records
-    .filter((record) => matchedRecords.has(record))
-    .map(({ rowNumber }): SkippedRow => ({ rowNumber, reason: 'duplicate' }));
+  const unmatched = records.filter((record) => !reasonsByRecord.has(record));
+  const duplicates = records.flatMap((record): SkippedRow[] => {
+    const reason = reasonsByRecord.get(record);
+    return reason ? [{ rowNumber: record.rowNumber, reason }] : [];
+  });
 
   // A row whose id is in use was imported before, and has since been edited here or in the tracker.
   const allocateId = createIdAllocator(matchedKeys);

@@ -77,6 +77,18 @@ export function hasSameFigures(imported: RowRecord, stored: RowRecord): boolean 
   return true;
 }
 
+/** Whether two panels of one day are the same blood test: the lipids that both have agree. */
+export function isSameBloodTest(imported: RowRecord, stored: RowRecord): boolean {
+  if (imported.table !== 'lipidResults' || stored.table !== 'lipidResults') return false;
+  const sharedKeys = LIPID_KEYS.filter(
+    (key) => imported.data[key] !== null && stored.data[key] !== null,
+  );
+  return (
+    sharedKeys.length > 0 &&
+    sharedKeys.every((key) => agreesWith(imported.data[key], stored.data[key], 0))
+  );
+}
+
 /** Returns the id of a record that exists at most once on its day, or null for any other. */
 export function getNaturalId({ table, data }: RowRecord): string | null {
   if (table === 'dayNotes') return data.date;

@@ -5,13 +5,15 @@ import { formatRecordKey } from '@/domain/records/recordVersion';
 import type { SqlReader } from '@/sql/connection';
 
 import { processInBatches, type ProgressListener } from '../batchProcessing';
-import { getSubjectKey, hasSameFigures } from './recordIdentity';
+import { getSubjectKey, hasSameFigures, isSameBloodTest } from './recordIdentity';
+import type { SkipReason } from './skippedRows';
 import type { IdentifiedRecord, RowRecord } from './tableFormat';
 
 interface StoredMatches {
   /** The `formatRecordKey` of each stored record that was paired. */
   matchedKeys: Set<string>;
-  matchedRecords: Set<RowRecord>;
+  /** Why each imported record that was paired is skipped. */
+  reasonsByRecord: Map<RowRecord, SkipReason>;
 }
 
 /** Returns those of `records` whose table has a stored record on their day. */
@@ -55,7 +57,7 @@ export async function matchStoredRecords(
   onProgress: ProgressListener,
 ): Promise<StoredMatches> {
   const matchedKeys = new Set<string>();
-  const matchedRecords = new Set<RowRecord>();
+  const reasonsByRecord = new Map<RowRecord, SkipReason>();
 
   await processInBatches(
     await filterByStoredDays(reader, records),
@@ -63,16 +65,16 @@ export async function matchStoredRecords(
     async (batch) => {
       const candidates = await readCandidates(reader, batch);
       for (const record of batch) {
-        const match = candidates
+        const unpaired = candidates
           .get(getSubjectKey(record))
-          ?.find(
-            (stored) => !matchedKeys.has(formatRecordKey(stored)) && hasSameFigures(record, stored),
-          );
+          ?.filter((stored) => !matchedKeys.has(formatRecordKey(stored)));
+        const duplicate = unpaired?.find((stored) => hasSameFigures(record, stored));
+        const match = duplicate ?? unpaired?.find((stored) => isSameBloodTest(record, stored));
         if (!match) continue;
         matchedKeys.add(formatRecordKey(match));
-        matchedRecords.add(record);
+        reasonsByRecord.set(record, duplicate ? 'duplicate' : 'changed');
       }
     },
   );
-  return { matchedKeys, matchedRecords };
+  return { matchedKeys, reasonsByRecord };
 }
