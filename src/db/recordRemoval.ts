@@ -9,13 +9,11 @@ import type { Transaction } from './userDatabase';
 /** Removes every record, with the queue, the cursor and the owner. */
 export async function wipeRecords(transaction: Transaction): Promise<void> {
   await transaction.runScript(`
-    PRAGMA main.secure_delete = ON;
     DELETE FROM records;
     DELETE FROM sync_queue;
     DELETE FROM replaced_notes;
     DELETE FROM recent_views;
     DELETE FROM transfers;
-    PRAGMA main.secure_delete = OFF;
   `);
   await writeDeviceState(transaction, 'sync', null);
   for (const table of [...TABLE_NAMES, 'replacedNotes', 'recentViews', 'transfers']) {
