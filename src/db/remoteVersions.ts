@@ -5,6 +5,7 @@ import {
   type RecordVersion,
 } from '@/domain/records/recordVersion';
 
+import { KEY_FILTER, serializeRecordKeys } from './recordKeys';
 import { isReadable, readRecordVersions, writeRecordVersions } from './recordVersions';
 import { keepReplacedNote } from './replacedNotes';
 import { dequeueRecords } from './syncQueue';
@@ -43,6 +44,11 @@ export async function revalidateUnreadableRecords(transaction: Transaction): Pro
     'SELECT table_name AS "table", id FROM records WHERE unreadable_data IS NOT NULL',
   );
   const versions = [...(await readRecordVersions(transaction, keys)).values()].filter(isReadable);
-  await writeRecordVersions(transaction, versions, { isRemote: true });
+  if (versions.length === 0) return;
+  // Not `writeRecordVersions`, which would remove a restored record from its safety copy.
+  await transaction.runStatement(
+    `UPDATE records SET data = unreadable_data, unreadable_data = NULL WHERE ${KEY_FILTER}`,
+    [serializeRecordKeys(versions)],
+  );
   for (const { table } of versions) transaction.markChanged(table);
 }

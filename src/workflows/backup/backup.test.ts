@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { writeDeviceState } from '@/db/deviceState';
 import { listRecords } from '@/db/recordQueries';
-import { mergeRemoteVersions } from '@/db/remoteVersions';
+import { mergeRemoteVersions, revalidateUnreadableRecords } from '@/db/remoteVersions';
 import { listTransfers } from '@/db/transfers';
 import { getBaseTarget } from '@/domain/diary/goals';
 import { sumNutrient } from '@/domain/diary/totals';
@@ -26,7 +26,6 @@ import { createFoodEntry, createQuickEntry, EGG } from '../../../test/support/fo
 import { createWeighIn } from '../../../test/support/healthRecords';
 import { createCholesterolGoalRecord, createEntryRecords } from '../../../test/support/logEntries';
 import { readBackup } from './readBackup';
-import { restoreBackup } from './restoreBackup';
 
 const EGG_ENTRIES = createEntryRecords([
   createFoodEntry({ food: EGG }),
@@ -126,17 +125,29 @@ test('going back to the safety copy undoes a restore, except for later edits', a
   assert.deepEqual(await listTransfers(database, 'restore'), []);
 });
 
-test('a restore that fails after its first batch changes nothing', async () => {
-  const entries = createEntryRecords(Array.from({ length: 600 }, () => createQuickEntry(1)));
+test('going back also removes a restored record that an upgrade made readable', async () => {
+  const source = await openDatabaseWith([createWeight('added', 80)]);
+  const database = await restoreOnNewDevice(await createBackupText(source));
+  await database.runExclusive((connection) =>
+    connection.runScript('UPDATE records SET unreadable_data = data, data = NULL'),
+  );
+  await database.runTransaction(revalidateUnreadableRecords);
+
+  await undoLatestTransfer(database, 'restore');
+
+  assert.deepEqual(await listLiveVersions(database), []);
+});
+
+test('a restore that fails after writing its first batch changes nothing', async () => {
+  const entries = createEntryRecords(Array.from({ length: 1200 }, () => createQuickEntry(1)));
   const text = await createBackupText(await openDatabaseWith(entries));
-  const backup = await readBackup(createIncomingFile(text));
   const database = await openTestDatabase();
+  await database.runExclusive((connection) =>
+    connection.runScript(`CREATE TRIGGER fail_write AFTER INSERT ON records WHEN new.rowid > 600
+      BEGIN SELECT RAISE(ABORT, 'Disk full'); END`),
+  );
 
-  const restore = restoreBackup({ database, sync: { syncRecords() {} } }, backup, () => {
-    throw new Error('Disk full');
-  });
-
-  await assert.rejects(restore, /Disk full/);
+  await assert.rejects(restoreText({ database }, text), /Disk full/);
   assert.deepEqual(await listLiveVersions(database), []);
   assert.deepEqual(await listTransfers(database, 'restore'), []);
 });
