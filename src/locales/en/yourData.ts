@@ -26,7 +26,8 @@ export const yourData = {
   fileErrors: {
     empty: 'This file is empty.',
     tooLarge: 'This file is larger than {{maxMegabytes}} MB, which is the most that can be read.',
-    unreadable: 'This file could not be opened. Save a copy on this device and try again.',
+    unreadable:
+      'This file could not be opened, or is not UTF-8 text. Save a copy on this device (a spreadsheet as CSV UTF-8) and try again.',
     notCreated: 'The file could not be made. Check that storage is not full, then try again.',
   },
   deliveries: {
