@@ -5,12 +5,19 @@ import { FILE_TYPES, type Delivery, type Files, type OutgoingFile } from './file
 /** The browser reads a download asynchronously, so its URL stays valid until the next one. */
 let downloadUrl = '';
 
-async function downloadFile({ name, type, chunks }: OutgoingFile): Promise<Delivery> {
+/** Encodes each chunk in its own task; `new Blob(chunks)` would block the UI for a large file. */
+async function createBlob({ type, chunks }: OutgoingFile): Promise<Blob> {
+  const parts: Blob[] = [];
+  for (const chunk of chunks) parts.push(await new Response(chunk).blob());
+  return new Blob(parts, { type: FILE_TYPES[type].mimeType });
+}
+
+async function downloadFile(file: OutgoingFile): Promise<Delivery> {
   URL.revokeObjectURL(downloadUrl);
-  downloadUrl = URL.createObjectURL(new Blob(chunks, { type: FILE_TYPES[type].mimeType }));
+  downloadUrl = URL.createObjectURL(await createBlob(file));
   const link = document.createElement('a');
   link.href = downloadUrl;
-  link.download = name;
+  link.download = file.name;
   link.click();
   return 'download';
 }
