@@ -52,7 +52,11 @@ export function useFirstWeekday(): number {
 
 /** Called while the database opens, because the first use of the locale is slow. */
 export function loadFirstWeekday(): void {
-  useDayStore.setState({ firstWeekday: getLocaleFirstWeekday() });
+  try {
+    useDayStore.setState({ firstWeekday: getLocaleFirstWeekday() });
+  } catch {
+    // The default `firstWeekday` is usable, so a failing locale API must not stop the launch.
+  }
 }
 
 function refreshToday(): void {
