@@ -16,12 +16,21 @@ export interface SyncState {
   onboardingGoals: { nutrientKey: string; queueId: number }[];
 }
 
+/** The server's clock, as one reply reported it. */
+export interface ClockReading {
+  serverTime: string;
+  /** Server time minus device time. */
+  offsetMs: number;
+}
+
 /** Values that are neither synced nor backed up. */
 interface DeviceState {
   /** The signed-in account, as the server last described it. */
   account: Account;
   /** Absent while the records are a guest's. */
   sync: SyncState;
+  /** From the latest sync. Every edit that awaits correction was made after it. */
+  clockReading: ClockReading;
   bundledTablesVersion: string;
 }
 

@@ -16,6 +16,7 @@ export async function wipeRecords(transaction: Transaction): Promise<void> {
     DELETE FROM transfers;
   `);
   await writeDeviceState(transaction, 'sync', null);
+  await writeDeviceState(transaction, 'clockReading', null);
   for (const table of [...TABLE_NAMES, 'replacedNotes', 'recentViews', 'transfers']) {
     transaction.markChanged(table);
   }

@@ -4,8 +4,6 @@ import type { SqlConnection, SqlReader } from '@/sql/connection';
 import { serializeRecordKeys } from './recordKeys';
 import { clearRefusals } from './syncRefusals';
 
-/** SQLite's equivalent of `Date.toISOString`. */
-const ISO_FORMAT = "'%Y-%m-%dT%H:%M:%fZ'";
 /** The `op` that pushes a row of `records`. */
 const STORED_OPERATION = "iif(data IS NULL AND unreadable_data IS NULL, 'delete', 'upsert')";
 
@@ -56,36 +54,6 @@ export async function enqueueEdits(
      LEFT JOIN records ON records.table_name = value ->> 0 AND records.id = value ->> 1
      LEFT JOIN sync_queue AS queue ON queue.table_name = value ->> 0 AND record_id = value ->> 1`,
     [now.toISOString(), serializeOperations(versions)],
-  );
-}
-
-/**
- * Restamps each new edit, once, in server time. The result is later than the version that the edit
- * replaced, and otherwise never later than `serverNow`, in case the clock was set right meanwhile.
- */
-export async function correctEditTimestamps(
-  connection: SqlConnection,
-  clockOffsetMs: number,
-  serverNow: Date,
-): Promise<void> {
-  const edits = await connection.selectRows(
-    'SELECT 1 FROM sync_queue WHERE needs_correction LIMIT 1',
-  );
-  if (edits.length === 0) return;
-
-  await connection.runStatement(
-    `UPDATE records SET updated_at = (
-       SELECT max(
-         min(strftime(${ISO_FORMAT}, queued_at, ?), ?),
-         coalesce(strftime(${ISO_FORMAT}, replaced_updated_at, '0.001 seconds'), '')
-       )
-       FROM sync_queue WHERE table_name = records.table_name AND record_id = records.id
-     )
-     WHERE (table_name, id) IN (SELECT table_name, record_id FROM sync_queue WHERE needs_correction)`,
-    [`${clockOffsetMs / 1000} seconds`, serverNow.toISOString()],
-  );
-  await connection.runStatement(
-    'UPDATE sync_queue SET needs_correction = 0 WHERE needs_correction',
   );
 }
 

@@ -5,7 +5,7 @@ import { findRecord, listRecords } from '@/db/recordQueries';
 import { writeRecordVersions } from '@/db/recordVersions';
 import { listReplacedNotes } from '@/db/replacedNotes';
 
-import { DAY_MS } from '../../../server/durations';
+import { DAY_MS, MINUTE_MS } from '../../../server/durations';
 import {
   createNote,
   editRecords,
@@ -13,9 +13,11 @@ import {
   listNoteTexts,
   listServerNoteTexts,
   NOTE_DATE,
+  openGuestDevice,
   openSyncedDevice,
   pushRawRecords,
   server,
+  signIn,
   syncInOrder,
 } from '../../../test/support/sync';
 
@@ -71,6 +73,40 @@ test('an edit is not sent with a future time after the clock has been set right'
 
   const [{ updatedAt }] = await device.listVersions();
   assert.equal(Date.parse(updatedAt), server.clock.nowMs);
+});
+
+for (const [name, editErrorMs, syncErrorMs] of [
+  ['a slow clock is set right', -DAY_MS, 0],
+  ['a right clock is moved forward', 0, DAY_MS],
+]) {
+  test(`an edit keeps its true time if ${name} before it is sent`, async () => {
+    const device = await openGuestDevice();
+    device.faults.clockErrorMs = editErrorMs;
+    await signIn(device);
+    await editRecords(device, createNote('edited'));
+    const editTimeMs = server.clock.nowMs;
+    server.clock.nowMs += MINUTE_MS;
+    device.faults.clockErrorMs = syncErrorMs;
+
+    await device.restart();
+    await syncInOrder(device);
+
+    const [{ updatedAt }] = await device.listVersions();
+    assert.equal(Date.parse(updatedAt), editTimeMs);
+  });
+}
+
+test('an edit made while the clock was briefly slow is not dated before the previous sync', async () => {
+  const device = await openSyncedDevice();
+  const syncTimeMs = server.clock.nowMs;
+  device.faults.clockErrorMs = -DAY_MS;
+  await editRecords(device, createNote('edited'));
+  device.faults.clockErrorMs = 0;
+
+  await syncInOrder(device);
+
+  const [{ updatedAt }] = await device.listVersions();
+  assert.equal(Date.parse(updatedAt), syncTimeMs);
 });
 
 test('an edit beats the version that it replaces even if that is dated in the future', async () => {

@@ -1,5 +1,11 @@
-import { readDeviceState, writeDeviceState, type SyncState } from '@/db/deviceState';
-import { correctEditTimestamps, enqueueAllRecords } from '@/db/syncQueue';
+import {
+  readDeviceState,
+  writeDeviceState,
+  type ClockReading,
+  type SyncState,
+} from '@/db/deviceState';
+import { correctEditTimestamps } from '@/db/editTimestamps';
+import { enqueueAllRecords } from '@/db/syncQueue';
 import type { Transaction, UserDatabase } from '@/db/userDatabase';
 import type { EndpointReply } from '@/domain/api/endpoints';
 import { ApiError, type RequestArguments } from '@/services/api/api';
@@ -39,7 +45,7 @@ export function createSyncContext(
   options: Pick<SyncContext, 'userId' | 'database' | 'reportProgress'>,
 ): SyncContext {
   const { userId, database } = options;
-  let clockOffsetMs = 0;
+  let clockReading: ClockReading | null = null;
 
   function assertUser(actualUserId: string | undefined): void {
     if (actualUserId !== userId) throw new ApiError('sessionEnded', 'userId changed during sync');
@@ -57,7 +63,9 @@ export function createSyncContext(
       // A browser's cookie can belong to a sign-in whose reply the app never stored.
       if (envelope.userId !== userId) await session.end('expired');
       assertUser(envelope.userId);
-      clockOffsetMs = estimateClockOffset(Date.parse(envelope.serverTime), sentMs, receivedMs);
+      const { serverTime } = envelope;
+      const offsetMs = estimateClockOffset(Date.parse(serverTime), sentMs, receivedMs);
+      clockReading = { serverTime, offsetMs };
       return reply;
     },
     runTransaction: (task) =>
@@ -66,8 +74,7 @@ export function createSyncContext(
         if (!state) throw new ApiError('sessionEnded', 'The device was wiped during sync');
         assertUser(state.owner.userId);
 
-        const serverNow = new Date(transaction.getCurrentTime().getTime() + clockOffsetMs);
-        await correctEditTimestamps(transaction, clockOffsetMs, serverNow);
+        if (clockReading) await correctEditTimestamps(transaction, clockReading);
         return task(transaction, state);
       }),
   };
