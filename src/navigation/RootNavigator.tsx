@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLayout } from '@/hooks/useLayout';
 import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
 import { OwnershipConflictScreen } from '@/screens/OwnershipConflict/OwnershipConflictScreen';
-import { WebSignInScreen } from '@/screens/SignIn/SignInScreen';
+import { InitialSignInScreen } from '@/screens/SignIn/SignInScreen';
 import { WebAccessRefusedScreen } from '@/screens/WebAccess/WebAccessRefusedScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { useColorScheme } from '@/theme/theme';
@@ -37,6 +37,8 @@ const Tabs = createBottomTabNavigator({
 // The "contained" presentations keep iOS modals beneath dialogs, which render at the app's root.
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  // Opens the link that the app was launched with once sign-in or onboarding is complete.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   layout: ({ children, state }) => (
     <>
       {children}
@@ -53,8 +55,13 @@ const RootStack = createNativeStackNavigator({
       if: createStageCondition('onboarding'),
       linking: 'welcome',
     },
+    OnboardingSignIn: {
+      screen: InitialSignInScreen,
+      if: createStageCondition('onboarding'),
+      linking: 'welcome/sign-in',
+    },
     WebSignIn: {
-      screen: WebSignInScreen,
+      screen: InitialSignInScreen,
       if: createStageCondition('webSignIn'),
       linking: 'web/sign-in',
     },

@@ -3,7 +3,7 @@ import { useOwnershipConflict } from '@/hooks/useOwnershipConflict';
 import { useIsPremium } from '@/hooks/usePremium';
 import { useSettings } from '@/hooks/useSettings';
 
-/** `diary` is the app itself. Each other stage is one screen that comes before it. */
+/** `diary` is the app itself. The other stages come before it. */
 type AppStage = 'webSignIn' | 'webAccessRefused' | 'ownershipConflict' | 'onboarding' | 'diary';
 
 function useAppStage(): AppStage {

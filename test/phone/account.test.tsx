@@ -6,7 +6,7 @@ import { claimRecords } from '@/workflows/sync/ownership';
 
 import { EXPIRED_ACCOUNT, FREE_ACCOUNT, PREMIUM_ACCOUNT } from '../support/accounts';
 import { renderApp, TODAY } from './support/renderApp';
-import { createTestApi } from './support/services';
+import { createPullReply, createTestApi } from './support/services';
 import { pressControl, typeText } from './support/userActions';
 
 const OFFLINE_MESSAGE = "You're offline – try again later";
@@ -15,14 +15,7 @@ const ENTITLEMENT = { premiumUntil: PREMIUM_ACCOUNT.premiumUntil, receipt: 'rece
 
 const SIGNED_IN_HANDLERS = {
   getAccount: () => FREE_ACCOUNT,
-  pullRecords: () => ({
-    userId: FREE_ACCOUNT.userId,
-    epoch: 'epoch',
-    serverTime: new Date().toISOString(),
-    nextSince: new Date().toISOString(),
-    records: [],
-    remainingCount: 0,
-  }),
+  pullRecords: () => createPullReply([]),
 };
 
 function renderSignedIn(path, handlers = {}, services = {}) {

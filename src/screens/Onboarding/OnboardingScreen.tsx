@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { UnitSystemField } from '@/components/fields/UnitSystemField';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { BASE_GOALS, baseGoalsFormSchema, type BaseTargets } from '@/domain/diary/goals';
+import { useAccount, useHasAccounts } from '@/hooks/useAccount';
 import { useSaveBaseGoals } from '@/hooks/useGoals';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateSettings } from '@/hooks/useSettings';
@@ -21,11 +23,19 @@ const DEFAULT_TARGETS: BaseTargets = {
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasAccounts = useHasAccounts();
+  const isSignedIn = useAccount() !== null;
   const saveBaseGoals = useSaveBaseGoals();
   const { control, handleSubmit } = useSchemaForm(baseGoalsFormSchema, {
     cholesterolMg: String(DEFAULT_TARGETS.cholesterolMg),
     kcal: String(DEFAULT_TARGETS.kcal),
   });
+
+  // An account brings its own goals, which goals saved here would displace.
+  useEffect(() => {
+    if (isSignedIn) updateSettings({ isOnboarded: true });
+  }, [isSignedIn]);
 
   async function finishOnboarding(targets: BaseTargets): Promise<void> {
     if (await saveBaseGoals(targets)) updateSettings({ isOnboarded: true });
@@ -50,6 +60,14 @@ export function OnboardingScreen(): ReactNode {
           {t('onboarding.introduction')}
         </Text>
       </View>
+      {hasAccounts && (
+        <Button
+          variant="tonal"
+          icon="login"
+          label={t('account.register.hasAccount')}
+          onPress={() => navigation.navigate('OnboardingSignIn')}
+        />
+      )}
       <Card>
         <View className="gap-6">
           <UnitSystemField />

@@ -14,13 +14,17 @@ import { SignInFrame, type SignInFormProps } from './SignInFrame';
 
 const schema = z.object({ username: usernameField, password: currentPasswordField });
 
-function Alternatives({ onModeChange }: SignInFormProps): ReactNode {
+interface PasswordFormProps extends SignInFormProps {
+  canRegister: boolean;
+}
+
+function Alternatives({ canRegister, onModeChange }: PasswordFormProps): ReactNode {
   const { t } = useTranslation();
   const hasCodes = Boolean(useCodeChannels()?.length);
   const alternatives = [
     { mode: 'recovery', label: t('account.signIn.forgotPassword'), isOffered: hasCodes },
     { mode: 'code', label: t('account.signIn.useCode'), isOffered: hasCodes },
-    { mode: 'register', label: t('account.register.title'), isOffered: !useIsWebAccess() },
+    { mode: 'register', label: t('account.register.title'), isOffered: canRegister },
   ] as const;
   return alternatives
     .filter(({ isOffered }) => isOffered)
@@ -29,7 +33,7 @@ function Alternatives({ onModeChange }: SignInFormProps): ReactNode {
     ));
 }
 
-export function PasswordForm({ onModeChange }: SignInFormProps): ReactNode {
+export function PasswordForm(props: PasswordFormProps): ReactNode {
   const { t } = useTranslation();
   const isWebAccess = useIsWebAccess();
   const form = useServerForm({
@@ -42,7 +46,7 @@ export function PasswordForm({ onModeChange }: SignInFormProps): ReactNode {
       title={t('account.signIn.title')}
       introduction={t(isWebAccess ? 'account.web.introduction' : 'account.signIn.introduction')}
       submitButton={<SubmitButton label={t('account.signIn.title')} form={form} />}
-      alternatives={<Alternatives onModeChange={onModeChange} />}
+      alternatives={<Alternatives {...props} />}
     >
       <UsernameInput
         control={form.control}

@@ -8,10 +8,15 @@ import { PasswordForm } from './PasswordForm';
 import { RegisterForm } from './RegisterForm';
 import type { SignInMode } from './SignInFrame';
 
-function SignInForms({ initialMode }: { initialMode: SignInMode }): ReactNode {
+interface SignInFormsProps {
+  initialMode: SignInMode;
+  canRegister?: boolean;
+}
+
+function SignInForms({ initialMode, canRegister = true }: SignInFormsProps): ReactNode {
   const [mode, setMode] = useState(initialMode);
   if (mode === 'register') return <RegisterForm onModeChange={setMode} />;
-  if (mode === 'password') return <PasswordForm onModeChange={setMode} />;
+  if (mode === 'password') return <PasswordForm canRegister={canRegister} onModeChange={setMode} />;
   return <CodeForms isRecovery={mode === 'recovery'} onModeChange={setMode} />;
 }
 
@@ -25,7 +30,7 @@ export function RegisterScreen(): ReactNode {
   return <SignInForms initialMode="register" />;
 }
 
-/** The first screen of web access. The navigator replaces it once there is an account. */
-export function WebSignInScreen(): ReactNode {
-  return <SignInForms initialMode="password" />;
+/** Sign-in from onboarding or for web access. The navigator replaces it once there is an account. */
+export function InitialSignInScreen(): ReactNode {
+  return <SignInForms initialMode="password" canRegister={false} />;
 }

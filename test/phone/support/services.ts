@@ -2,6 +2,7 @@ import { openCatalog } from '@/catalog/openCatalog';
 import { ApiError } from '@/services/api/api';
 
 import { openNodeConnection } from '../../../scripts/sqlite/nodeConnection';
+import { FREE_ACCOUNT } from '../../support/accounts';
 import { writeTestCatalog } from '../../support/catalog';
 
 async function createInstalledCatalog(foods) {
@@ -19,6 +20,13 @@ export function createTestApi(handlers = {}) {
       return handlers[name](input);
     }),
   };
+}
+
+/** Returns the only page of a pull by `FREE_ACCOUNT`. */
+export function createPullReply(records) {
+  const serverTime = new Date().toISOString();
+  const { userId } = FREE_ACCOUNT;
+  return { userId, epoch: 'epoch', serverTime, nextSince: serverTime, records, remainingCount: 0 };
 }
 
 /** Real SQLite and a real catalogue file, with mocks for the device's other services. */
