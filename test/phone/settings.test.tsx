@@ -28,3 +28,8 @@ test('About credits only the sources in the catalogue', async () => {
   expect(await screen.findByText(/Release 28/)).toBeOnTheScreen();
   expect(screen.queryByText('Open Food Facts')).toBeNull();
 });
+
+test('About counts a source of one food in the singular', async () => {
+  await renderApp('about');
+  expect(await screen.findByText(/^1 food\. US Department/)).toBeOnTheScreen();
+});

@@ -13,7 +13,8 @@ export const about = {
     text: 'Your log stays on this device unless you sign in or export it. A barcode that is not on the device is looked up on Lipidary’s own server. There are no adverts and no analytics.',
   },
   foodDataTitle: 'Food data',
-  foodSourceCount: '{{foodCount}} foods. {{credit}}',
+  foodSourceCount_one: '{{count}} food. {{credit}}',
+  foodSourceCount_other: '{{count, number}} foods. {{credit}}',
   foodSources: {
     sr28: {
       title: 'USDA National Nutrient Database, Release 28',

@@ -17,6 +17,7 @@ export const lines = {
     title: 'Your meal',
     log_one: 'Log 1 food',
     log_other: 'Log {{count}} foods',
-    logSome: 'Log {{weighedCount}} of {{foodCount}} foods',
+    logSome_one: 'Log {{weighedCount}} of {{count}} food',
+    logSome_other: 'Log {{weighedCount}} of {{count}} foods',
   },
 } as const;

@@ -31,7 +31,8 @@ export const report = {
     omitted: '{{count}} more; all are listed after this page.',
   },
   diet: {
-    title: 'Diet ({{loggedCount}} of {{dayCount}} days logged)',
+    title_one: 'Diet ({{loggedCount}} of {{count}} day logged)',
+    title_other: 'Diet ({{loggedCount, number}} of {{count, number}} days logged)',
     method: 'Shares of energy count the foods that give both the fat and calories.',
     goal: 'Latest goal',
     quickEntries_one: '{{count}} quick entry gives cholesterol only.',

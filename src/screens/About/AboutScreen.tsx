@@ -43,12 +43,9 @@ export function AboutScreen(): ReactNode {
       </ListGroup>
       <ListGroup title={t('about.foodDataTitle')}>
         {foodSources.map(([name, { title, credit }]) => {
-          const sourceFoodCount = sources[name];
-          if (!sourceFoodCount) return null;
-          const subtitle = t('about.foodSourceCount', {
-            foodCount: formatNumber(sourceFoodCount),
-            credit,
-          });
+          const count = sources[name];
+          if (!count) return null;
+          const subtitle = t('about.foodSourceCount', { count, credit });
           return <ListRow key={name} title={title} subtitle={subtitle} />;
         })}
       </ListGroup>

@@ -62,7 +62,7 @@ export function LogTypedMealButton(props: { typedMeal: TypedMeal; meal: Meal }):
   const label =
     entries.length === lines.length
       ? t('lines.meal.log', { count: entries.length })
-      : t('lines.meal.logSome', { weighedCount: entries.length, foodCount: lines.length });
+      : t('lines.meal.logSome', { weighedCount: entries.length, count: lines.length });
   return (
     <View className="px-5 pb-4 pt-2">
       <Button label={label} isDisabled={isOutdated || entries.length === 0} onPress={logMeal} />

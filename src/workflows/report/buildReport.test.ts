@@ -99,6 +99,13 @@ test('the average counts a day of 0 mg and skips unlogged days', async () => {
   assert.match(summary, /3 of 7 days logged.* Cholesterol 200 mg/);
 });
 
+test('a range of one day is counted in the singular', async () => {
+  const logEntries = [createQuickEntry(300, { date: '2027-01-04' })];
+  const range = { start: '2027-01-04', end: '2027-01-04' };
+  const { summary } = await buildTestReport({ logEntries }, { range });
+  assert.match(summary, /1 of 1 day logged/);
+});
+
 test('a partial total is a lower bound in the average and in the daily totals', async () => {
   const logEntries = [createFoodEntry({ nutrients: { cholesterolMg: 186 } }), createFoodEntry()];
   const { summary, details } = await buildTestReport({ logEntries });

@@ -54,8 +54,8 @@ function renderAverageRow(key: NutrientKey, { entries, goals, range }: IntakeHis
 export function renderDietAverages(history: IntakeHistory): Markup {
   const { entries, range } = history;
   const title = i18n.t('report.diet.title', {
-    loggedCount: formatNumber(groupByDay(entries).size),
-    dayCount: formatNumber(countDays(range)),
+    loggedCount: groupByDay(entries).size,
+    count: countDays(range),
   });
   const columns: Column[] = [
     { title: i18n.t('report.diet.nutrient'), kind: 'label' },
