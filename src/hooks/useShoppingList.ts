@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   addOwnShoppingItem,
@@ -15,16 +15,25 @@ import type { ShoppingRow } from '@/domain/planning/shoppingList';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDatabaseWrite, type DatabaseWrite } from './useDatabaseWrite';
 
+const SHOPPING_LIST_KEY = ['shoppingList'];
+
 export function useShoppingList(): UseQueryResult<ShoppingList> {
   return useDatabaseQuery({
-    key: ['shoppingList'],
+    key: SHOPPING_LIST_KEY,
     tables: ['shoppingRanges', 'shoppingItems', 'shoppingChecks', 'planItems', 'recipes'],
     load: readShoppingList,
   });
 }
 
+/** Resolves once the list has reloaded, so that the next screen does not show the previous list. */
 export function useSaveShoppingRange(): DatabaseWrite<DayRange> {
-  return useDatabaseWrite(saveShoppingRange);
+  const queryClient = useQueryClient();
+  const saveRange = useDatabaseWrite(saveShoppingRange);
+  return async (range, successMessage) => {
+    const isSaved = await saveRange(range, successMessage);
+    await queryClient.refetchQueries({ queryKey: SHOPPING_LIST_KEY }, { cancelRefetch: false });
+    return isSaved;
+  };
 }
 
 export function useToggleShoppingRow(): DatabaseWrite<ShoppingRow> {

@@ -20,6 +20,15 @@ function renderPlan(path, options = {}) {
   return renderApp(path, { records: RECORDS, account: PREMIUM_ACCOUNT, ...options });
 }
 
+/** Blocks the queries of `database` until the returned function is called. */
+function pauseReads(database) {
+  const { selectRows } = database;
+  let resumeReads;
+  const resumed = new Promise((resolve) => (resumeReads = resolve));
+  database.selectRows = (...args) => resumed.then(() => selectRows(...args));
+  return resumeReads;
+}
+
 describe('Meal Planner', () => {
   test('a partial day shows a lower bound against the goal', async () => {
     const records = createPlanRecords([EGG_ITEM, createFoodEntry({ date: TODAY })]);
@@ -83,6 +92,20 @@ describe('Meal Planner', () => {
 });
 
 describe('Shopping List', () => {
+  test('"Make list" never reveals the empty state while the new list loads', async () => {
+    const { database } = await renderPlan('shopping-list/days', {
+      records: createPlanRecords([EGG_ITEM]),
+    });
+    await screen.findByText('1 item planned');
+    const resumeReads = pauseReads(database);
+
+    await act(async () => void fireEvent.press(screen.getByText('Make list')));
+
+    expect(screen.queryByText('Shop from your plan')).toBeNull();
+    resumeReads();
+    expect(await screen.findByText('0 of 1 ticked')).toBeOnTheScreen();
+  });
+
   test('checking an item updates the count', async () => {
     await renderPlan('shopping-list');
     await pressControl(/Egg/, 'checkbox');
