@@ -1,13 +1,12 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// The whole app runs on real timers, whose updates no `act` call can enclose. Tests await them
-// with `findBy*` and `waitFor` instead.
-beforeAll(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+// The automatic cleanup first yields to the event loop, where the app's timers fire outside `act`.
+afterEach(() => cleanupAsync());
 
 // Unreferenced, so that a pending cache eviction does not keep the jest worker alive.
 timeoutManager.setTimeoutProvider({
