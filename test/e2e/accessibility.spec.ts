@@ -1,31 +1,19 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { getLocalDay } from '@/domain/days';
 
 import { EGG } from '../support/foods';
+import { createChanges, createWeighIn } from '../support/healthRecords';
 import {
   createRouteRecords,
   GUEST_ROUTE_NAMES,
   PREMIUM_ROUTE_NAMES,
 } from '../support/routeSamples';
-import { signInAsPremiumUser } from './support/accounts';
+import { signInAsFreeUser, signInAsPremiumUser } from './support/accounts';
+import { waitForSync } from './support/accountScreens';
+import { expectNoViolations } from './support/axe';
 import { expect, seedRecords, test } from './support/fixtures';
 import { openRoute } from './support/routes';
 
 const ALL_ROUTES_TIMEOUT_MS = 600_000;
-const FAILING_IMPACTS = ['serious', 'critical'];
-
-async function expectNoViolations(page, routeName) {
-  // Legacy mode runs in the page itself instead of opening a blank one for each analysis.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const failures = violations
-    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(failures, `violations on ${routeName}`).toEqual([]);
-}
 
 async function auditRoutes(page, routeNames) {
   for (const routeName of routeNames) {
@@ -43,6 +31,16 @@ for (const appearance of ['dark', 'light']) {
     await skipButton.click();
     await expect(skipButton).toBeHidden();
     await auditRoutes(page, GUEST_ROUTE_NAMES);
+  });
+
+  test(`axe passes the ownership question, ${appearance} @a11y`, async ({ openDevice }) => {
+    const page = await openDevice({ settings: { appearance }, startPath: '/settings' });
+    await seedRecords(page, createChanges({ weightEntries: [createWeighIn()] }));
+    await signInAsFreeUser(page);
+    await waitForSync(page);
+    await signInAsFreeUser(page);
+    await expect(page.getByText('Is this diary yours?')).toBeVisible();
+    await expectNoViolations(page, 'OwnershipConflict');
   });
 
   test(`axe passes a Premium user's routes, ${appearance} @a11y`, async ({ openDevice }) => {

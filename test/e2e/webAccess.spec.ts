@@ -10,6 +10,7 @@ import { createTemporaryDatabase } from '../../scripts/server/temporaryDatabase'
 import { createQuickEntry } from '../support/foods';
 import { createCredentials } from './support/accounts';
 import { signOut, submitCredentials, waitForSync } from './support/accountScreens';
+import { expectNoViolations } from './support/axe';
 import { getButton } from './support/dayLog';
 import { expect, test } from './support/fixtures';
 import { logFood } from './support/foods';
@@ -37,10 +38,11 @@ test.afterAll(async () => {
   await database?.drop();
 });
 
-function openWebAccess(openDevice) {
+function openWebAccess(openDevice, { startPath, appearance = 'dark' } = {}) {
   return openDevice({
     server,
-    settings: { isOnboarded: false },
+    startPath,
+    settings: { appearance, isOnboarded: false },
     viewport: { width: 1280, height: 800 },
   });
 }
@@ -85,6 +87,29 @@ test('web access explains that it needs Premium, and opens once that is granted 
 
   await expect(page.getByText('180 mg remaining')).toBeVisible();
 });
+
+test('web access shows the requested address after sign-in @premium', async ({ openDevice }) => {
+  const page = await openWebAccess(openDevice, { startPath: '/vitals/bloodPressure' });
+  const credentials = await createPhoneAccount(page, 120);
+  grantPremium(credentials);
+
+  await submitCredentials(page, 'Sign in', credentials);
+
+  await expect(page.getByRole('heading', { name: 'Blood pressure' })).toBeVisible();
+  await expect(page).toHaveURL('/vitals/bloodPressure');
+});
+
+for (const appearance of ['dark', 'light']) {
+  test(`axe passes the web access screens, ${appearance} @a11y`, async ({ openDevice }) => {
+    const page = await openWebAccess(openDevice, { appearance });
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+    await expectNoViolations(page, 'WebSignIn');
+
+    await submitCredentials(page, 'Sign in', await createPhoneAccount(page, 120));
+    await expect(page.getByText('Web access needs Premium')).toBeVisible();
+    await expectNoViolations(page, 'WebAccessRefused');
+  });
+}
 
 test('web access logs a food without violating the content security policy @premium', async ({
   openDevice,
