@@ -64,6 +64,8 @@ export const health = {
     emptyMessage: 'After your next blood test, see what changed beside what you ate.',
     earlier: 'Earlier panel',
     later: 'Later panel',
+    chooseEarlier: 'Choose the earlier panel',
+    chooseLater: 'Choose the later panel',
     lipids: 'Blood lipids',
     fastingDiffers: 'Only one of these tests was fasting. Eating raises triglycerides.',
     ldlMethodDiffers: 'One figure is the lab’s; the other is calculated by Sampson’s equation.',

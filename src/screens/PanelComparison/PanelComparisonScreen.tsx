@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Columns } from '@/components/layout/Columns';
@@ -13,7 +12,7 @@ import { useHealthLog, type HealthLog } from '@/hooks/useHealthLog';
 import { DietChanges } from './DietChanges';
 import { LipidChanges } from './LipidChanges';
 import { MedicineChanges } from './MedicineChanges';
-import { PanelMenu } from './PanelMenu';
+import { PanelPicker } from './PanelPicker';
 
 function PanelComparison({ panels, medicines }: HealthLog): ReactNode {
   const { t } = useTranslation();
@@ -37,20 +36,24 @@ function PanelComparison({ panels, medicines }: HealthLog): ReactNode {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <PanelMenu
-          label={t('health.comparison.earlier')}
-          panels={earlierChoices}
-          selected={earlier}
-          onSelect={setEarlierId}
-        />
-        <PanelMenu
-          label={t('health.comparison.later')}
-          panels={laterChoices}
-          selected={later}
-          onSelect={setLaterId}
-        />
-      </View>
+      <PanelPicker
+        fields={[
+          {
+            label: t('health.comparison.earlier'),
+            prompt: t('health.comparison.chooseEarlier'),
+            panels: earlierChoices,
+            selected: earlier,
+            onSelect: setEarlierId,
+          },
+          {
+            label: t('health.comparison.later'),
+            prompt: t('health.comparison.chooseLater'),
+            panels: laterChoices,
+            selected: later,
+            onSelect: setLaterId,
+          },
+        ]}
+      />
       <Columns
         primary={
           <>
