@@ -35,7 +35,7 @@ test('one undo reverts a typed meal', async ({ page }) => {
 test('a corrected match is remembered for the next meal', async ({ page }) => {
   const meal = await typeMeal(page, '2 eggs and a banana');
   await meal.getByRole('button', { name: /2 eggs/ }).click();
-  await getButton(page, 'Change food').click();
+  await getButton(page, /Change food$/).click();
   await getFoodRows(
     page.getByRole('dialog', { name: 'Choose a food' }),
     'Egg, white, raw, fresh',

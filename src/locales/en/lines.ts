@@ -8,6 +8,7 @@ export const lines = {
   },
   quoted: '“{{text}}”',
   edit: {
+    title: 'Food and amount',
     chooseFood: 'Choose a food',
     changeFood: 'Change food',
     needsAmount: 'What you typed gives no weight for this food. Please choose an amount.',

@@ -6,6 +6,8 @@ import { AmountEditor } from '@/components/food/AmountEditor';
 import { FoodPicker } from '@/components/food/FoodPicker';
 import { NutrientTiles } from '@/components/food/NutrientTiles';
 import { Sheet } from '@/components/layout/Sheet';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { getDefaultAmount } from '@/domain/food/amounts';
 import type { Food } from '@/domain/food/food';
@@ -13,6 +15,7 @@ import { useAmountState } from '@/hooks/useAmountState';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
 import { useCorrectLine, useLineEditRequest, type LineEditRequest } from '@/hooks/useLineEditor';
+import { formatBrandedName } from '@/locales/formatAmount';
 import { quoteLine } from '@/locales/formatLines';
 import { findLineAmount, getLineQuery } from '@/workflows/lines/lineEditing';
 
@@ -38,16 +41,17 @@ function AmountStep({ request, food, onChangeFood }: AmountStepProps): ReactNode
 
   return (
     <Sheet
-      title={food.name}
-      subtitle={[food.brand, quoteLine(request.line)].filter(Boolean).join(' · ')}
+      title={t('lines.edit.title')}
+      subtitle={quoteLine(request.line)}
       footer={<Button label={t('lines.edit.done')} onPress={submitAmount} />}
     >
-      <Button
-        variant="tonal"
-        icon="magnify"
-        label={t('lines.edit.changeFood')}
-        onPress={onChangeFood}
-      />
+      <ListGroup>
+        <ListRow
+          title={formatBrandedName(food)}
+          subtitle={t('lines.edit.changeFood')}
+          onPress={onChangeFood}
+        />
+      </ListGroup>
       {!typedAmount && <Notice message={t('lines.edit.needsAmount')} />}
       <AmountEditor food={food} state={amountState} onSubmit={submitAmount} />
       <NutrientTiles entries={[{ kind: 'food', food, amount: amountState.lastValidAmount }]} />
