@@ -26,7 +26,7 @@ async function openFriends(openDevice, cholesterolMg) {
 async function openInvitedPair(openDevice) {
   const inviter = await openFriends(openDevice, 120);
   const invitee = await openFriends(openDevice, 250);
-  await fillField(inviter.page, "Friend's username", invitee.username);
+  await fillField(inviter.page, 'Friend’s username', invitee.username);
   await getButton(inviter.page, 'Invite').click();
   await getButton(inviter.page, 'Share').click();
   await expect(inviter.page.getByText(/^They see your 7-day average/)).toBeVisible();

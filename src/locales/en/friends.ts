@@ -6,8 +6,8 @@ export const friends = {
   guestMessage: 'Compare your 7-day average cholesterol and weight change. Nothing else is shared.',
   invite: {
     title: 'Add a friend',
-    label: "Friend's username",
-    hint: 'Yours is {{username}}.',
+    label: 'Friend’s username',
+    hint: 'Your username: {{username}}',
     submit: 'Invite',
     notFound: 'Nobody has that username. Check the spelling.',
     sent: 'Request sent to {{username}}',
@@ -39,7 +39,7 @@ export const friends = {
   removal: {
     label: 'Remove {{username}}',
     question: 'Remove {{username}}?',
-    message: "You will no longer see each other's figures. Either of you can send a new request.",
+    message: 'You will no longer see each other’s figures. Either of you can send a new request.',
     confirm: 'Remove',
   },
   sharing: {

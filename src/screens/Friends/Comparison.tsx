@@ -31,11 +31,13 @@ function Figures({ cholesterol, weightChange }: WeeklyFigures): ReactNode {
     <StatisticGrid>
       <Statistic
         label={t('friends.comparison.cholesterol')}
+        labelColor="cholesterol"
         value={isKnown && cholesterol.isPartial ? t('nutrients.atLeast', { amount }) : amount}
         note={notes.filter(Boolean).join('\n')}
       />
       <Statistic
         label={t('friends.comparison.weightChange')}
+        labelColor="weight"
         value={
           weightChange
             ? formatWeightChange(0, weightChange.kg, unitSystem)
@@ -88,7 +90,7 @@ function PersonRow({ name, figures, action }: PersonRowProps): ReactNode {
   return (
     <View role="group" aria-label={name} className="gap-2 border-t border-hairline pt-3">
       <View className="flex-row items-center gap-2">
-        <Text variant="item" className="flex-1">
+        <Text variant="item" className="min-w-0 flex-1">
           {name}
         </Text>
         {action}

@@ -32,7 +32,7 @@ function RequestRow({
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 border-t border-hairline pt-3">
-      <View className="min-w-36 flex-1">
+      <View className="max-w-full grow">
         <Text variant="item">{username}</Text>
         <Text color="textMuted">
           {t(isReceived ? 'friends.requests.received' : 'friends.requests.sent')}
