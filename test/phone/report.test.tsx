@@ -36,3 +36,8 @@ test('a failure to make the PDF is shown', async () => {
   await shareReport();
   expect(await screen.findByText(/^The report could not be made/)).toBeOnTheScreen();
 });
+
+test('a range without records says so before the report is made', async () => {
+  await renderApp('report', { account: PREMIUM_ACCOUNT });
+  expect(await screen.findByText('Nothing is logged on these days.')).toBeOnTheScreen();
+});

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { OutgoingFileNotice } from '@/components/data/OutgoingFileNotice';
-import { RecordSummaryCard } from '@/components/data/RecordSummaryCard';
+import { RangeSummaryCard } from '@/components/data/RangeSummaryCard';
 import { DateRangeField } from '@/components/fields/DateRangeField';
 import { Screen } from '@/components/layout/Screen';
-import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { getLoggableRange } from '@/domain/days';
 import { resolveRange, type Period, type RangeSelection } from '@/domain/periods';
@@ -60,17 +59,7 @@ export function ExportScreen(): ReactNode {
     >
       <Text color="textSecondary">{t('yourData.export.contents')}</Text>
       <DateRangeField periods={PERIODS} limits={limits} value={selection} onChange={setSelection} />
-      <QueryView query={summaryQuery}>
-        {(summary) =>
-          summary && (
-            <RecordSummaryCard
-              title={t('yourData.export.inRange')}
-              summary={summary}
-              emptyMessage={t('yourData.export.empty')}
-            />
-          )
-        }
-      </QueryView>
+      <RangeSummaryCard query={summaryQuery} />
       <PlanningExportCard />
     </Screen>
   );

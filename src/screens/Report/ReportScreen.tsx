@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { RangeSummaryCard } from '@/components/data/RangeSummaryCard';
 import { DateRangeField } from '@/components/fields/DateRangeField';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
@@ -11,6 +12,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { getPeriodRange, resolveRange, type Period, type RangeSelection } from '@/domain/periods';
 import { useToday } from '@/hooks/useDays';
+import { useExportSummary } from '@/hooks/useOutgoingFiles';
 import { usePrintReport } from '@/hooks/useReport';
 import { useServices } from '@/hooks/useServices';
 import { useUnitSystem } from '@/hooks/useSettings';
@@ -32,6 +34,7 @@ function ReportForm(): ReactNode {
 
   const limits = getPeriodRange('all', today);
   const range = resolveRange(selection, today, limits);
+  const summaryQuery = useExportSummary(range);
   const isDiaryAvailable = range === null || canIncludeDiary(range);
   const includesDiary = isDiarySelected && isDiaryAvailable;
 
@@ -74,6 +77,7 @@ function ReportForm(): ReactNode {
           onChange={setIncludesNotes}
         />
       </ListGroup>
+      <RangeSummaryCard query={summaryQuery} />
     </Screen>
   );
 }
