@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readHealthTargets } from '@/db/healthTargets';
 import { listRecords } from '@/db/recordQueries';
@@ -54,6 +54,18 @@ test('the comparison says when too few days were logged', async () => {
   expect(await screen.findByText(/^Too few days were logged/)).toBeOnTheScreen();
 });
 
+test('choosing another earlier panel updates the comparison', async () => {
+  const lipidResults = [
+    createPanel({ date: '2026-01-05', ldlMgDl: 170 }),
+    createPanel({ date: '2026-03-05', ldlMgDl: 150 }),
+    createPanel({ date: '2026-06-05', ldlMgDl: 140 }),
+  ];
+  await renderApp('between-panels', { records: createChanges({ lipidResults }) });
+  await pressControl('Earlier panel: 5 Mar 2026');
+  await pressControl('5 Jan 2026', 'radio');
+  expect(screen.getByText('−30 mg/dL')).toBeOnTheScreen();
+});
+
 test('changing the unit of a stored weigh-in converts it', async () => {
   await renderApp('weigh-ins', {
     records: createChanges({ weightEntries: [createWeighIn({ kg: 93.5 })] }),
@@ -107,6 +119,13 @@ test.each(['reading', 'target'])(
     expect(await screen.findByText('Diastolic is the lower of the two numbers')).toBeOnTheScreen();
   },
 );
+
+test('the return key of the systolic field does not submit the reading', async () => {
+  await renderApp('vitals/bloodPressure/reading', { account: PREMIUM_ACCOUNT });
+  await typeText('Systolic (mmHg)', '120');
+  await act(async () => fireEvent(screen.getByLabelText('Systolic (mmHg)'), 'submitEditing'));
+  expect(screen.queryByRole('alert')).toBeNull();
+});
 
 test('saving one target does not round the others', async () => {
   const { database } = await renderApp('health-targets', {

@@ -21,7 +21,7 @@ function summarizePanel(panel: LipidResult, unitSystem: UnitSystem): string {
     (key) =>
       `${getLipidName(key, figures.isLdlCalculated)}\u00a0${formatLipidValue(key, figures[key], unitSystem)}`,
   );
-  return `${values.join(' · ')} ${getHealthUnitName(getLipidUnit(unitSystem))}`;
+  return `${values.join('\u00a0· ')}\u00a0${getHealthUnitName(getLipidUnit(unitSystem))}`;
 }
 
 export function EarlierPanels({ panels }: { panels: readonly LipidResult[] }): ReactNode {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FoodRow } from '@/components/food/FoodRow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
+import { ListGroupCell } from '@/components/ListGroupCell';
 import { QueryView } from '@/components/QueryView';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { createServingEntry } from '@/domain/recipes/recipeFood';
@@ -51,7 +52,13 @@ export function RecipesScreen(): ReactNode {
         {(recipes) => (
           <FlatList
             data={[...recipes].sort((left, right) => left.name.localeCompare(right.name))}
-            renderItem={({ item }) => <RecipeRow recipe={item} />}
+            renderItem={({ item, index }) => (
+              <ListGroupCell index={index} rowCount={recipes.length}>
+                <View className="px-4">
+                  <RecipeRow recipe={item} />
+                </View>
+              </ListGroupCell>
+            )}
             contentContainerClassName="pb-20"
             ListEmptyComponent={
               <EmptyState

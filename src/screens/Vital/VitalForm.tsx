@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FormDateField, FormTextField } from '@/components/fields/FormFields';
 import { FormActions } from '@/components/FormActions';
@@ -16,6 +17,7 @@ import {
 } from '@/domain/health/vitals';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
 import { useToday } from '@/hooks/useDays';
+import { useLayout } from '@/hooks/useLayout';
 import { useRequirePremium } from '@/hooks/usePremium';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnitSystem } from '@/hooks/useSettings';
@@ -37,11 +39,12 @@ export function VitalForm({ kind, vital, stored, onSave, onDelete }: VitalFormPr
   const { t } = useTranslation();
   const today = useToday();
   const unitSystem = useUnitSystem();
+  const { isCompact } = useLayout();
   const requirePremium = useRequirePremium();
   const { us, metric, conversion, hasDiastolic } = VITALS[vital];
   const initialUnit = stored?.unit ?? VITALS[vital][unitSystem].unit;
   const [unit, setUnit] = useState(initialUnit);
-  const { control, formState, handleSubmit, clearErrors } = useSchemaForm(
+  const { control, formState, handleSubmit, clearErrors, setFocus } = useSchemaForm(
     createVitalFormSchema(vital, unit, today),
     {
       value: formatFieldNumber(stored?.value),
@@ -63,7 +66,7 @@ export function VitalForm({ kind, vital, stored, onSave, onDelete }: VitalFormPr
     control,
     unit: getHealthUnitName(unit),
     numeric: 'decimal',
-    onSubmitEditing: submitMeasurement,
+    className: isCompact ? 'w-full' : 'w-2/5 grow',
   } as const;
 
   return (
@@ -73,15 +76,23 @@ export function VitalForm({ kind, vital, stored, onSave, onDelete }: VitalFormPr
       hasUnsavedChanges={formState.isDirty || unit !== initialUnit}
       footer={<FormActions onSave={submitMeasurement} onDelete={stored && onDelete} />}
     >
-      <FormTextField
-        {...numberFieldProps}
-        name="value"
-        label={hasDiastolic ? t('vitals.systolic') : getVitalName(vital)}
-        autoFocus={!stored}
-      />
-      {hasDiastolic && (
-        <FormTextField {...numberFieldProps} name="diastolic" label={t('vitals.diastolic')} />
-      )}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        <FormTextField
+          {...numberFieldProps}
+          name="value"
+          label={hasDiastolic ? t('vitals.systolic') : getVitalName(vital)}
+          autoFocus={!stored}
+          onSubmitEditing={hasDiastolic ? () => setFocus('diastolic') : submitMeasurement}
+        />
+        {hasDiastolic && (
+          <FormTextField
+            {...numberFieldProps}
+            name="diastolic"
+            label={t('vitals.diastolic')}
+            onSubmitEditing={submitMeasurement}
+          />
+        )}
+      </View>
       {us.unit !== metric.unit && (
         <UnitField
           label={t('health.unit')}

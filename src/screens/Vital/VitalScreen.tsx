@@ -6,6 +6,7 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
+import { ListGroupCell } from '@/components/ListGroupCell';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import type { VitalHistory } from '@/db/vitalReadings';
@@ -49,7 +50,11 @@ function ReadingList({ history }: { history: VitalHistory }): ReactNode {
   return (
     <FlatList
       data={newestFirst}
-      renderItem={({ item }) => <ReadingRow reading={item} target={history.target} />}
+      renderItem={({ item, index }) => (
+        <ListGroupCell index={index} rowCount={newestFirst.length}>
+          <ReadingRow reading={item} target={history.target} />
+        </ListGroupCell>
+      )}
       ListHeaderComponent={<VitalSummary history={history} />}
       ListEmptyComponent={<EmptyState icon="chart-line" title={t('vitals.noReadings')} />}
       windowSize={5}

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { WeighInRow } from '@/components/health/WeighInRow';
 import { Screen } from '@/components/layout/Screen';
+import { ListGroupCell } from '@/components/ListGroupCell';
 import { QueryView } from '@/components/QueryView';
 import { sortChronologically } from '@/domain/health/chronology';
 import type { WeightEntry } from '@/domain/health/weightEntry';
@@ -19,7 +20,9 @@ function WeighInList({ entries }: { entries: readonly WeightEntry[] }): ReactNod
     <FlatList
       data={newestFirst}
       renderItem={({ item, index }) => (
-        <WeighInRow entry={item} previous={newestFirst[index + 1]} />
+        <ListGroupCell index={index} rowCount={entries.length}>
+          <WeighInRow entry={item} previous={newestFirst[index + 1]} />
+        </ListGroupCell>
       )}
       windowSize={5}
       contentContainerClassName="pb-20"
