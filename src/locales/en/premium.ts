@@ -14,7 +14,7 @@ export const premium = {
     planner: 'Meal Planner and Shopping List',
     goals: 'Goals for every nutrient, and vitals',
     report: 'A PDF report for your doctor',
-    healthStore: "Exercise from your phone's health app",
+    healthStore: 'Exercise from your phone’s health app',
     web: 'Your diary in a web browser',
   },
   needsAccount: 'Premium belongs to your account, so it works on all your devices.',

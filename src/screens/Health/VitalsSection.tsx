@@ -4,37 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import { VitalRow } from '@/components/health/VitalRow';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
+import { PremiumRow } from '@/components/PremiumRow';
 import { VITAL_KEYS } from '@/domain/health/vitals';
 import type { HealthLog } from '@/hooks/useHealthLog';
-import { useRequirePremium } from '@/hooks/usePremium';
 
 /** What was recorded with Premium stays readable without it. */
 export function VitalsSection({ log }: { log: HealthLog }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requirePremium = useRequirePremium();
   const trackedVitals = new Set(
     [...log.latestVitals, ...log.vitalTargets].map(({ vital }) => vital),
   );
   const targetCount = Object.keys(log.targets).length;
-
-  function openTargets(): void {
-    navigation.navigate('HealthTargets');
-  }
 
   return (
     <ListGroup title={t('vitals.sectionTitle')}>
       {VITAL_KEYS.filter((vital) => trackedVitals.has(vital)).map((vital) => (
         <VitalRow key={vital} vital={vital} log={log} />
       ))}
-      <ListRow
+      <PremiumRow
         icon="clipboard-pulse-outline"
         title={t(trackedVitals.size > 0 ? 'vitals.all' : 'vitals.title')}
         subtitle={t('vitals.summary')}
-        onPress={() => requirePremium(() => navigation.navigate('Vitals'))}
+        onPress={() => navigation.navigate('Vitals')}
       />
-      <ListRow
+      <PremiumRow
         icon="flag-outline"
         title={t('vitals.targets.title')}
         subtitle={
@@ -42,7 +36,8 @@ export function VitalsSection({ log }: { log: HealthLog }): ReactNode {
             ? t('vitals.targets.count', { count: targetCount })
             : t('vitals.targets.summary')
         }
-        onPress={targetCount > 0 ? openTargets : () => requirePremium(openTargets)}
+        hasRecords={targetCount > 0}
+        onPress={() => navigation.navigate('HealthTargets')}
       />
     </ListGroup>
   );

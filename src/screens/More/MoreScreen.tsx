@@ -7,29 +7,28 @@ import { ExportRow } from '@/components/data/ExportRow';
 import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { useRequirePremium } from '@/hooks/usePremium';
+import { PremiumRow } from '@/components/PremiumRow';
 
 import { RecipesRow } from '../Recipes/RecipesRow';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requirePremium = useRequirePremium();
   return (
     <Screen title={t('shell.tabs.More')}>
       <ListGroup title={t('recipes.section')}>
         <RecipesRow />
-        <ListRow
+        <PremiumRow
           icon="calendar-week-outline"
           title={t('planner.title')}
           subtitle={t('planner.summary')}
-          onPress={() => requirePremium(() => navigation.navigate('MealPlanner'))}
+          onPress={() => navigation.navigate('MealPlanner')}
         />
-        <ListRow
+        <PremiumRow
           icon="cart-outline"
           title={t('shopping.title')}
           subtitle={t('shopping.summary')}
-          onPress={() => requirePremium(() => navigation.navigate('ShoppingList'))}
+          onPress={() => navigation.navigate('ShoppingList')}
         />
       </ListGroup>
       <ListGroup title={t('friends.section')}>
@@ -39,11 +38,11 @@ export function MoreScreen(): ReactNode {
           subtitle={t('friends.summary')}
           onPress={() => navigation.navigate('Friends')}
         />
-        <ListRow
+        <PremiumRow
           icon="file-document-outline"
           title={t('report.title')}
           subtitle={t('report.summary')}
-          onPress={() => requirePremium(() => navigation.navigate('Report'))}
+          onPress={() => navigation.navigate('Report')}
         />
         <ExportRow />
       </ListGroup>

@@ -6,8 +6,8 @@ import { IconDisc } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
 const FEATURES = [
-  { key: 'recipes', icon: 'chef-hat' },
-  { key: 'planner', icon: 'calendar-week' },
+  { key: 'recipes', icon: 'pot-steam-outline' },
+  { key: 'planner', icon: 'calendar-week-outline' },
   { key: 'goals', icon: 'target' },
   { key: 'report', icon: 'file-document-outline' },
   { key: 'healthStore', icon: 'run' },
