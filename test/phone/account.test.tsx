@@ -104,6 +104,21 @@ describe('Premium', () => {
     await expectText(text);
   });
 
+  test.each([
+    [FREE_ACCOUNT, 4],
+    [PREMIUM_ACCOUNT, 0],
+  ])('decides which rows of More show a lock (%#)', async (account, lockCount) => {
+    await renderApp('more', { account });
+    await expectText('Meal Planner');
+    expect(screen.queryAllByLabelText('This is part of Premium')).toHaveLength(lockCount);
+  });
+
+  test('that is still missing is reported by "Check again" on web access', async () => {
+    await renderSignedIn('', {}, { isWebAccess: true });
+    await pressControl('Check again');
+    await expectText(/^Checked just now/);
+  });
+
   test('is restored through the server', async () => {
     const billing = createBilling({ restore: async () => ENTITLEMENT });
     await renderSignedIn('premium', { redeemReceipt: () => PREMIUM_ACCOUNT }, { billing });

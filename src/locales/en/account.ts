@@ -69,7 +69,7 @@ export const account = {
     question: 'Sign out?',
     message: 'Your diary stays on this device and in your account.',
     webMessage: 'Your diary stays in your account. On a shared computer, clear this copy of it.',
-    clearCopy: "Clear this browser's copy",
+    clearCopy: 'Clear this browser’s copy',
     unsent_one: '{{count}} change has not reached your account and exists only here.',
     unsent_other: '{{count, number}} changes have not reached your account and exist only here.',
     done: 'Signed out',
@@ -78,7 +78,7 @@ export const account = {
     title: 'Delete account',
     question: 'Delete your account?',
     message:
-      "This permanently removes the server's copy of your diary, your friendships and your Premium. The diary on this device stays. It does not cancel an app store subscription.",
+      'This permanently removes the server’s copy of your diary, your friendships and your Premium. The diary on this device stays. It does not cancel an app store subscription.',
     done: 'Account deleted. Your diary is still on this device.',
   },
   web: {
@@ -91,5 +91,6 @@ export const account = {
     advice:
       'Your diary is safe, and the phone app still logs, syncs and exports it. You can get Premium there, under More.',
     checkAgain: 'Check again',
+    stillRefused: 'Checked just now: Premium is not active on this account.',
   },
 } as const;

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppLogo } from '@/components/AppLogo';
+import { AppIntroduction } from '@/components/AppIntroduction';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { BaseGoalFields } from '@/components/fields/BaseGoalFields';
@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { BASE_GOALS, baseGoalsFormSchema, type BaseTargets } from '@/domain/diary/goals';
 import { useAccount, useHasAccounts } from '@/hooks/useAccount';
 import { useSaveBaseGoals } from '@/hooks/useGoals';
+import { useLayout } from '@/hooks/useLayout';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { updateSettings } from '@/hooks/useSettings';
 
@@ -24,6 +25,7 @@ const DEFAULT_TARGETS: BaseTargets = {
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const hasAccounts = useHasAccounts();
   const isSignedIn = useAccount() !== null;
   const saveBaseGoals = useSaveBaseGoals();
@@ -42,6 +44,14 @@ export function OnboardingScreen(): ReactNode {
   }
   const submitGoals = handleSubmit(finishOnboarding);
 
+  const signInButton = hasAccounts && (
+    <Button
+      variant={isCompact ? 'tonal' : 'text'}
+      label={t('account.register.hasAccount')}
+      onPress={() => navigation.navigate('OnboardingSignIn')}
+    />
+  );
+
   return (
     <Screen
       title={t('onboarding.title')}
@@ -52,22 +62,15 @@ export function OnboardingScreen(): ReactNode {
           onPress={() => finishOnboarding(DEFAULT_TARGETS)}
         />
       }
-      footer={<Button label={t('onboarding.start')} onPress={submitGoals} />}
+      footer={
+        <>
+          <Button label={t('onboarding.start')} onPress={submitGoals} />
+          {!isCompact && signInButton}
+        </>
+      }
     >
-      <View className="flex-row items-center gap-3">
-        <AppLogo />
-        <Text variant="item" color="textSecondary" className="flex-1">
-          {t('onboarding.introduction')}
-        </Text>
-      </View>
-      {hasAccounts && (
-        <Button
-          variant="tonal"
-          icon="login"
-          label={t('account.register.hasAccount')}
-          onPress={() => navigation.navigate('OnboardingSignIn')}
-        />
-      )}
+      <AppIntroduction message={t('onboarding.introduction')} />
+      {isCompact && signInButton}
       <Card>
         <View className="gap-6">
           <UnitSystemField />

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { BackupOffer } from '@/components/data/BackupOffer';
+import { DeviceSummaryCard } from '@/components/data/DeviceSummaryCard';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -26,7 +27,17 @@ export function OwnershipConflictScreen(): ReactNode {
   const { otherUsername, unsentCount } = conflict;
   const unsentMessage = t('sync.conflict.unsent', { count: unsentCount });
   return (
-    <Screen title={t('sync.conflict.title')}>
+    <Screen
+      title={t('sync.conflict.title')}
+      footer={
+        <Button
+          variant="text"
+          label={t('account.signOut.title')}
+          isBusy={signOut.isRunning}
+          onPress={() => signOut.run({ clearsCopy: false })}
+        />
+      }
+    >
       <Text variant="item" color="textSecondary">
         {otherUsername
           ? t('sync.conflict.otherAccount', { otherUsername })
@@ -43,20 +54,15 @@ export function OwnershipConflictScreen(): ReactNode {
       </Card>
       <Card title={t('sync.conflict.cleanTitle')}>
         <Text color="textSecondary">{t('sync.conflict.cleanMessage', { username })}</Text>
-        <Notice message={unsentMessage} />
+        <Notice isError={unsentCount > 0} message={unsentMessage} />
         <BackupOffer />
         <Button
-          variant="secondary"
+          variant="danger"
           label={t('sync.conflict.clean')}
           onPress={() => setIsConfirming(true)}
         />
       </Card>
-      <Button
-        variant="text"
-        label={t('account.signOut.title')}
-        isBusy={signOut.isRunning}
-        onPress={() => signOut.run({ clearsCopy: false })}
-      />
+      <DeviceSummaryCard />
       {isConfirming && (
         <ConfirmDialog
           isDestructive

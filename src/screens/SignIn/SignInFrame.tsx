@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppLogo } from '@/components/AppLogo';
+import { AppIntroduction } from '@/components/AppIntroduction';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { useHasAccounts } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -34,17 +33,12 @@ export function SignInFrame({
 }: SignInFrameProps): ReactNode {
   const { t } = useTranslation();
   const hasAccounts = useHasAccounts();
-  // In a desktop window, the footer would be far from these short forms.
-  const isButtonInline = useLayout().hasTwoColumns;
+  // In a tablet or desktop window, the footer would be far from these short forms.
+  const isButtonInline = useLayout().hasRail;
   return (
     <Screen title={title} footer={isButtonInline ? null : submitButton}>
       {!hasAccounts && <Notice message={t('apiErrors.noServer')} />}
-      <View className="flex-row items-center gap-3">
-        <AppLogo />
-        <Text color="textSecondary" className="flex-1">
-          {introduction}
-        </Text>
-      </View>
+      <AppIntroduction message={introduction} />
       <Card>
         <View className="gap-5">
           {children}

@@ -5,6 +5,7 @@ import { SignOutDialog } from '@/components/account/SignOutDialog';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/Notice';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountActions } from '@/hooks/useAccountActions';
 import { useServerAction } from '@/hooks/useServerAction';
@@ -13,7 +14,9 @@ import { formatPremiumDate } from '@/locales/formatAccount';
 export function WebAccessRefusedScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const refresh = useServerAction(useAccountActions().refreshAccount);
+  const { refreshAccount } = useAccountActions();
+  const [hasRefreshed, setHasRefreshed] = useState(false);
+  const refresh = useServerAction(() => refreshAccount().then(() => setHasRefreshed(true)));
   const [isSigningOut, setIsSigningOut] = useState(false);
   if (!account) return null;
 
@@ -39,6 +42,9 @@ export function WebAccessRefusedScreen(): ReactNode {
           onPress={() => setIsSigningOut(true)}
         />
       </EmptyState>
+      {hasRefreshed && !refresh.isRunning && (
+        <Notice isError message={t('account.web.stillRefused')} />
+      )}
       {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
     </Screen>
   );
