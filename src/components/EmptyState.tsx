@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" className="text-center">
+        <Text color="textSecondary" className="max-w-full text-center">
           {message}
         </Text>
       ) : null}

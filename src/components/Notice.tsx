@@ -26,7 +26,7 @@ export function Notice({ message, isError = false, icon, children }: NoticeProps
     >
       <View className="flex-row gap-3">
         <Icon name={icon ?? defaultIcon} color={color} size={20} />
-        <Text color={color} className="flex-1">
+        <Text color={color} className="min-w-0 flex-1">
           {message}
         </Text>
       </View>

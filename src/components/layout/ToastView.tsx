@@ -55,7 +55,7 @@ export function ToastView({ className, topClassName = className }: ToastViewProp
             color={toast.isError ? 'error' : 'text'}
             size={20}
           />
-          <Text className="mx-3 flex-1" numberOfLines={toast.isError ? undefined : 3}>
+          <Text className="mx-3 min-w-0 flex-1" numberOfLines={toast.isError ? undefined : 3}>
             {toast.message}
           </Text>
           {toast.onUndo && <Button variant="text" label={t('common.undo')} onPress={handleUndo} />}
