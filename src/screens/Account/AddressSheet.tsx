@@ -22,7 +22,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAccountActions } from '@/hooks/useAccountActions';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useServerAction, useServerForm } from '@/hooks/useServerAction';
+import { useServerAction } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 import { showToast } from '@/hooks/useToast';
 
 export function AddressSheet({ route }: StaticScreenProps<{ channel: CodeChannel }>): ReactNode {

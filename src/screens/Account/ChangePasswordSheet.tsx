@@ -10,7 +10,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAccountActions } from '@/hooks/useAccountActions';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useServerForm } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 import { showToast } from '@/hooks/useToast';
 
 const schema = z.object({ password: currentPasswordField, newPassword: newPasswordField });

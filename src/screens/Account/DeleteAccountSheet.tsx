@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountActions } from '@/hooks/useAccountActions';
 import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useServerForm } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 
 const schema = z.object({ password: currentPasswordField });
 

@@ -8,7 +8,7 @@ import { UsernameInput } from '@/components/account/CredentialInputs';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Card } from '@/components/Card';
 import { useFriendActions } from '@/hooks/useFriends';
-import { useServerForm } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 import { showToast } from '@/hooks/useToast';
 
 const schema = z.object({ username: usernameField });

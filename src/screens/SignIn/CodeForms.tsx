@@ -13,7 +13,7 @@ import { Button } from '@/components/Button';
 import { CODE_LIFETIME_MINUTES } from '@/domain/api/credentials';
 import { useCodeChannels } from '@/hooks/useAccount';
 import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerForm } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 
 import { SignInFrame, type SignInFormProps } from './SignInFrame';
 

@@ -8,7 +8,7 @@ import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
 import { useCodeChannels, useIsWebAccess } from '@/hooks/useAccount';
 import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerForm } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 
 import { SignInFrame, type SignInFormProps } from './SignInFrame';
 

@@ -7,7 +7,7 @@ import { PasswordInput, UsernameInput } from '@/components/account/CredentialInp
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
 import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerForm } from '@/hooks/useServerAction';
+import { useServerForm } from '@/hooks/useServerForm';
 
 import { SignInFrame, type SignInFormProps } from './SignInFrame';
 
