@@ -59,6 +59,11 @@ describe('Meal Planner', () => {
     ]);
   });
 
+  test('the search prompt does not suggest a typed meal, which the planner cannot read', async () => {
+    await renderPlan('planner/add');
+    expect(await screen.findByText(/^Type at least/)).not.toHaveTextContent(/whole meal/);
+  });
+
   test('an edited amount is saved to the plan and not to the log', async () => {
     const { database } = await renderPlan('planner/item/item-0');
     await typeText('Quantity', '3');

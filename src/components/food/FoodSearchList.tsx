@@ -11,6 +11,8 @@ import { FoodList, type FoodActions, type FoodListItem } from './FoodList';
 interface FoodSearchListProps extends FoodActions {
   /** The search field's text. */
   text: string;
+  /** Whether the caller also reads `text` as a whole meal, which the prompt then suggests. */
+  acceptsMeal?: boolean;
   /** Shown above the results. It replaces the message for a query without matches. */
   header?: ReactElement | null;
   /** The buttons offered when nothing matches. */
@@ -24,6 +26,7 @@ function createSection(heading: string, foods: readonly FoodListItem[]): FoodLis
 /** The user's matching foods followed by the catalogue's; often-logged foods if `text` is empty. */
 export function FoodSearchList({
   text,
+  acceptsMeal,
   header,
   noMatchActions,
   ...actions
@@ -43,6 +46,7 @@ export function FoodSearchList({
   }
 
   const items = listItems();
+  const promptKey = acceptsMeal ? 'mealPrompt' : 'foodPrompt';
   const emptyState = query ? (
     <EmptyState
       icon="magnify-close"
@@ -54,8 +58,8 @@ export function FoodSearchList({
   ) : (
     <EmptyState
       icon="magnify"
-      title={t('addFood.search.prompt.title')}
-      message={t('addFood.search.prompt.message', { minLength: MIN_QUERY_LENGTH })}
+      title={t(`addFood.search.${promptKey}.title`)}
+      message={t(`addFood.search.${promptKey}.message`, { minLength: MIN_QUERY_LENGTH })}
     />
   );
 

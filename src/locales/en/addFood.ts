@@ -14,7 +14,11 @@ export const addFood = {
     oftenLogged: 'Often logged',
     yourFoods: 'Your foods',
     allFoods: 'All foods',
-    prompt: {
+    foodPrompt: {
+      title: 'Find a food',
+      message: 'Type at least {{minLength}} letters of a food, a brand or a restaurant.',
+    },
+    mealPrompt: {
       title: 'What did you eat?',
       message:
         'Type at least {{minLength}} letters of a food, a brand or a restaurant. Or type a whole meal, such as “2 eggs and a banana”.',

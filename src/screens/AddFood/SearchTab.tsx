@@ -28,6 +28,7 @@ export function SearchTab({ meal, text, ...actions }: SearchTabProps): ReactNode
   return (
     <>
       <FoodSearchList
+        acceptsMeal
         text={text}
         header={typedMeal && <TypedMealReview typedMeal={typedMeal} />}
         noMatchActions={
