@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { ApiError } from '@/services/api/api';
@@ -7,6 +7,7 @@ import { RejectedFileError } from '@/workflows/readFileText';
 
 import { describeApiError } from './describeApiError';
 import { describeWriteFailure } from './describeWriteFailure';
+import { showToast } from './useToast';
 
 /** Progress is rounded to this many steps, so that most batches cause no render. */
 const PROGRESS_STEP_COUNT = 20;
@@ -22,6 +23,8 @@ interface TaskOptions {
   label: string;
   /** For an unexpected failure. The default is the message for a failed write. */
   failureMessage?: string;
+  /** Shown as a toast if the task succeeds after the user has left the screen. */
+  successMessage?: string;
 }
 
 /** Never rejects. A call made while another task is running is ignored. */
@@ -45,6 +48,12 @@ export function useDataTask(): { status: TaskStatus; runTask: RunTask } {
   const [fraction, setFraction] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
   const runTask: RunTask = async (options, task) => {
     if (isLocked.current) return;
     isLocked.current = true;
@@ -56,8 +65,12 @@ export function useDataTask(): { status: TaskStatus; runTask: RunTask } {
       await task((value) =>
         setFraction(Math.floor(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
       );
+      if (!isMounted.current && options.successMessage)
+        showToast({ message: options.successMessage });
     } catch (error) {
-      setErrorMessage(await describeFailure(error, options));
+      const message = await describeFailure(error, options);
+      if (isMounted.current) setErrorMessage(message);
+      else showToast({ message, isError: true });
     }
     setLabel(null);
     isLocked.current = false;

@@ -64,7 +64,11 @@ export function useImport(): ImportFlow {
   }
 
   function confirmImport(plan: ImportPlan): Promise<void> {
-    return runTask({ label: i18n.t('dataImport.progress') }, async (onProgress) => {
+    const options = {
+      label: i18n.t('dataImport.progress'),
+      successMessage: i18n.t('dataImport.finished'),
+    };
+    return runTask(options, async (onProgress) => {
       setStep({ name: 'finished', importedCount: await commitImport(database, plan, onProgress) });
     });
   }

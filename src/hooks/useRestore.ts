@@ -39,7 +39,11 @@ export function useRestore(): RestoreFlow {
   }
 
   function confirmRestore(backup: Backup): Promise<void> {
-    return runTask({ label: i18n.t('backup.restore.progress') }, async (onProgress) => {
+    const options = {
+      label: i18n.t('backup.restore.progress'),
+      successMessage: i18n.t('backup.restore.finished'),
+    };
+    return runTask(options, async (onProgress) => {
       setStep({ name: 'finished', result: await restoreBackup(services, backup, onProgress) });
     });
   }
