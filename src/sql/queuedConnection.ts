@@ -1,9 +1,10 @@
-import type { SqlConnection, SqlReader } from './connection';
+import type { SqlConnection, SqlReader, SqlValue } from './connection';
 
 type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /**
  * Serialises access to one connection, so no query observes another caller's open transaction.
+ * Consecutive `selectRows` calls run concurrently, so they share their asynchronous round trips.
  * A task must use the connection that it is given: calling back into the queue deadlocks.
  */
 export interface QueuedConnection extends SqlReader {
@@ -14,10 +15,19 @@ export interface QueuedConnection extends SqlReader {
 
 export function createQueuedConnection(connection: SqlConnection): QueuedConnection {
   let queueTail: Promise<unknown> = Promise.resolve();
+  let lastExclusiveTask = queueTail;
 
   function runExclusive<Result>(task: Task<Result>): Promise<Result> {
     const result = queueTail.then(() => task(connection));
     queueTail = result.catch(() => undefined);
+    lastExclusiveTask = queueTail;
+    return result;
+  }
+
+  function selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
+    const result = lastExclusiveTask.then(() => connection.selectRows<Row>(sql, parameters));
+    // Discards the results, which the chain would otherwise retain.
+    queueTail = Promise.allSettled([queueTail, result]).then(() => undefined);
     return result;
   }
 
@@ -35,7 +45,7 @@ export function createQueuedConnection(connection: SqlConnection): QueuedConnect
   }
 
   return {
-    selectRows: (sql, parameters) => runExclusive(() => connection.selectRows(sql, parameters)),
+    selectRows,
     runExclusive,
     runTransaction: (task) => runExclusive(() => runInTransaction(task)),
   };

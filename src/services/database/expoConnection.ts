@@ -10,26 +10,32 @@ const MAX_CACHED_STATEMENTS = 100;
  * asynchronous calls per query.
  */
 export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
-  const statements = new Map<string, SQLiteStatement>();
+  // A running query removes its statement from here, because a statement has only one cursor.
+  const idleStatements = new Map<string, SQLiteStatement[]>();
 
   async function finalizeStatements(): Promise<void> {
+    const statements = [...idleStatements.values()].flat();
+    idleStatements.clear();
     // Finalizing a statement that failed rejects with the error that its caller has already seen.
-    await Promise.allSettled(
-      [...statements.values()].map((statement) => statement.finalizeAsync()),
-    );
-    statements.clear();
+    await Promise.allSettled(statements.map((statement) => statement.finalizeAsync()));
+  }
+
+  function releaseStatement(sql: string, statement: SQLiteStatement): void {
+    idleStatements.set(sql, [...(idleStatements.get(sql) ?? []), statement]);
   }
 
   async function selectRows<Row>(
     sql: string,
     parameters: readonly SqlValue[] = [],
   ): Promise<Row[]> {
-    if (statements.size >= MAX_CACHED_STATEMENTS) await finalizeStatements();
-    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
-    statements.set(sql, statement);
+    if (idleStatements.size >= MAX_CACHED_STATEMENTS) await finalizeStatements();
+    const statement = idleStatements.get(sql)?.pop() ?? (await database.prepareAsync(sql));
     try {
-      return await (await statement.executeAsync<Row>([...parameters])).getAllAsync();
+      const rows = await (await statement.executeAsync<Row>([...parameters])).getAllAsync();
+      releaseStatement(sql, statement);
+      return rows;
     } catch (error) {
+      releaseStatement(sql, statement);
       await finalizeStatements();
       throw error;
     }
