@@ -4,6 +4,21 @@ const { FONT_FAMILIES, PALETTES, RADII, TYPE_SCALE } = require('./src/theme/toke
 
 const PIXELS_PER_REM = 16;
 
+/** Unused plugins that declare CSS variables on every element, which slows style recalculation. */
+const VARIABLE_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 function mapValues(object, transform) {
   return Object.fromEntries(
     Object.entries(object).map(([key, value]) => [key, transform(value, key)]),
@@ -38,6 +53,9 @@ module.exports = {
     // On phones NativeWind's preset would make `border-hairline` set a width on all four sides too.
     extend: { borderWidth: { hairline: undefined } },
   },
-  // Each Onest weight is its own family; with a fontWeight, Android falls back to Roboto.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each Onest weight is its own family; with a fontWeight, Android falls back to Roboto.
+    fontWeight: false,
+    ...Object.fromEntries(VARIABLE_PLUGINS.map((name) => [name, false])),
+  },
 };

@@ -14,7 +14,7 @@ import { useColorScheme } from '@/theme/theme';
 
 import { createStageCondition } from './appStage';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { RouteBoundary } from './RouteBoundary';
+import { RouteBoundary, TabBoundary } from './RouteBoundary';
 import { SCREENS, SHEETS, TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -22,7 +22,7 @@ const useIsDiaryOpen = createStageCondition('diary');
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screenLayout: ({ children }) => <RouteBoundary>{children}</RouteBoundary>,
+  screenLayout: ({ children }) => <TabBoundary>{children}</TabBoundary>,
   backBehavior: 'history',
   screens: TABS,
 }).with(function ResponsiveTabs({ Navigator }) {

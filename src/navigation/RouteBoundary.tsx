@@ -1,4 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -37,15 +42,31 @@ function RouteError({ resetErrorBoundary }: FallbackProps): ReactNode {
 
 interface RouteBoundaryProps {
   closesOnEscape?: boolean;
+  isHidden?: boolean;
   children: ReactNode;
 }
 
 /** Wraps every route: contains its errors, and scopes keyboard focus to it. */
-export function RouteBoundary({ closesOnEscape, children }: RouteBoundaryProps): ReactNode {
+export function RouteBoundary({
+  closesOnEscape,
+  isHidden,
+  children,
+}: RouteBoundaryProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <FocusScope isActive={useIsFocused()} onEscape={closesOnEscape ? navigation.goBack : undefined}>
+    <FocusScope
+      isActive={useIsFocused()}
+      isHidden={isHidden}
+      onEscape={closesOnEscape ? navigation.goBack : undefined}
+    >
       <ErrorBoundary FallbackComponent={RouteError}>{children}</ErrorBoundary>
     </FocusScope>
   );
+}
+
+/** The selected tab stays visible while unfocused, because a sheet covers only part of it. */
+export function TabBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { key } = useRoute();
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
+  return <RouteBoundary isHidden={!isSelected}>{children}</RouteBoundary>;
 }

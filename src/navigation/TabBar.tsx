@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -20,10 +21,10 @@ type TabName = keyof typeof TAB_ICONS;
 interface TabButtonProps {
   name: TabName;
   isActive: boolean;
-  onPress(): void;
+  onSelect(name: TabName): void;
 }
 
-function TabButton({ name, isActive, onPress }: TabButtonProps): ReactNode {
+const TabButton = memo(function TabButton({ name, isActive, onSelect }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const { hasRail } = useLayout();
   const color = isActive ? 'text' : 'textMuted';
@@ -32,7 +33,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps): ReactNode {
       role="link"
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       className={`min-h-16 items-center justify-center gap-1 rounded-row ${hasRail ? 'w-20' : 'flex-1'} ${hasRail && isActive ? 'bg-raised' : 'bg-card'}`}
     >
       <Icon name={TAB_ICONS[name][isActive ? 'active' : 'inactive']} color={color} />
@@ -46,19 +47,20 @@ function TabButton({ name, isActive, onPress }: TabButtonProps): ReactNode {
       </Text>
     </Touchable>
   );
-}
+});
 
 /** The tabs around the add button: a bottom bar, or a rail on a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { hasRail } = useLayout();
+  const selectTab = useLatestCallback((name: TabName) => navigation.navigate(name));
 
   const tabs = state.routes.map(({ key, name }, index) => (
     <TabButton
       key={key}
       name={name as TabName}
       isActive={index === state.index}
-      onPress={() => navigation.navigate(name)}
+      onSelect={selectTab}
     />
   ));
   const middleIndex = Math.ceil(tabs.length / 2);

@@ -14,7 +14,13 @@ function activateSelectable(event: KeyboardEvent): void {
   target.click();
 }
 
-export function FocusScope({ isActive, isModal, onEscape, children }: FocusScopeProps): ReactNode {
+export function FocusScope({
+  isActive,
+  isHidden,
+  isModal,
+  onEscape,
+  children,
+}: FocusScopeProps): ReactNode {
   const scopeRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement>(null);
 
@@ -60,6 +66,7 @@ export function FocusScope({ isActive, isModal, onEscape, children }: FocusScope
       inert={!isActive}
       tabIndex={-1}
       className="flex min-h-0 flex-auto flex-col outline-none"
+      style={{ contentVisibility: isHidden ? 'hidden' : 'visible' }}
       onFocus={handleFocus}
       onBlur={handleBlur}
       // The capture phase, because react-native-web's TextInput stops key events from bubbling.
