@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 import type { UserDatabase } from '@/db/userDatabase';
 import { isTransientError } from '@/services/api/api';
@@ -11,6 +11,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { tables?: readonly string[] };
   }
 }
+
+// The default scheduler is a timer, which lets a frame paint between a result and its render.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 /** Creates a client that refetches a query whenever a commit changes one of its tables. */
 export function createQueryClient(database: UserDatabase): QueryClient {
@@ -25,6 +28,16 @@ export function createQueryClient(database: UserDatabase): QueryClient {
     void queryClient.invalidateQueries({ predicate });
   });
   return queryClient;
+}
+
+/** Resolves when the first of the running database queries settles, or at once if none is running. */
+export async function waitForFirstRefetch(queryClient: QueryClient): Promise<void> {
+  const refetches = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: (query) => query.meta?.tables !== undefined })
+    .map((query) => query.promise);
+  // A query reports its own failure.
+  if (refetches.length > 0) await Promise.race(refetches).catch(() => undefined);
 }
 
 /** Options for server calls that nobody waits for. Their state must not outlast a sign-out. */

@@ -1,9 +1,11 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import type { Transaction } from '@/db/userDatabase';
 import type { RecordChange } from '@/domain/records/tables';
 
 import { describeWriteFailure } from './describeWriteFailure';
+import { waitForFirstRefetch } from './queryClient';
 import { useServices } from './useServices';
 import { showToast } from './useToast';
 
@@ -21,6 +23,7 @@ export function useDatabaseWrite<Input>(
   write: (transaction: Transaction, input: Input) => Promise<RecordChange[]>,
 ): DatabaseWrite<Input> {
   const { database, haptics } = useServices();
+  const queryClient = useQueryClient();
   const previousCall = useRef<{ inputJson: string; timeMs: number }>(null);
 
   function detectDoubleTap(input: Input): boolean {
@@ -54,9 +57,12 @@ export function useDatabaseWrite<Input>(
   return async (input, successMessage) => {
     if (detectDoubleTap(input)) return false;
     const undoChanges = await commitOrReport((transaction) => write(transaction, input));
-    if (undoChanges && successMessage) {
+    if (!undoChanges) return false;
+
+    // Otherwise a closing sheet would reveal the screen beneath it with its figures not yet updated.
+    await waitForFirstRefetch(queryClient);
+    if (successMessage)
       showToast({ message: successMessage, onUndo: () => undoWrite(undoChanges) });
-    }
-    return undoChanges !== null;
+    return true;
   };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -28,7 +28,8 @@ interface ToastViewProps {
 /** Shows the current toast. Each screen and sheet positions its own, clear of its main button. */
 export function ToastView({ className, topClassName = className }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
+  // Deferred, so that the change which the toast reports paints first.
+  const toast = useDeferredValue(useToast());
   const isFocused = useIsFocused();
   if (!toast || !isFocused) return null;
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CholesterolPreview } from '@/components/diary/CholesterolBar';
@@ -13,9 +13,11 @@ export function DayPreview({ entry }: { entry: EntryContent }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { day, query } = useDiaryWeek();
-  if (!query.data) return null;
+  // Deferred, so that the sheet closes before it could count `entry` both as logged and as previewed.
+  const week = useDeferredValue(query.data);
+  if (!week) return null;
 
-  const { entriesByDay, goals } = query.data;
+  const { entriesByDay, goals } = week;
   const entries = [...(entriesByDay[day] ?? []), entry];
   const title = t('foodDetail.preview.title', { day: formatRelativeDay(day, today) });
   return <CholesterolPreview title={title} progress={calculateDayProgress(day, entries, goals)} />;

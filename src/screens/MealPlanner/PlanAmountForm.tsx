@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -19,7 +19,8 @@ import { useRecords } from '@/hooks/useRecords';
 /** The day's planned cholesterol as it would be with `entry` added. */
 function PlanPreview({ day, entry }: { day: Day; entry: EntryContent }): ReactNode {
   const { t } = useTranslation();
-  const { data: items } = usePlanItems({ start: day, end: day });
+  // Deferred, so that the sheet closes before it could count `entry` both as planned and as previewed.
+  const items = useDeferredValue(usePlanItems({ start: day, end: day }).data);
   const { data: goals } = useRecords('goals');
   if (!items || !goals) return null;
   const progress = calculateDayProgress(day, [...items, entry], goals);
