@@ -1,6 +1,8 @@
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
+  type FetchQueryOptions,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -11,7 +13,7 @@ import type { SqlReader } from '@/sql/connection';
 import { LOCAL_QUERY_OPTIONS } from './queryClient';
 import { useServices } from './useServices';
 
-interface DatabaseQuery<Data> {
+export interface DatabaseQuery<Data> {
   /** A name followed by every value that `load` depends on. */
   key: QueryKey;
   /** Every table that `load` reads. A commit to any of them reruns it. */
@@ -25,15 +27,31 @@ interface DatabaseQuery<Data> {
   isLarge?: boolean;
 }
 
+function createQueryOptions<Data>(
+  query: DatabaseQuery<Data>,
+  reader: SqlReader,
+): FetchQueryOptions<Data> {
+  return {
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: query.key,
+    queryFn: () => query.load(reader),
+    meta: { tables: query.tables },
+    structuralSharing: !query.isLarge,
+  };
+}
+
 export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResult<Data> {
   const { database } = useServices();
   return useQuery<Data>({
-    ...LOCAL_QUERY_OPTIONS,
-    queryKey: query.key,
-    queryFn: () => query.load(database),
-    meta: { tables: query.tables },
+    ...createQueryOptions(query, database),
     placeholderData: query.keepsPreviousData ? keepPreviousData : undefined,
     subscribed: query.isSubscribed,
-    structuralSharing: !query.isLarge,
   });
+}
+
+/** Returns a function that loads a query into the cache. It resolves even if the query fails. */
+export function useDatabasePrefetch(): <Data>(query: DatabaseQuery<Data>) => Promise<void> {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return (query) => queryClient.prefetchQuery(createQueryOptions(query, database));
 }

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import type { Day } from '@/domain/days';
 import { useReturnToDayLog } from '@/hooks/useCloseScreen';
 import { selectDay, useSelectedDay, useToday } from '@/hooks/useDays';
+import { usePrefetchWeek } from '@/hooks/useDiary';
 
 import { MonthCalendar } from './MonthCalendar';
 
@@ -14,8 +15,10 @@ export function CalendarScreen(): ReactNode {
   const today = useToday();
   const selectedDay = useSelectedDay();
   const returnToDayLog = useReturnToDayLog();
+  const prefetchWeek = usePrefetchWeek();
 
-  function openDay(day: Day): void {
+  async function openDay(day: Day): Promise<void> {
+    await prefetchWeek(day);
     selectDay(day);
     returnToDayLog();
   }

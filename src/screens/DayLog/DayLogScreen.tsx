@@ -7,7 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import type { DiaryWeek } from '@/db/diary';
 import { addDays, getMonthRange, type Day } from '@/domain/days';
 import { selectDay } from '@/hooks/useDays';
-import { useDiaryWeek } from '@/hooks/useDiary';
+import { useDiaryWeek, useWeekOfDay } from '@/hooks/useDiary';
 import { useLayout } from '@/hooks/useLayout';
 
 import { MonthCalendar } from '../Calendar/MonthCalendar';
@@ -60,6 +60,13 @@ const DayLogContent = memo(function DayLogContent({
   );
 });
 
+/** Keeps the days either side of `day` loaded, so that a step into another week needs no query. */
+function AdjacentDaysPrefetch({ day }: { day: Day }): ReactNode {
+  useWeekOfDay(addDays(day, -1));
+  useWeekOfDay(addDays(day, 1));
+  return null;
+}
+
 export function DayLogScreen(): ReactNode {
   const { t } = useTranslation();
   const { hasTwoColumns } = useLayout();
@@ -71,6 +78,7 @@ export function DayLogScreen(): ReactNode {
       isWide={hasTwoColumns}
     >
       <QueryView query={query}>{(week) => <DayLogContent day={day} week={week} />}</QueryView>
+      {query.isSuccess && <AdjacentDaysPrefetch day={day} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { Button } from '@/components/Button';
 import { EntryRow } from '@/components/diary/EntryRow';
@@ -34,12 +35,40 @@ interface MealSectionProps {
   previousEntries: readonly LogEntry[];
 }
 
-export function MealSection({ day, meal, entries, previousEntries }: MealSectionProps): ReactNode {
+/**
+ * Returns a function that gives an entry's React key. Keys are stable within a day and repeat between
+ * days, so that a change of day updates the rows instead of remounting them and their gestures.
+ */
+function useRowKeys(day: Day, entries: readonly LogEntry[]): (entry: LogEntry) => number | string {
+  const [initial, setInitial] = useState({ day, entries });
+  if (initial.day !== day) setInitial({ day, entries });
+  return ({ id }) => {
+    const index = initial.entries.findIndex((entry) => entry.id === id);
+    return index === -1 ? id : index;
+  };
+}
+
+function arePropsEqual(previous: MealSectionProps, next: MealSectionProps): boolean {
+  return (
+    previous.day === next.day &&
+    previous.meal === next.meal &&
+    shallow(previous.entries, next.entries) &&
+    shallow(previous.previousEntries, next.previousEntries)
+  );
+}
+
+export const MealSection = memo(function MealSection({
+  day,
+  meal,
+  entries,
+  previousEntries,
+}: MealSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isToday = useToday() === day;
   const isCurrentMeal = useCurrentMeal() === meal;
   const copyLogEntries = useCopyLogEntries();
+  const getRowKey = useRowKeys(day, entries);
   const mealName = t(`common.meals.${meal}`);
   const hasEntries = entries.length > 0;
 
@@ -74,8 +103,8 @@ export function MealSection({ day, meal, entries, previousEntries }: MealSection
       {/* Above the entries, so that a new entry does not move the chips. */}
       {isToday && isCurrentMeal && <UsualFoods key={day} day={day} meal={meal} entries={entries} />}
       {entries.map((entry) => (
-        <LogEntryRow key={entry.id} entry={entry} />
+        <LogEntryRow key={getRowKey(entry)} entry={entry} />
       ))}
     </MealCard>
   );
-}
+}, arePropsEqual);
