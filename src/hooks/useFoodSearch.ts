@@ -32,7 +32,7 @@ export function useFoodSearch(text: string): FoodSearch {
   const trimmedText = text.trim();
   const typedQuery = trimmedText.length >= MIN_QUERY_LENGTH ? trimmedText : '';
   const [requestedQuery] = useDebounce(typedQuery, DEBOUNCE_MS, DEBOUNCE_OPTIONS);
-  const { data: library } = useFoodLibrary();
+  const library = useFoodLibrary();
   const search = useCatalogSearch(requestedQuery);
 
   // Trails `requestedQuery` until the catalogue answers, so that the list changes in one render.

@@ -1,10 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useState } from 'react';
 
 import type { Food } from '@/domain/food/food';
 import type { FoodLibrary } from '@/domain/food/library';
-import { findFoodById, listCustomFoods, readFoodLibrary } from '@/workflows/foods/foodLibrary';
+import {
+  findFoodById,
+  listCustomFoods,
+  readSavedFoods,
+  type SavedFoods,
+} from '@/workflows/foods/foodLibrary';
 
+import { useFoodHistory } from './useFoodHistory';
 import { useFoodQuery } from './useFoodQuery';
 
 interface FoodLookup {
@@ -26,9 +32,15 @@ export function useCustomFoods(): UseQueryResult<Food[]> {
 }
 
 /**
- * Loads once per mount and ignores later changes to `logEntries`, so that logging a food from a
- * list does not reorder that list.
+ * Returns undefined while loading. The history is a snapshot that is renewed only when the saved
+ * foods change, so that logging a food from a list does not reorder that list.
  */
-export function useFoodLibrary(): UseQueryResult<FoodLibrary> {
-  return useFoodQuery(['foodLibrary', useId()], ['foods', 'favorites'], readFoodLibrary);
+export function useFoodLibrary(): FoodLibrary | undefined {
+  const { data: history, isFetching } = useFoodHistory();
+  const { data: savedFoods } = useFoodQuery(['savedFoods'], ['foods', 'favorites'], readSavedFoods);
+  const [snapshot, setSnapshot] = useState<{ savedFoods: SavedFoods; library: FoodLibrary }>();
+  if (history && !isFetching && savedFoods && savedFoods !== snapshot?.savedFoods) {
+    setSnapshot({ savedFoods, library: { history, ...savedFoods } });
+  }
+  return snapshot?.library;
 }

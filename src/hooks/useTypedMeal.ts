@@ -19,7 +19,7 @@ export interface TypedMeal {
 
 /** Returns the foods that the search field's `text` lists, or null for an ordinary search. */
 export function useTypedMeal(text: string): TypedMeal | null {
-  const mealText = isPossibleMeal(text) ? text.trim() : '';
+  const mealText = text.trim();
   const [debouncedText] = useDebounce(mealText, DEBOUNCE_MS);
   const [editedLines, setEditedLines] = useState<Record<number, FoodLine>>({});
   const { data } = useFoodQuery(
@@ -27,12 +27,13 @@ export function useTypedMeal(text: string): TypedMeal | null {
     ['foods', 'lineCorrections'],
     async (sources) => ({
       text: debouncedText,
-      lines: debouncedText
-        ? await readTypedMeal(await loadLineSources(sources), debouncedText)
-        : [],
+      lines:
+        debouncedText && isPossibleMeal(debouncedText)
+          ? await readTypedMeal(await loadLineSources(sources), debouncedText)
+          : [],
     }),
   );
-  if (!mealText || !data?.lines.length) return null;
+  if (!data?.lines.length || !isPossibleMeal(mealText)) return null;
 
   return {
     // An edit lasts for as long as the words that it corrects.

@@ -23,12 +23,17 @@ export async function listCustomFoods({ reader }: FoodSources): Promise<Food[]> 
     .sort((left, right) => left.name.localeCompare(right.name));
 }
 
-export async function readFoodLibrary(sources: FoodSources): Promise<FoodLibrary> {
+export type SavedFoods = Omit<FoodLibrary, 'history'>;
+
+export async function readSavedFoods(sources: FoodSources): Promise<SavedFoods> {
   return {
-    history: await readFoodHistory(sources),
     favorites: await listFavoriteFoods(sources),
     ownFoods: await listRecords(sources.reader, 'foods'),
   };
+}
+
+export async function readFoodLibrary(sources: FoodSources): Promise<FoodLibrary> {
+  return { history: await readFoodHistory(sources), ...(await readSavedFoods(sources)) };
 }
 
 /** Falls back to a stored copy if the catalogue is unavailable or no longer has `id`. */
