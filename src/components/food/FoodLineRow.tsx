@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isUnresolvedLine, isWeighedLine, type FoodLine } from '@/domain/recipes/foodLine';
@@ -40,7 +40,7 @@ function LineFlag({ line }: { line: FoodLine }): ReactNode {
   );
 }
 
-function LineContent({ line }: { line: FoodLine }): ReactNode {
+const LineContent = memo(function LineContent({ line }: { line: FoodLine }): ReactNode {
   if (line.status === 'heading') {
     return (
       <Text variant="overline" color="textMuted" className="flex-1">
@@ -56,7 +56,7 @@ function LineContent({ line }: { line: FoodLine }): ReactNode {
       <LineFlag line={line} />
     </View>
   );
-}
+});
 
 /** A typed line above what it was read as. It has a top hairline and no side padding. */
 export function FoodLineRow({ line, onPress, trailing }: FoodLineRowProps): ReactNode {

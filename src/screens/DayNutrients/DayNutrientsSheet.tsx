@@ -19,7 +19,7 @@ export function DayNutrientsSheet(): ReactNode {
   return (
     <SheetQueryView title={title} query={query}>
       {(entries) => (
-        <Sheet title={title} subtitle={formatRelativeDay(day, today)}>
+        <Sheet isTall={entries.length > 0} title={title} subtitle={formatRelativeDay(day, today)}>
           {entries.some((entry) => entry.kind === 'quick') && (
             <Notice message={t('diary.quickEntriesNotice')} />
           )}

@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { MealControl } from '@/components/fields/MealControl';
 import { AmountEditor } from '@/components/food/AmountEditor';
@@ -48,8 +49,6 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
   const amountState = useAmountState(initialAmount);
   const addLogEntries = useAddLogEntries();
   const returnToDayLog = useReturnToDayLog();
-  // The full list is the longest part, so it renders after the controls have painted.
-  const hasPainted = useDeferredValue(true, false);
   useRecordFoodView(food);
 
   async function logFood(): Promise<void> {
@@ -78,8 +77,10 @@ function FoodDetail({ food, initialAmount, params }: FoodDetailProps): ReactNode
       <AmountEditor food={food} state={amountState} autoFocus={isScanned} onSubmit={logFood} />
       <MealControl value={meal} onChange={setMeal} />
       <DayPreview entry={entry} />
-      <FoodSwaps original={entry} meal={meal} />
-      {hasPainted && <NutrientList entries={[entry]} />}
+      <AfterFirstPaint>
+        <FoodSwaps original={entry} meal={meal} />
+        <NutrientList entries={[entry]} />
+      </AfterFirstPaint>
     </Sheet>
   );
 }

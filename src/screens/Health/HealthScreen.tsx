@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
@@ -29,8 +30,10 @@ export function HealthScreen(): ReactNode {
             secondary={
               <>
                 <WeightCard weighIns={log.latestWeighIns} targetKg={log.targets.weightKg} />
-                <MedicinesCard medicines={log.medicines} />
-                <VitalsSection log={log} />
+                <AfterFirstPaint>
+                  <MedicinesCard medicines={log.medicines} />
+                  <VitalsSection log={log} />
+                </AfterFirstPaint>
               </>
             }
           />

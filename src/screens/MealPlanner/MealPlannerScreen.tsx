@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumGate } from '@/components/PremiumGate';
@@ -83,7 +84,7 @@ function MealPlanner({ selectedDay }: { selectedDay: Day }): ReactNode {
         </View>
         <WeekActions week={week} />
         <WeekNotices week={week} />
-        {dayPlan && <DayMeals dayPlan={dayPlan} />}
+        <AfterFirstPaint>{dayPlan && <DayMeals dayPlan={dayPlan} />}</AfterFirstPaint>
       </>
     );
   }

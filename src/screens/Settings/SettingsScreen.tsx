@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 
@@ -23,10 +24,10 @@ export function SettingsScreen(): ReactNode {
           </>
         }
         secondary={
-          <>
+          <AfterFirstPaint>
             <AccountSection />
             <DataSection />
-          </>
+          </AfterFirstPaint>
         }
       />
     </Screen>

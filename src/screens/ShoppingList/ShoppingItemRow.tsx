@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '@/components/CheckRow';
@@ -22,7 +22,11 @@ function DeleteButton({ row: { id, name } }: { row: ShoppingRow }): ReactNode {
   );
 }
 
-export function ShoppingItemRow({ row }: { row: ShoppingRow }): ReactNode {
+export const ShoppingItemRow = memo(function ShoppingItemRow({
+  row,
+}: {
+  row: ShoppingRow;
+}): ReactNode {
   const { t } = useTranslation();
   const toggleRow = useToggleShoppingRow();
   const quantity = formatShoppingQuantity(row, useUnitSystem());
@@ -56,4 +60,4 @@ export function ShoppingItemRow({ row }: { row: ShoppingRow }): ReactNode {
       {row.hasIncreased && <Text variant="label">{t('shopping.item.increased')}</Text>}
     </CheckRow>
   );
-}
+});

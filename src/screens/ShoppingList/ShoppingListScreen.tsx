@@ -18,6 +18,9 @@ import { OwnItemField } from './OwnItemField';
 import { ShoppingItemRow } from './ShoppingItemRow';
 import { ShoppingSummary } from './ShoppingSummary';
 
+/** Enough rows to fill a phone's screen. */
+const INITIAL_ROW_COUNT = 8;
+
 function ShareButton({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useUnitSystem();
@@ -35,9 +38,13 @@ function ShareButton({ list }: { list: ShoppingList }): ReactNode {
 }
 
 function ShoppingSections({ list }: { list: ShoppingList }): ReactNode {
+  const sections = groupBySection(list.rows);
+  const initialRows = sections.flatMap(({ rows }) => rows).slice(0, INITIAL_ROW_COUNT);
   return (
     <FlatList
-      data={groupBySection(list.rows)}
+      data={sections}
+      initialNumToRender={Math.max(groupBySection(initialRows).length, 1)}
+      maxToRenderPerBatch={2}
       renderItem={({ item: section }) => (
         <ListGroup title={getSectionName(section.key)}>
           {section.rows.map((row) => (
