@@ -4,6 +4,7 @@ import type { UserDatabase } from '@/db/userDatabase';
 import { isTransientError } from '@/services/api/api';
 
 const MAX_RETRY_COUNT = 4;
+const REFETCH_TIMEOUT_MS = 100;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -30,14 +31,17 @@ export function createQueryClient(database: UserDatabase): QueryClient {
   return queryClient;
 }
 
-/** Resolves when the first of the running database queries settles, or at once if none is running. */
+/** Waits for the first of the running database queries to settle, up to `REFETCH_TIMEOUT_MS`. */
 export async function waitForFirstRefetch(queryClient: QueryClient): Promise<void> {
   const refetches = queryClient
     .getQueryCache()
     .findAll({ fetchStatus: 'fetching', predicate: (query) => query.meta?.tables !== undefined })
     .map((query) => query.promise);
+  if (refetches.length === 0) return;
+
+  const timeout = new Promise((resolve) => setTimeout(resolve, REFETCH_TIMEOUT_MS));
   // A query reports its own failure.
-  if (refetches.length > 0) await Promise.race(refetches).catch(() => undefined);
+  await Promise.race([...refetches, timeout]).catch(() => undefined);
 }
 
 /** Options for server calls that nobody waits for. Their state must not outlast a sign-out. */

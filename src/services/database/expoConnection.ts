@@ -50,8 +50,7 @@ export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
       await database.closeAsync();
     },
   };
-  // A transaction may start several queries at once. A statement has only one cursor, and a
-  // ROLLBACK must not overtake a write.
+  // A transaction may start several queries at once, and a ROLLBACK must not overtake a write.
   const queue = createQueuedConnection(connection);
   return {
     selectRows: queue.selectRows,
