@@ -29,3 +29,20 @@ test('the usual amount of a spirit stays 1 fl oz', () => {
     undefined,
   );
 });
+
+test('a food whose only portion is a whole roast defaults to 100 g and keeps the roast', () => {
+  const portions = [{ name: 'roast', size: 569 }];
+  const food = { name: 'Beef', category: 'meat', nutrients: { kcal: 211 }, portions };
+  assert.deepEqual(
+    listSr28Portions('00000', food).map(({ size }) => size),
+    [100, 569],
+  );
+});
+
+test("a restaurant's large sandwich stays the usual portion", () => {
+  assert.equal(getFirstPortion('restaurants', 266, { name: 'item', size: 399 }).name, 'item');
+});
+
+test('a large bottle of a drink stays the usual portion', () => {
+  assert.equal(getFirstPortion('drinks', 38, { name: 'bottle', size: 500 }).name, 'bottle');
+});

@@ -11,6 +11,12 @@ const MAX_SINGLE_PACK_GRAMS = 100;
 /** A liquid with more energy per 100 g than this is a spirit, a syrup or a concentrate. */
 const MAX_LONG_DRINK_KCAL = 70;
 
+/** The most that one person's portion supplies. A dish is a restaurant's plate or a whole meal. */
+const MAX_INDIVIDUAL_KCAL = { dish: 1300, otherFood: 700 };
+
+/** The weight that USDA gives every food's figures for. */
+const REFERENCE_PORTION: Portion = { name: 'serving (100 g)', size: 100 };
+
 /** Makes a quarter cup of nuts, or a glass of a drink, the usual amount instead of one unit. */
 function setUsualQuantity(
   portion: Portion,
@@ -41,6 +47,20 @@ function rankPortion(
   return name.startsWith('serving (') ? 1 : 0;
 }
 
+/** Whether the usual amount of `portion` feeds several people, as a roast or a pie crust does. */
+function isSharedPortion(
+  { name, size, defaultQuantity = 1 }: Portion,
+  { category, nutrients: { kcal = 0 } }: PublishedFood,
+): boolean {
+  const grams = size * defaultQuantity;
+  const portionKcal = (grams * kcal) / 100;
+  if (category === 'restaurants' || category === 'meals')
+    return portionKcal > MAX_INDIVIDUAL_KCAL.dish;
+  if (name.startsWith('serving') || grams <= REFERENCE_PORTION.size) return false;
+  const isLiquid = category === 'drinks' || category === 'soups';
+  return portionKcal > MAX_INDIVIDUAL_KCAL.otherFood || (grams > MAX_HELPING_GRAMS && !isLiquid);
+}
+
 /** Returns a food's portions, the usual one first. `food.portions` are the package's two. */
 export function listSr28Portions(foodNumber: string, food: PublishedFood): Portion[] {
   const everydayPortions = EVERYDAY_PORTIONS[foodNumber];
@@ -49,7 +69,10 @@ export function listSr28Portions(foodNumber: string, food: PublishedFood): Porti
       defaultQuantity ? { name, size, defaultQuantity } : { name, size },
     );
   }
-  return removeDuplicatePortions(food.portions)
+  const portions = removeDuplicatePortions(food.portions)
     .sort((left, right) => rankPortion(left, food) - rankPortion(right, food))
     .map((portion) => setUsualQuantity(portion, food));
+  const [likeliestPortion] = portions;
+  const hasOnlySharedPortions = likeliestPortion && isSharedPortion(likeliestPortion, food);
+  return hasOnlySharedPortions ? [REFERENCE_PORTION, ...portions] : portions;
 }
