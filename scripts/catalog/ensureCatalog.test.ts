@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -22,9 +22,24 @@ test('builds the starter and its manifest when there is no catalogue', async () 
   assert.deepEqual(readManifest(directory), info);
 });
 
-test('keeps an existing catalogue and restores its manifest', async () => {
+test('keeps a starter while the builder is unchanged', async () => {
+  const directory = createSourceDirectory();
+  await ensureCatalog(directory);
+  const { mtimeMs } = statSync(getCatalogPath(directory));
+  await ensureCatalog(directory);
+  assert.equal(statSync(getCatalogPath(directory)).mtimeMs, mtimeMs);
+});
+
+test('rebuilds a starter that other builder code wrote', async () => {
   const directory = createSourceDirectory();
   await writeTestCatalog([EGG], getCatalogPath(directory));
+  writeFileSync(path.join(directory, 'starter-builder.sha256'), 'another hash');
+  assert.equal((await ensureCatalog(directory)).foodCount, 8789);
+});
+
+test('keeps a catalogue of other sources and restores its manifest', async () => {
+  const directory = createSourceDirectory();
+  await writeTestCatalog([{ ...EGG, sourceName: 'fndds' }], getCatalogPath(directory));
   await ensureCatalog(directory);
   assert.equal(readManifest(directory).foodCount, 1);
 });
