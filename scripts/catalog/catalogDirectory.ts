@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import type { CatalogInfo } from '@/catalog/catalog';
 
+import { readDictionaryWords } from './readers/dictionary';
 import type { SourceFood } from './sourceFood';
 import { writeCatalog } from './writer/writeCatalog';
 
@@ -31,7 +32,7 @@ export async function writeCatalogDirectory(
   foods: AsyncIterable<SourceFood>,
   directory: string,
 ): Promise<CatalogInfo> {
-  const info = await writeCatalog(foods, getCatalogPath(directory));
+  const info = await writeCatalog(foods, getCatalogPath(directory), await readDictionaryWords());
   await writeManifest(info, directory);
   return info;
 }

@@ -11,6 +11,8 @@ export interface SourceFood {
   subcategory: string;
   /** Other names that the source gives the food. */
   aliases: string[];
+  /** The parts of the name that the source marks as trademarks: any maker's, then the product's. */
+  trademarks?: string[];
   /**
    * The source's own signal of how everyday the food is: at least 0, and comparable only within
    * one source.

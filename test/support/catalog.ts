@@ -1,4 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -8,9 +9,16 @@ import { writeCatalog } from '../../scripts/catalog/writer/writeCatalog';
 import { openNodeConnection } from '../../scripts/sqlite/nodeConnection';
 import { createFood } from './foods';
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'lipidary-catalog-'));
-process.on('exit', () => rmSync(temporaryDirectory, { recursive: true, force: true }));
+/** The first `writeCatalog` creates it, so a file whose tests are all skipped leaves nothing. */
+const temporaryDirectory = path.join(tmpdir(), `lipidary-catalog-${randomUUID()}`);
 let catalogCount = 0;
+
+/** jest never emits `exit` in a test file's sandbox, so its tests call this in `afterAll`. */
+export function deleteTestCatalogs() {
+  rmSync(temporaryDirectory, { recursive: true, force: true });
+}
+
+process.on('exit', deleteTestCatalogs);
 
 function createCatalogPath() {
   catalogCount += 1;
@@ -21,15 +29,16 @@ function createSourceFood({
   sourceName = 'sr28',
   subcategory = 'Other',
   aliases = [],
+  trademarks = [],
   popularity = 0,
   ...food
 }) {
-  return { food, sourceName, subcategory, aliases, popularity };
+  return { food, sourceName, subcategory, aliases, trademarks, popularity };
 }
 
 /**
  * Writes a real catalogue file and returns its path. Each of `foods` is a `Food` that may also
- * have `sourceName`, `subcategory`, `aliases` and `popularity`.
+ * have `sourceName`, `subcategory`, `aliases`, `trademarks` and `popularity`.
  */
 export async function writeTestCatalog(foods, outputPath = createCatalogPath()) {
   await writeCatalog(foods.map(createSourceFood), outputPath);
@@ -37,8 +46,10 @@ export async function writeTestCatalog(foods, outputPath = createCatalogPath()) 
 }
 
 /** Writes and opens a real catalogue. Its foods have `source: 'bundled'`. */
-export async function openTestCatalog(foods) {
-  return openCatalog(openNodeConnection(await writeTestCatalog(foods), { readonly: true }));
+export async function openTestCatalog(foods, dictionaryWords = []) {
+  const catalogPath = createCatalogPath();
+  await writeCatalog(foods.map(createSourceFood), catalogPath, dictionaryWords);
+  return openCatalog(openNodeConnection(catalogPath, { readonly: true }));
 }
 
 export function createGenericFood(name, overrides = {}) {

@@ -1,3 +1,4 @@
+import { readDictionaryWords } from '../../scripts/catalog/readers/dictionary';
 import { readSr28Foods } from '../../scripts/catalog/readers/sr28';
 import { openTestCatalog } from './catalog';
 
@@ -6,6 +7,7 @@ export async function openStarterCatalog() {
   for await (const sourceFood of readSr28Foods()) sourceFoods.push(sourceFood);
   const catalog = await openTestCatalog(
     sourceFoods.map(({ food, ...rest }) => ({ ...food, ...rest })),
+    await readDictionaryWords(),
   );
   return { catalog, foods: sourceFoods.map(({ food }) => food) };
 }

@@ -48,14 +48,13 @@ async function* readRecords(fileName: string): AsyncGenerator<string[]> {
 }
 
 /** SR28 writes trademarks, and nothing else but acronyms, in capitals. */
-function findTrademark(name: string): string | undefined {
-  return name
-    .match(/\b(Mc)?[A-Z][A-Z'&.-]{2,}( [A-Z][A-Z'&.-]+)*(?![a-z])/g)
-    ?.find((text) => findKnownChain(text) ?? !isAcronym(text.replaceAll('.', '')));
+function listTrademarks(name: string): string[] {
+  const texts = name.match(/\b(Mc)?[A-Z][A-Z'&.-]{2,}( [A-Z][A-Z'&.-]+)*(?![a-z])/g) ?? [];
+  return texts.filter((text) => findKnownChain(text) ?? !isAcronym(text.replaceAll('.', '')));
 }
 
 function identifyFood(usdaName: string, groupCode: string, maker: string): Identity {
-  const trademark = findTrademark(usdaName) ?? '';
+  const [trademark = ''] = listTrademarks(usdaName);
   const chain = RESTAURANT_GROUPS.has(groupCode) ? findKnownChain(trademark) : undefined;
   if (chain) {
     const name = capitalizeFirstLetter(
@@ -115,6 +114,7 @@ function createFood(description: string[], figures: string[]): SourceFood {
       .split(/[,;]/)
       .map(normalizeText)
       .filter((alias) => alias && !/URMIS|\d{3}/.test(alias)),
+    trademarks: listTrademarks(usdaName),
     popularity: (surveyFlag === 'Y' ? 1 : 0) + (foodNumber in EVERYDAY_PORTIONS ? 2 : 0),
   };
 }

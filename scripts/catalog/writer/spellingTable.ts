@@ -1,21 +1,24 @@
 import type { Database } from 'better-sqlite3';
 
-import { getLetterMask, TRUSTED_FREQUENCY } from '@/catalog/format/spellings';
+import { getDictionaryTerm, getLetterMask, TRUSTED_FREQUENCY } from '@/catalog/format/spellings';
 import type { TermUsage } from '@/catalog/format/postingCodec';
+import { stemWord } from '@/domain/search/words';
 
 import { Counter } from './counter';
 import type { StagedFood } from './stagedFood';
 
 /** Product names and aliases contain misspellings, so USDA's own names count for more. */
 const GENERIC_NAME_WEIGHT = TRUSTED_FREQUENCY;
-const WORD_PATTERN = /^[a-z]{3,}$/;
+const WORD_PATTERN = /^[a-z]{2,}$/;
+/** A shorter word is never corrected, and a longer one is seldom near an unrelated term. */
+const DICTIONARY_WORD_PATTERN = /^[a-z]{4,9}$/;
 
 interface SpellingTableWriter {
   countTerms(food: StagedFood, terms: ReadonlyMap<string, TermUsage>): void;
   writeTable(): void;
 }
 
-/** Collects the dictionary from which misspelled query words are corrected. */
+/** Collects the terms to which misspelled query words are corrected. */
 export function createSpellingTableWriter(database: Database): SpellingTableWriter {
   const frequencies = new Counter<string>();
   return {
@@ -32,4 +35,12 @@ export function createSpellingTableWriter(database: Database): SpellingTableWrit
       }
     },
   };
+}
+
+/** Marks `words` as correctly spelled, so that "latte" is not corrected to "late". */
+export function writeDictionary(database: Database, words: readonly string[]): void {
+  const insert = database.prepare('INSERT OR IGNORE INTO catalog_spellings VALUES (?, 0, 0)');
+  for (const word of words) {
+    if (DICTIONARY_WORD_PATTERN.test(word)) insert.run(getDictionaryTerm(stemWord(word)));
+  }
 }

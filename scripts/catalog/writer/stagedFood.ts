@@ -46,6 +46,7 @@ export function stageFood({
   sourceName,
   subcategory,
   aliases,
+  trademarks,
   popularity,
 }: SourceFood): StagedFood {
   return {
@@ -58,6 +59,7 @@ export function stageFood({
     sourceName,
     subcategory,
     aliases,
+    trademarks,
     popularity,
     isGeneric: food.brand === null && food.barcode === null,
     isMainDish:

@@ -19,6 +19,7 @@ import { rankFoods } from './ranking/staticScores';
 import { buildSynonymRules } from './ranking/synonyms';
 import { buildVocabulary } from './ranking/vocabulary';
 import { CREATE_DATA_TABLES, CREATE_INDEXES, CREATE_METADATA_TABLE } from './schema';
+import { writeDictionary } from './spellingTable';
 import { stageFood, STORED_NUTRIENT_KEYS, type StagedFood } from './stagedFood';
 
 const VERSION_HASH_LENGTH = 16;
@@ -26,6 +27,7 @@ const VERSION_HASH_LENGTH = 16;
 async function writeDatabase(
   database: Database.Database,
   stagedFoods: readonly StagedFood[],
+  dictionaryWords: readonly string[],
 ): Promise<CatalogInfo> {
   const vocabulary = buildVocabulary(stagedFoods);
   const rankedFoods = rankFoods(stagedFoods, vocabulary);
@@ -35,6 +37,7 @@ async function writeDatabase(
     database.exec(CREATE_DATA_TABLES);
     writeFoodTables(database, foods);
     writeIndexTables(database, foods, (food) => getFoodTerms(food, vocabulary, synonymRules));
+    writeDictionary(database, dictionaryWords);
     database.exec(CREATE_INDEXES);
   })();
   database.exec('VACUUM');
@@ -59,10 +62,14 @@ async function writeDatabase(
   return metadata.info;
 }
 
-/** Writes a catalogue of `foods`. `outputPath` is replaced atomically, and only on success. */
+/**
+ * Writes a catalogue of `foods`, whose search never corrects any of `dictionaryWords`.
+ * `outputPath` is replaced atomically, and only on success.
+ */
 export async function writeCatalog(
   foods: Iterable<SourceFood> | AsyncIterable<SourceFood>,
   outputPath: string,
+  dictionaryWords: readonly string[] = [],
 ): Promise<CatalogInfo> {
   const stagedFoods: StagedFood[] = [];
   for await (const food of foods) stagedFoods.push(stageFood(food));
@@ -71,7 +78,7 @@ export async function writeCatalog(
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
   const database = new Database(temporaryPath);
   try {
-    const info = await writeDatabase(database, stagedFoods);
+    const info = await writeDatabase(database, stagedFoods, dictionaryWords);
     database.close();
     await rename(temporaryPath, outputPath);
     return info;

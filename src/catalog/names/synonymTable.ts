@@ -93,6 +93,7 @@ export const SYNONYMS: Record<string, string[]> = {
   'french fried': ['french fries', 'chips'],
   'gelatin dessert': ['jello'],
   licorice: ['liquorice'],
+  "m m's": ['mms', 'mnms'],
   molasses: ['treacle'],
   popsicle: ['ice lolly'],
   'potato chips': ['crisps'],

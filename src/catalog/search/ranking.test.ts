@@ -120,3 +120,28 @@ test("a chain's menu precedes its packaged product of the same kind", async () =
   const catalog = await openTestCatalog([product, ...menuItems]);
   assert.equal((await catalog.searchFoods('diner latte')).foods.at(-1).id, product.id);
 });
+
+function createMarkedProduct(name, ...trademarks) {
+  return createBrandedFood(name, 'Acme', { sourceName: 'sr28', trademarks });
+}
+
+test('a marked trademark precedes a generic food that mentions it', () =>
+  assertRanking('zorbo', [
+    createMarkedProduct('Candies, Zenith Snacks US, Zorbo Bar', 'ZENITH SNACKS US', 'ZORBO'),
+    createGenericFood('Nutrition bar (Zorbo Protein Bar)'),
+  ]));
+
+test('a whole marked trademark precedes a longer one that contains it', () =>
+  assertRanking('zorbo', [
+    createMarkedProduct('Zorbo Peanut Butter Cups', 'ZORBO'),
+    createMarkedProduct('Zorbo Puffs', 'ZORBO PUFFS'),
+  ]));
+
+test("a trademark's own product precedes a brand's many products made with it", async () => {
+  const otherProducts = ['Cookie', 'Cake', 'Mix', 'Brownie', 'Pie'].map((kind) =>
+    createBrandedFood(`${kind} Made with Zorbo`, 'Zenith'),
+  );
+  const product = createBrandedFood('Zorbo', 'Acme');
+  const catalog = await openTestCatalog([...otherProducts, product]);
+  assert.equal((await catalog.searchFoods('zorbo')).foods[0].id, product.id);
+});

@@ -95,3 +95,8 @@ test('no query is rejected', async () => {
 test('an absent four-letter word is not taken for the start of a longer one', async () => {
   assert.deepEqual(await searchNames('pepo'), []);
 });
+
+test('splits an abbreviation from the word that it is joined to', async () => {
+  const catalog = await openTestCatalog([createGenericFood('Dr Pepper')]);
+  assert.equal((await catalog.searchFoods('drpepper')).foods.length, 1);
+});

@@ -3,7 +3,7 @@ import { parseQuery, type QueryWord } from '@/domain/search/query';
 import { formatPlaceholderRows } from '@/sql/batches';
 import type { SqlReader } from '@/sql/connection';
 
-import { getLetterMask, TRUSTED_FREQUENCY } from '../format/spellings';
+import { getDictionaryTerm, getLetterMask, TRUSTED_FREQUENCY } from '../format/spellings';
 import { getPrefixUpperBound } from './postingQueries';
 import { splitJoinedWord } from './wordSplitting';
 
@@ -14,11 +14,13 @@ const MAX_CANDIDATE_COUNT = 30;
 /** A rare word may be a misspelling on a label, but a short one is more often a product name. */
 const SHORT_WORD = { maxLength: 5, trustedFrequency: 3 };
 const MIN_LONG_WORD_LENGTH = 8;
-/** Almost any four letters are one edit from the start of a word: "gyro" from "ground". */
-const MIN_MISSPELLED_PREFIX_LENGTH = 5;
-const MAX_DISTANCES = { short: 1, medium: 1.5, long: 2 };
+/** Almost any five letters are one edit from the start of a word: "laksa" from "lasagna". */
+const MIN_MISSPELLED_PREFIX_LENGTH = 6;
+const MAX_DISTANCES = { default: 1, lenient: 2 };
 const MIN_FREQUENCY_RATIO = 30;
 const MIN_CANDIDATE_FREQUENCY = 10;
+/** A short word is one edit from many others by chance ("nori", "noir"), so only a common one counts. */
+const MIN_SHORT_WORD_CANDIDATE_FREQUENCY = 3 * TRUSTED_FREQUENCY;
 
 /** In units of edit distance. */
 const INCOMPLETE_WORD_COST = 0.6;
@@ -69,12 +71,13 @@ async function findSuspectWords(
 
 /**
  * Selects terms that lack at most one of the word's letters; `mask & (mask - 1)` clears one bit.
- * Terms that also add at most one letter come first.
+ * Terms that also add at most one letter come first. A dictionary word has no candidates.
  */
-function selectCandidates(
-  reader: SqlReader,
-  { stem, frequency }: SuspectWord,
-): Promise<Candidate[]> {
+function selectCandidates(reader: SqlReader, word: SuspectWord): Promise<Candidate[]> {
+  const { stem, frequency } = word;
+  const minFrequency = isShortWord(word)
+    ? MIN_SHORT_WORD_CANDIDATE_FREQUENCY
+    : MIN_CANDIDATE_FREQUENCY;
   const initial = stem.charAt(0);
   const mask = getLetterMask(stem);
   const missingLetters = `(${mask} & ~letter_mask)`;
@@ -83,31 +86,39 @@ function selectCandidates(
     `SELECT term, frequency FROM json_each(?) AS initial
      CROSS JOIN catalog_spellings ON term BETWEEN initial.value AND initial.value || '~'
      WHERE ${missingLetters} & (${missingLetters} - 1) = 0 AND frequency >= ? AND length(term) >= ?
+       AND NOT EXISTS (SELECT 1 FROM catalog_spellings AS dictionary WHERE dictionary.term = ?)
      ORDER BY (${missingLetters} > 0) + (${addedLetters} & (${addedLetters} - 1) > 0), frequency DESC
      LIMIT ${MAX_CANDIDATE_COUNT}`,
     [
       JSON.stringify([initial, ...(SIMILAR_INITIALS[initial] ?? '')]),
-      Math.max(frequency * MIN_FREQUENCY_RATIO, MIN_CANDIDATE_FREQUENCY),
+      Math.max(frequency * MIN_FREQUENCY_RATIO, minFrequency),
       stem.length - 2,
+      getDictionaryTerm(stem),
     ],
   );
 }
 
-function getMaxDistance(word: SuspectWord): number {
-  if (word.frequency > 0 || isShortWord(word)) return MAX_DISTANCES.short;
-  return word.text.length < MIN_LONG_WORD_LENGTH ? MAX_DISTANCES.medium : MAX_DISTANCES.long;
+function isAnagram(left: string, right: string): boolean {
+  return left.length === right.length && [...left].sort().join() === [...right].sort().join();
+}
+
+/** Two edits make "burrata" into "burrito", so they need a long word or swapped letters: "vinager". */
+function getMaxDistance(word: SuspectWord, term: string): number {
+  if (word.frequency > 0 || isShortWord(word)) return MAX_DISTANCES.default;
+  const isLenient = word.text.length >= MIN_LONG_WORD_LENGTH || isAnagram(word.stem, term);
+  return isLenient ? MAX_DISTANCES.lenient : MAX_DISTANCES.default;
 }
 
 /** Returns Infinity if `candidate` is too different to be what was meant. */
 function getCorrectionCost(word: SuspectWord, { term, frequency }: Candidate): number {
-  const maxDistance = getMaxDistance(word);
+  const maxDistance = getMaxDistance(word, term);
   const distances = listPrefixDistances(word.stem, term);
   const wholeWordDistance = distances[term.length] ?? Infinity;
   const mayBeIncomplete = word.frequency === 0 && word.text.length >= MIN_MISSPELLED_PREFIX_LENGTH;
   const prefixDistance = mayBeIncomplete ? Math.min(...distances) : Infinity;
   const cost = Math.min(
     wholeWordDistance <= maxDistance ? wholeWordDistance : Infinity,
-    prefixDistance <= MAX_DISTANCES.short ? prefixDistance + INCOMPLETE_WORD_COST : Infinity,
+    prefixDistance <= MAX_DISTANCES.default ? prefixDistance + INCOMPLETE_WORD_COST : Infinity,
   );
   return cost - FREQUENCY_DISCOUNT_PER_DECADE * Math.log10(frequency);
 }

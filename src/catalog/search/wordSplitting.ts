@@ -4,11 +4,14 @@ import type { SqlReader } from '@/sql/connection';
 
 const MIN_PART_LENGTH = 3;
 const MIN_PART_FREQUENCY = 30;
+/** Two consonants can be an abbreviation, as in "drpepper". */
+const ABBREVIATION_PATTERN = /^[^aeiouy]{2}/;
 
 /** Returns "peanut butter" for "peanutbutter", or null if `word` is not two common words. */
 export async function splitJoinedWord(reader: SqlReader, word: string): Promise<string | null> {
   const splits: string[][] = [];
-  for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index += 1) {
+  const firstIndex = ABBREVIATION_PATTERN.exec(word)?.[0].length ?? MIN_PART_LENGTH;
+  for (let index = firstIndex; index <= word.length - MIN_PART_LENGTH; index += 1) {
     const parts = [word.slice(0, index), word.slice(index)];
     splits.push([...parts.map(stemWord), parts.join(' ')]);
   }

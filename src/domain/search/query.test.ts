@@ -15,6 +15,10 @@ test('drops stop words and repeated words', () => {
   assert.deepEqual(listWords('the half and half'), ['half']);
 });
 
+test('a repeated final word is complete', () => {
+  assert.equal(parseQuery('m&m')[0].isLast, false);
+});
+
 test('keeps a final stop word, which may be a prefix', () => {
   assert.deepEqual(listWords('green on'), ['green', 'on']);
 });

@@ -15,7 +15,7 @@ export interface QueryWord {
   stem: string;
   /** Whether this is the head noun: `milk` in "chocolate milk", `tuna` in "tuna in oil". */
   isHead: boolean;
-  /** Whether this is the final word, which may be incomplete. */
+  /** Whether this is the final word, which may be incomplete. A repeated word is not: "m&m". */
   isLast: boolean;
   /** Whether this is a leading number that may be a count: "2 eggs", but not "2% milk" or "7 up". */
   isCount: boolean;
@@ -37,7 +37,7 @@ export function parseQuery(query: string): QueryWord[] {
       text,
       stem: stemWord(text),
       isHead: text === headWord,
-      isLast: text === lastWord,
+      isLast: words.indexOf(text) === words.length - 1,
       isCount: text === leadingCount,
     }));
 }

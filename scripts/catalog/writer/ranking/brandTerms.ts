@@ -12,9 +12,6 @@ const EPONYMOUS_PRODUCT_WEIGHT = 0.25;
 /** SR28 names include the brand on the pack, so a maker that a name lacks is only the owner. */
 const PARENT_COMPANY_WEIGHT = 0.25;
 
-/** A trademark's weight, and the addition if it is the product's whole name. */
-const TRADEMARK_WEIGHTS = { base: 0.52, wholeName: 0.35 };
-
 /**
  * The weights add up to `scale` times the probability that a person who types every word of
  * `brand` means the brand.
@@ -53,23 +50,4 @@ export function listBrandTerms(
   const isEponymous = category !== 'restaurants' && words[0]?.stem === firstBrandStem;
   const brandShare = isEponymous ? 1 / (1 + totalSignificance) : 0;
   return listBrandWordTerms(brand, 1 - EPONYMOUS_PRODUCT_WEIGHT * (1 - brandShare), vocabulary);
-}
-
-/** Only the first trademark of a name counts, so that "Kit Kat" does not score twice. */
-export function listTrademarkTerms(
-  { brand, category }: StagedFood,
-  { words, totalSignificance }: NameAnalysis,
-  vocabulary: Vocabulary,
-): Term[] {
-  const trademarks = vocabulary.brands.get(brand)?.trademarks;
-  if (!trademarks || category === 'restaurants') return [];
-  const word = words.find(({ stem, significance }) => significance > 0 && trademarks.has(stem));
-  if (!word) return [];
-  const nameShare = word.significance / totalSignificance;
-  return [
-    [
-      word.stem,
-      { role: 'brand', weight: TRADEMARK_WEIGHTS.base + TRADEMARK_WEIGHTS.wholeName * nameShare },
-    ],
-  ];
 }

@@ -4,9 +4,10 @@ import { SIZE_PATTERN } from '@/catalog/names/wordClasses';
 import { splitStems } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
-import { listBrandTerms, listTrademarkTerms } from './brandTerms';
+import { listBrandTerms } from './brandTerms';
 import { listSynonymTerms, type SynonymRules } from './synonyms';
-import { getBrandProbability, type Vocabulary } from './vocabulary';
+import { listTrademarkTerms } from './trademarkTerms';
+import { getBrandProbability, splitTrademarks, type Vocabulary } from './vocabulary';
 
 /** Above this, a word that is in both the name and the brand counts as part of the brand. */
 const BRAND_PROBABILITY_THRESHOLD = 0.5;
@@ -20,16 +21,15 @@ const ALIAS_ROLES = {
   alias: { lowercase: 'alias', capitalized: 'incidental' },
 } satisfies Record<string, AliasRoles>;
 
-/** Analyzes the name without its size and its brand, which many names repeat. */
-export function analyzeFoodName(
-  { name, brand, isGeneric }: StagedFood,
-  vocabulary: Vocabulary,
-): NameAnalysis {
+/** Analyzes the name without its size, its maker and its brand, which many names repeat. */
+export function analyzeFoodName(food: StagedFood, vocabulary: Vocabulary): NameAnalysis {
+  const { name, brand, isGeneric } = food;
+  const { makerStems } = splitTrademarks(food);
   const sizeStems = isGeneric ? [] : (name.match(SIZE_PATTERN) ?? []).flatMap(splitStems);
   const brandStems = (vocabulary.brands.get(brand)?.stems ?? []).filter(
     (stem) => getBrandProbability(vocabulary, stem) > BRAND_PROBABILITY_THRESHOLD,
   );
-  return analyzeName(name, new Set([...brandStems, ...sizeStems]));
+  return analyzeName(name, new Set([...brandStems, ...makerStems, ...sizeStems]));
 }
 
 function listAliasTerms(alias: string, roles: AliasRoles, nameSignificance: number): Term[] {

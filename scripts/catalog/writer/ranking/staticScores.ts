@@ -3,8 +3,8 @@ import { SIGNIFICANCE, type NameWord } from '@/catalog/names/analyzeName';
 import { Counter, countValues } from '../counter';
 import type { StagedFood } from '../stagedFood';
 import { getBaseScore } from './baseScore';
-import { listTrademarkTerms } from './brandTerms';
 import { analyzeFoodName } from './foodTerms';
+import { listTrademarkTerms } from './trademarkTerms';
 import type { Vocabulary } from './vocabulary';
 
 /** Scores that depend on the other foods, each per doubling of a count. */

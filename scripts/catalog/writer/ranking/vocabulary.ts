@@ -9,6 +9,8 @@ const GENERIC_USE_WEIGHT = 20;
 /** A stem is a brand's trademark if the brand has this many of its uses, and this share of them. */
 const MIN_TRADEMARK_USE_COUNT = 5;
 const MIN_TRADEMARK_SHARE = 0.2;
+/** Licensees use a trademark too, but a word that more brands use is an ordinary one: "organic". */
+const MAX_TRADEMARK_BRAND_COUNT = 100;
 
 export interface BrandProfile {
   stems: string[];
@@ -27,11 +29,23 @@ export interface Vocabulary {
   /** The part of `nameUses` in which the stem is a trademark. */
   trademarkUses: Counter<string>;
   brandUses: Counter<string>;
+  /** Stems that a source marks as a product's trademark and that no generic name has: "snickers". */
+  markedTrademarks: Set<string>;
 }
 
 /** Generic foods are few, so a use in a generic name counts for more than a use by a product. */
 export function getUseWeight(food: StagedFood): number {
   return food.isGeneric ? GENERIC_USE_WEIGHT : 1;
+}
+
+/** Separates "Snickers" from its maker in "Candies, Mars Snackfood US, Snickers Bar". */
+export function splitTrademarks({
+  trademarks = [],
+}: StagedFood): Record<'productStems' | 'makerStems', string[]> {
+  const stemLists = trademarks.map(splitStems);
+  const productStems = stemLists.at(-1) ?? [];
+  const makerStems = stemLists.flat().filter((stem) => !productStems.includes(stem));
+  return { productStems, makerStems };
 }
 
 function groupByBrand(foods: readonly StagedFood[]): Map<string | null, StagedFood[]> {
@@ -57,14 +71,32 @@ function countNameUses(
   return uses;
 }
 
+/** `brandCounts` has, for each stem, the number of brands that use it in a name. */
+function findMarkedTrademarks(
+  foods: readonly StagedFood[],
+  brandCounts: Counter<string>,
+): Set<string> {
+  const genericFoods = foods.filter(({ isGeneric }) => isGeneric);
+  const genericUses = countNameUses(genericFoods, []);
+  const stems = foods
+    .filter(({ category }) => category !== 'restaurants')
+    .flatMap((food) => splitTrademarks(food).productStems)
+    .filter(
+      (stem) => !genericUses.has(stem) && brandCounts.getCount(stem) <= MAX_TRADEMARK_BRAND_COUNT,
+    );
+  return new Set(stems);
+}
+
 export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
   const vocabulary: Vocabulary = {
     brands: new Map(),
     nameUses: new Counter(),
     trademarkUses: new Counter(),
     brandUses: new Counter(),
+    markedTrademarks: new Set(),
   };
   const trademarkCandidates: [profile: BrandProfile, stem: string, useCount: number][] = [];
+  const brandCounts = new Counter<string>();
   for (const [brand, brandFoods] of groupByBrand(foods)) {
     const profile = {
       stems: splitStems(brand ?? ''),
@@ -78,6 +110,7 @@ export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
     for (const stem of profile.stems) vocabulary.brandUses.increment(stem, profile.foodCount);
     for (const [stem, useCount] of countNameUses(brandFoods, profile.stems)) {
       vocabulary.nameUses.increment(stem, useCount);
+      if (!profile.isChain) brandCounts.increment(stem);
       if (brand !== null && useCount >= MIN_TRADEMARK_USE_COUNT)
         trademarkCandidates.push([profile, stem, useCount]);
     }
@@ -88,6 +121,7 @@ export function buildVocabulary(foods: readonly StagedFood[]): Vocabulary {
     if (!profile.isChain) profile.trademarks.add(stem);
     vocabulary.trademarkUses.increment(stem, useCount);
   }
+  vocabulary.markedTrademarks = findMarkedTrademarks(foods, brandCounts);
   return vocabulary;
 }
 
