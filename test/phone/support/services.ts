@@ -3,7 +3,9 @@ import { ApiError } from '@/services/api/api';
 
 import { openNodeConnection } from '../../../scripts/sqlite/nodeConnection';
 import { FREE_ACCOUNT } from '../../support/accounts';
-import { writeTestCatalog } from '../../support/catalog';
+import { deleteTestCatalogs, writeTestCatalog } from '../../support/catalog';
+
+afterAll(deleteTestCatalogs);
 
 async function createInstalledCatalog(foods) {
   const installedPath = await writeTestCatalog(foods);
