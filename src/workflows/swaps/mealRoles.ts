@@ -48,7 +48,8 @@ const DISH_ROLES: readonly MealRole[] = [
     categories: ['saucesAndCondiments'],
   },
   {
-    phrases: 'pasta, spaghetti, macaroni, fettuccine, alfredo, lasagna, ravioli, tortellini',
+    phrases:
+      'pasta, spaghetti, macaroni, cheese mac, fettuccine, alfredo, lasagna, ravioli, tortellini',
     categories: ['meals'],
     hasInterchangeableVarieties: true,
   },
@@ -116,7 +117,10 @@ const INGREDIENT_ROLES: readonly MealRole[] = [
     phrases: 'butter, margarine, margarine like vegetable oil spread',
     categories: ['fatsAndOils'],
   },
-  { phrases: 'cream cheese, cream cheese spread, neufchatel cheese', categories: ['dairyAndEggs'] },
+  {
+    phrases: 'cream cheese, cream cheese spread, neufchatel cheese, mascarpone',
+    categories: ['dairyAndEggs'],
+  },
   { phrases: 'cottage cheese, ricotta cheese', categories: ['dairyAndEggs'] },
   { phrases: 'parmesan cheese, romano cheese', categories: ['dairyAndEggs'] },
   {

@@ -53,6 +53,22 @@ test('a trademarked item takes the role of the items that it resembles', async (
   ]);
 });
 
+test('a breakfast item does not take the role of the sandwiches that it resembles', async () => {
+  const breakfast = createMenuItem('Breakfast Sampler', RICH);
+  assert.deepEqual(await listSwapNames(breakfast, BURGER, SANDWICH), []);
+});
+
+test('a bowl of soup does not lead to a cup of another', async () => {
+  const bowl = createMenuItem('Potato Soup (Bowl)', RICH);
+  assert.deepEqual(await listSwapNames(bowl, createMenuItem('Chicken Soup (Cup)', LIGHT)), []);
+});
+
+test('mac and cheese leads to a pasta dish', async () => {
+  const pasta = createMenuItem('Chicken Spaghetti', LIGHT);
+  const macAndCheese = createMenuItem('Mac & Cheese', RICH);
+  assert.deepEqual(await listSwapNames(macAndCheese, BURGER, SANDWICH, pasta), [pasta.name]);
+});
+
 test('a survey food that names a chain leads to that menu', async () => {
   const surveyFood = { ...BURGER, name: 'Cheeseburger (Diner)', brand: null, category: 'meals' };
   assert.deepEqual(await listSwapNames(surveyFood, SANDWICH), [SANDWICH.name]);
@@ -62,6 +78,7 @@ for (const [description, item] of [
   ["another chain's sandwich", createMenuItem(SANDWICH.name, LIGHT, 'Grill')],
   ['another kind of dish', createMenuItem('Chicken Soup', LIGHT)],
   ['another size of itself', createMenuItem('Single Cheeseburger', LIGHT)],
+  ['a battered sandwich', createMenuItem('Battered Fish Sandwich', LIGHT)],
   ["a child's sandwich", createMenuItem('Kids Chicken Sandwich', LIGHT)],
   ['a burger that is only smaller', createMenuItem('Ranch Burger', scaleNutrients(RICH, 0.6))],
   [

@@ -22,6 +22,9 @@ const NEIGHBOR_COUNT = 3;
 /** With this much carbohydrate, "Roast Beef" or "Pepperoni" is a dish named after its filling. */
 const MIN_DISH_CARB_G = 20;
 
+/** A dish with more than this is mostly egg. */
+const MAX_LUNCH_CHOLESTEROL_MG_PER_KCAL = 0.4;
+
 /** Returns how differently two foods are composed, whatever their sizes. */
 export function calculateCompositionDistance(
   { nutrients: left }: Food,
@@ -33,6 +36,11 @@ export function calculateCompositionDistance(
     sumOfSquares += (weight * ((left[key] ?? 0) / left.kcal - (right[key] ?? 0) / right.kcal)) ** 2;
   }
   return Math.sqrt(sumOfSquares);
+}
+
+/** A plate of eggs can be composed like a club sandwich, but that is no swap at breakfast. */
+function isBreakfastItem({ name, nutrients: { cholesterolMg = 0, kcal = 0 } }: Food): boolean {
+  return /\bbreakfast\b/i.test(name) || cholesterolMg > MAX_LUNCH_CHOLESTEROL_MG_PER_KCAL * kcal;
 }
 
 function findMajority(roles: readonly MealRole[]): MealRole | null {
@@ -67,7 +75,7 @@ export function createMenuRoleResolver(
   }
 
   return ({ food, role }) => {
-    if (isDishRole(role)) return role;
+    if (isDishRole(role) || isBreakfastItem(food)) return role;
     const { carbG = 0 } = calculateNutrients({ food, amount: getDefaultAmount(food) });
     return carbG < MIN_DISH_CARB_G ? role : (findMajority(listNeighborRoles(food)) ?? role);
   };

@@ -23,12 +23,12 @@ export const DETAIL_STEMS = createStemSet(`
 /** Words for the size of a menu item. */
 export const SIZE_STEMS = createStemSet(`
   small medium large short tall grande venti mini jr junior little kid child snack value personal
-  family footlong half side giant lunch slider
+  family footlong half side giant lunch slider cup
 `);
 
 /** Advice to order something with one of these is poor, even where its figures are lower. */
 export const INDULGENT_STEMS = createStemSet(
-  'sausage bacon fried crispy fries loaded supreme triple',
+  'sausage bacon fried crispy battered breaded homestyle fries loaded supreme triple',
 );
 
 /** Words for a count or a measure, which do not change what the food is. */
