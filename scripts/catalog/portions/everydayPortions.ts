@@ -2,7 +2,7 @@ type PortionRow = [name: string, gramsPerUnit: number, defaultQuantity?: number]
 
 /**
  * The natural portions of the most everyday SR28 foods by food number, the usual one first. The
- * weights are from USDA's SR28 weight table; a spoon it lacks is 1/16 cup or 3 teaspoons.
+ * weights are from USDA's SR28 weight table unless marked; a spoon it lacks is 1/16 cup or 3 teaspoons.
  */
 // prettier-ignore
 export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
@@ -41,7 +41,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '01116': [['container (6 oz)', 170], ['cup', 245], ['tbsp', 15.31]], // Yogurt, plain, whole milk, 8 grams protein per 8 ounce
   '01117': [['container (6 oz)', 170], ['cup', 245], ['tbsp', 15.31]], // Yogurt, plain, low fat, 12 grams protein per 8 ounce
   '01118': [['container (6 oz)', 170], ['cup', 245], ['tbsp', 15.31]], // Yogurt, plain, skim milk, 13 grams protein per 8 ounce
-  '01256': [['container', 170]], // Yogurt, Greek, plain, nonfat
+  '01256': [['container', 170], ['cup', 245]], // Yogurt, Greek, plain, nonfat (cup: FNDDS)
   '01023': [['slice', 28], ['cup, shredded', 108], ['cup, diced', 132]], // Cheese, gruyere
   '01025': [['slice', 28], ['cup, shredded', 113], ['cup, diced', 132]], // Cheese, monterey
 
@@ -211,6 +211,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   '12155': [['serving (1 oz)', 28.35], ['cup, chopped', 117], ['cup, halves', 100], ['cup, ground', 80]], // Nuts, walnuts, english
   '12142': [['serving (1 oz)', 28.35], ['cup, chopped', 109], ['cup, halves', 99]], // Nuts, pecans
   '12151': [['serving (1 oz)', 28.35], ['kernel', 0.7], ['cup', 123]], // Nuts, pistachio nuts, raw
+  '12006': [['serving (1 oz)', 28.35], ['tbsp', 10.5], ['cup', 168]], // Seeds, chia seeds, dried (cup: FNDDS)
   '12220': [['tbsp, ground', 7], ['tbsp, whole', 10.3], ['tsp, ground', 2.5], ['tsp, whole', 3.4], ['cup, whole', 168]], // Seeds, flaxseed
   '12036': [['cup', 140, 0.25], ['tbsp', 8.75]], // Seeds, sunflower seed kernels, dried
   '12014': [['serving (1 oz)', 28.35], ['cup', 129], ['tbsp', 8.06]], // Seeds, pumpkin and squash seed kernels, dried
@@ -246,6 +247,7 @@ export const EVERYDAY_PORTIONS: Record<string, PortionRow[]> = {
   // Bread, cereals and grains
   '08120': [['cup', 81, 0.5]], // Cereals, oats, regular and quick, not fortified
   '08121': [['cup', 234], ['tbsp', 14.6]], // Cereals, oats, regular and quick, unenriched
+  '18029': [['medium slice', 64], ['small slice', 32], ['large slice', 96], ['serving (1 oz)', 28.35]], // Bread, french or vienna (slices: FNDDS)
   '18069': [['slice', 29], ['slice, thin', 20], ['cup, crumbs', 45], ['cup, cubed', 35]], // Bread, white, commercially prepared
   '18070': [['slice', 22], ['slice, large', 27], ['slice, thin', 17]], // Bread, white, commercially prepared, toasted
   '18075': [['slice', 32]], // Bread, whole-wheat, commercially prepared

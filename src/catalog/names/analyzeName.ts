@@ -61,7 +61,7 @@ function getSignificance(stem: string, isNegated: boolean): number {
 function analyzeSegment(segment: string, ignoredStems: ReadonlySet<string>): NameWord[] {
   const defaultForm = DEFAULT_FORM_PATTERN.exec(segment)?.[0];
   const defaultFormStems = defaultForm ? splitStems(defaultForm) : [];
-  const stems = splitStems(segment.replaceAll(' / ', ' or '));
+  const stems = splitStems(segment.replaceAll(' / ', ' or ').replace('other than', 'except'));
   const negationIndex = FORMER_STATE_PATTERN.test(segment)
     ? 0
     : stems.findIndex((stem) => NEGATION_STEMS.has(stem));

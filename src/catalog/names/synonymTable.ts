@@ -1,3 +1,6 @@
+const PASTA_SHAPES = `spaghetti penne fusilli macaroni linguine tagliatelle fettuccine pappardelle
+  bucatini rigatoni ziti rotini farfalle orecchiette`.split(/\s+/);
+
 /**
  * Everyday and British names, keyed by the words that the sources use. A food whose name contains
  * every word of a key is also indexed under each of its synonyms.
@@ -21,6 +24,7 @@ export const SYNONYMS: Record<string, string[]> = {
   'onions spring': ['green onions'],
   'peppers sweet': ['bell peppers', 'capsicum'],
   'peppers hot': ['chili peppers'],
+  'olives ripe': ['black olives', 'kalamata olives'],
   pickles: ['gherkins'],
   'potato baked': ['jacket potato'],
   raisins: ['sultanas'],
@@ -30,6 +34,7 @@ export const SYNONYMS: Record<string, string[]> = {
   spearmint: ['mint'],
   tangerine: ['satsuma', 'mandarin'],
   'tomatoes raw': ['cherry tomatoes', 'plum tomatoes', 'grape tomatoes', 'roma tomatoes'],
+  'tomato puree': ['passata'],
   'onions raw': ['red onions', 'white onions', 'yellow onions'],
   'salad greens': ['garden salad', 'side salad'],
   zucchini: ['courgette'],
@@ -43,7 +48,10 @@ export const SYNONYMS: Record<string, string[]> = {
   'milk whole': ['full fat milk'],
   'butter without salt': ['unsalted butter'],
   'butter oil anhydrous': ['ghee'],
+  'cheese low fat': ['light cheese'],
   'cheese monterey': ['monterey jack cheese'],
+  parmesan: ['parmigiano reggiano'],
+  romano: ['pecorino'],
   omelet: ['omelette'],
   yogurt: ['yoghurt'],
 
@@ -73,8 +81,8 @@ export const SYNONYMS: Record<string, string[]> = {
   'cereals oats water': ['oatmeal', 'porridge'],
   oatmeal: ['porridge'],
   oats: ['porridge oats', 'rolled oats', 'steel cut oats'],
-  'pasta cooked': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],
-  'pasta dry': ['spaghetti', 'penne', 'fusilli', 'macaroni', 'linguine', 'tagliatelle'],
+  'pasta cooked': PASTA_SHAPES,
+  'pasta dry': PASTA_SHAPES,
   'pasta tomato sauce meat': ['spaghetti bolognese'],
   'rice long grain': ['basmati rice', 'jasmine rice'],
   'rolls hamburger': ['hamburger bun', 'burger bun'],
@@ -110,6 +118,7 @@ export const SYNONYMS: Record<string, string[]> = {
   catsup: ['ketchup'],
   chili: ['chilli'],
   cola: ['coke'],
+  'carbonated low calorie': ['diet'],
   broth: ['stock'],
   flaxseed: ['linseed'],
   hummus: ['houmous'],
@@ -118,10 +127,11 @@ export const SYNONYMS: Record<string, string[]> = {
   'soft drink': ['soda', 'fizzy drink'],
   soy: ['soya'],
   'soybean curd': ['tofu'],
-  'coffee brewed': ['black coffee', 'filter coffee'],
+  'coffee brewed': ['black coffee', 'filter coffee', 'americano'],
   decaffeinated: ['decaf'],
   'water carbonated': ['sparkling water'],
   'vinegar distilled': ['white vinegar'],
+  'wine dessert dry': ['sherry'],
   whiskey: ['whisky'],
   'yeast extract': ['marmite'],
 

@@ -1,6 +1,6 @@
 import type { LineContext } from './lineSources';
 import { parseLine, type ParsedLine } from './parsing/parseLine';
-import type { Rewrite } from './parsing/rewrites';
+import { applyRewrites, type Rewrite } from './parsing/rewrites';
 
 interface Implication {
   /** Omit it if the implication holds in every context. */
@@ -26,6 +26,25 @@ const IMPLICATIONS: Implication[] = [
     rewrite: [/^((whole|skim|skimmed|semi.skimmed|oat|soya?|almond) )?milk$/i, '1-3 tbsp $&'],
   },
   { context: 'recipe', rewrite: [/(cups?|ml|pints?)( of)? cream$/i, '$1 heavy cream'] },
+  // A standard can is 400 g in Britain and 15 oz in the US. The line must not state a size.
+  {
+    rewrite: [
+      /^(an?|one|two|[\d/½]+) (can|tin)s? \D*\b(beans|chickpeas|lentils|tomatoes|(sweet)?corn|pumpkin|coconut milk)\b(?=\D*$)/i,
+      '$& (400-425 g)',
+    ],
+  },
+  {
+    context: 'meal',
+    rewrite: [/\b(bag|pack|packet)s? of \D*\b(crisps|chips|pretzels)$/i, '$& (25-40 g)'],
+  },
+  // Unlike "juice of an orange", this is not the yield of one fruit.
+  {
+    context: 'meal',
+    rewrite: [/^(an?|\d|(?:a )?(?:small|large)) (\w+ juice|oj)s?$/i, '$1 glass $2'],
+  },
+  {
+    rewrite: [/^(an?|1)[ -](inch|thumb)\b\D*\bginger\b\D*$/i, '1-2 tbsp fresh ginger'],
+  },
   // The drink of this name has a tenth of the saturated fat.
   {
     context: 'recipe',
@@ -36,15 +55,14 @@ const IMPLICATIONS: Implication[] = [
 /** Reads each food with the words that its neighbors or `context` imply. `text` stays as typed. */
 export function addImpliedWords(lines: readonly ParsedLine[], context: LineContext): ParsedLine[] {
   return lines.map((line, index) => {
-    const implication = IMPLICATIONS.find(
-      (candidate) =>
-        (candidate.context ?? context) === context &&
-        candidate.rewrite[0].test(line.text) &&
-        (candidate.previousPattern?.test(lines[index - 1]?.text ?? '') ?? true) &&
-        (candidate.nextPattern?.test(lines[index + 1]?.text ?? '') ?? true),
-    );
-    if (!implication) return line;
+    const rewrites = IMPLICATIONS.filter(
+      (implication) =>
+        (implication.context ?? context) === context &&
+        (implication.previousPattern?.test(lines[index - 1]?.text ?? '') ?? true) &&
+        (implication.nextPattern?.test(lines[index + 1]?.text ?? '') ?? true),
+    ).map(({ rewrite }) => rewrite);
     const { text, hasAlternative } = line;
-    return { ...parseLine(text.replace(...implication.rewrite)), text, hasAlternative };
+    const fullText = applyRewrites(text, rewrites);
+    return fullText === text ? line : { ...parseLine(fullText), text, hasAlternative };
   });
 }

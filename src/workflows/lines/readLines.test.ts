@@ -39,6 +39,7 @@ for (const [text, expectedName, expectedGrams] of [
   ['1/4 cup mayonnaise', /mayonnaise, regular/, 55],
   ['1 cup coconut milk', /coconut milk, canned/, 226],
   ['1 cup semi-sweet chocolate chips', /^Candies, semisweet chocolate$/, 168],
+  ['1 chicken stock cube', /broth cubes, dry$/, 4.8],
   ['400g can chickpeas, drained', /solids and liquids/, 400],
 ]) {
   test(`"${text}" is ${expectedGrams} g of ${expectedName}`, async () => {
@@ -127,6 +128,8 @@ for (const [text, expectedTexts] of [
   ['2 eggs and toast with no butter', ['2 eggs', 'toast with no butter']],
   ['a cup of coffee, no sugar', ['a cup of coffee, no sugar']],
   ['for lunch I had two eggs and toast', ['for lunch I had two eggs', 'toast']],
+  ['2 eggs w/ bacon', ['2 eggs', 'bacon']],
+  ['avocado toast', ['avocado', 'toast']],
   ['2 eggs, scrambled', ['2 eggs, scrambled']],
 ]) {
   test(`the meal "${text}" has ${expectedTexts.length} food(s)`, async () => {
@@ -164,6 +167,8 @@ test("a meal's food without an amount is marked as assumed", async () => {
 for (const [text, expectedIsTrace] of [
   ['pepper to taste', true],
   ['2 bay leaves', true],
+  ['2 sprigs thyme', true],
+  ['1 cinnamon stick', true],
   ['salt to taste', false],
   ['1 jar paprika', false],
   ['butter to taste', false],
@@ -193,4 +198,32 @@ test('milk in coffee is an assumed 2 tbsp', async () => {
 test('an excluded ingredient is not taken as the food', async () => {
   const [line] = await readMeal('a cup of coffee without sugar');
   assert.match(line.food.name, /coffee, brewed/);
+});
+
+for (const [context, text, expectedGrams] of [
+  ['recipe', '2 cans black beans', 825],
+  ['recipe', 'a handful of spinach', 30],
+  ['recipe', 'a handful of blueberries', 74],
+  ['recipe', '1 inch ginger', 9],
+  ['recipe', '1 pork tenderloin', 505],
+  ['meal', 'a bag of crisps', 32.5],
+  ['meal', 'an orange juice', 248],
+]) {
+  test(`"${text}" in a ${context} is an assumed ${expectedGrams} g`, async () => {
+    const [line] = await readLines(await sourcesPromise, text, context);
+    assert.deepEqual([getLineGrams(line), line.doubts], [expectedGrams, ['amount']]);
+  });
+}
+
+test("a can's stated size is not replaced by the standard one", async () => {
+  const [line] = await readRecipe('1 can black beans (200 g)');
+  assert.equal(getLineGrams(line), 200);
+});
+
+test('zest and juice share the fruit that follows them', async () => {
+  const lines = await readRecipe('zest and juice of 1 lemon');
+  assert.deepEqual(
+    lines.map(({ food }) => food.name),
+    ['Lemon peel, raw', 'Lemon juice, raw'],
+  );
 });

@@ -53,8 +53,9 @@ function assumeServing({ library }: LineSources, line: ParsedLine, food: Food): 
   return amount && { amount, isAssumed: true };
 }
 
-/** Whether `line` is "pepper to taste", "2 bay leaves" or the like. Salt is never a trace. */
+/** Whether `line` is "pepper to taste", "2 bay leaves" or a sprig of a herb. Salt is never a trace. */
 function isTraceAmount({ measures }: ParsedLine, { name }: Food): boolean {
+  if (measures[0]?.unitName === 'sprig') return true;
   return (
     name.startsWith('Spices,') && measures.every(({ unitName }) => TRACE_UNITS.has(unitName ?? ''))
   );

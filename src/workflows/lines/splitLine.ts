@@ -8,6 +8,7 @@ import { createNameComparator, hasExtraWord } from './matching/compareName';
 import { findMatch } from './matching/findMatch';
 import { isEssentialWord } from './parsing/foodPhrase';
 import { hasLeadingQuantity, parseLine, type ParsedLine } from './parsing/parseLine';
+import { applyRewrites, type Rewrite } from './parsing/rewrites';
 
 interface Segment {
   /** What precedes `text` in the line, such as ", " or " and ". */
@@ -22,6 +23,17 @@ const SEPARATOR_PATTERN =
 const AMOUNT_BOUNDARY_PATTERN =
   /(?<=[a-z])(?<! of)( )(?=(?:\d+ ?|(?:an?|one|two|three|four|five|six) )(?!inch|piece|grain|layer|percent|up\b)[a-z])(?![^(]*\))/i;
 const CONJUNCTION_PATTERN = /\b(and|with(?! (added )?salt)|plus|on|n)\b|[&+]/i;
+
+/** Spells out what a line shortens between its foods. */
+const SEPARATOR_REWRITES: Rewrite[] = [
+  [/ w\/o(ut)? /gi, ' without '],
+  [/ w\/ ?/gi, ' with '],
+  [
+    /(^|, | and )(avocado|(?:peanut|almond) butter|(?:smoked )?salmon) (?=toast\b|bagel\b)/gi,
+    '$1$2 on ',
+  ],
+  [/^(zest|juice) (?:and|&) (zest|juice) ((?:of|from) [^,(]+)/i, '$1 $3 and $2 $3'],
+];
 
 /** A dish is looked up as up to this many segments: "bacon, egg and cheese biscuit". */
 const MAX_DISH_SEGMENT_COUNT = 3;
@@ -44,7 +56,7 @@ function hasFoodName({ separator, text }: Segment): boolean {
 
 /** Splits at every separator, except around a part that names no food: "peeled", "a cup". */
 export function listSegments(line: string, separatorPattern = SEPARATOR_PATTERN): Segment[] {
-  const parts = line.split(separatorPattern);
+  const parts = applyRewrites(line, SEPARATOR_REWRITES).split(separatorPattern);
   const segments: Segment[] = [];
   for (let index = 0; index < parts.length; index += 2) {
     const segment = { separator: parts[index - 1] ?? '', text: parts[index] ?? '' };

@@ -19,6 +19,8 @@ export interface NameComparison {
   hasNegatedHead: boolean;
   /** Whether the name adds an untyped ingredient: "Mayonnaise, made with tofu". */
   hasAddedIngredient: boolean;
+  /** Whether the typed words name only what is added to the food: "McFlurry with Oreo cookies". */
+  isOnlyAdditionTyped: boolean;
 }
 
 export type NameComparator = (food: Food) => NameComparison;
@@ -27,7 +29,7 @@ export type NameComparator = (food: Food) => NameComparison;
 const USUAL_VARIETY_PATTERNS = [
   /^(wheat(?= flour)|pork, cured|restaurant, family style|soup(?=,.* (broth|stock)))/gi,
   /^salad dressing(?=, mayonnaise)|\b(dark meat(?=, (thigh|drumstick))|loin(?=, tenderloin))/gi,
-  /\bpotato(?= chips)|(?<=walnuts), english|(?<=black) turtle/gi,
+  /\bpotato(?= chips)|(?<=walnuts), english|(?<=black) turtle|(?<=pizza) chain/gi,
   /\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|cultured|baker's|distilled)\b/gi,
   /\b(includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|dry|uncooked|unprepared|pre-sliced)\b/gi,
   /\b((with|without) calcium \w+|canned or bottled|ns as to .*)/gi,
@@ -44,6 +46,10 @@ const SYNONYM_RULES = Object.entries({
   // The search finds these without a synonym, by a prefix or by ignoring the word.
   'meat only': ['skinless'],
   'skin not eaten': ['skinless'],
+  'reduced fat 2': ['2%'],
+  'low fat 1': ['1%'],
+  'lowfat 1': ['1%'],
+  'milk beverage cocoa': ['hot cocoa'],
   'macaroni cheese': ['mac cheese'],
   'potato french fried': ['fries'],
   'potato french fries': ['fries'],
@@ -92,14 +98,18 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
     const brandStart = [...brandStems].filter((stem) => !CORPORATE_STEMS.has(stem)).slice(0, 2);
     const isBrandTyped =
       brandStart.length > 0 && brandStart.every((stem) => phrase.stems.has(stem));
+    const typedWords = words.filter(isTyped);
     const extraWords = words.filter((word) => !isTyped(word) && !word.isAlternative);
 
     return {
       missingWords: phrase.words.filter((word) => !isInName(stemWord(word))),
       extraWords,
-      hasTypedHead: words.some((word) => word.role === 'head' && isTyped(word)),
+      hasTypedHead: typedWords.some(({ role }) => role === 'head'),
       hasUntypedBrand: (brand !== null || barcode !== null) && !isBrandTyped,
       hasNegatedHead: negatedStems.includes(typedHeadStem) && !isInName(typedHeadStem),
+      isOnlyAdditionTyped:
+        typedWords.length > 0 &&
+        typedWords.every(({ stem, role }) => role !== 'head' && addedStems.includes(stem)),
       hasAddedIngredient: extraWords.some(
         ({ stem, significance }) => significance > 0 && addedStems.includes(stem),
       ),

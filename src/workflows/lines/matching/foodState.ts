@@ -3,7 +3,13 @@ import type { Food } from '@/domain/food/food';
 
 import type { LineContext } from '../lineSources';
 import type { FoodPhrase } from '../parsing/foodPhrase';
-import { COOKED_WORDS, PRESERVED_WORDS, RAW_WORDS, SERVING_UNITS } from '../parsing/vocabulary';
+import {
+  CONCENTRATE_PATTERN,
+  COOKED_WORDS,
+  PRESERVED_WORDS,
+  RAW_WORDS,
+  SERVING_UNITS,
+} from '../parsing/vocabulary';
 
 /**
  * `asEaten` is cooked for rice or meat, and either state for a carrot. `asSold` is the content of
@@ -16,6 +22,10 @@ const COOKED_NAME_PATTERN =
   /\b(cooked|boiled|baked|roasted|grilled|broiled|fried|sauteed|steamed|poached|scrambled|braised|stewed|rotisserie|microwaved|heated|prepared with [\w ]*(water|milk)|from canned)\b/i;
 const RAW_NAME_PATTERN = /(?<!from )\b(raw|dry|uncooked|unprepared)\b/i;
 
+/** Vegetables that a meal has cooked. SR28 names green beans "Beans, snap, green". */
+const COOKED_VEGETABLE_PATTERN =
+  /^(artichoke|asparagus|beans|green beans|beets|brussels|corn|edamame|eggplant|leek|okra|parsnip|(green )?peas|(sweet )?potato|pumpkin|rutabaga|squash|turnip|yam)/i;
+
 export function getExpectedState(phrase: FoodPhrase, context: LineContext): ExpectedState {
   const hasWordOf = (words: ReadonlySet<string>): boolean =>
     phrase.words.some((word) => words.has(word));
@@ -23,7 +33,8 @@ export function getExpectedState(phrase: FoodPhrase, context: LineContext): Expe
   if (hasWordOf(RAW_WORDS) || phrase.stems.has('uncooked')) return 'raw';
   const isServed = SERVING_UNITS.has(phrase.countUnit ?? '');
   if (context === 'meal' || isServed) return 'asEaten';
-  return hasWordOf(PRESERVED_WORDS) ? 'asSold' : 'raw';
+  const isConcentrate = CONCENTRATE_PATTERN.test(phrase.words.join(' '));
+  return hasWordOf(PRESERVED_WORDS) || isConcentrate ? 'asSold' : 'raw';
 }
 
 export function isRawFood({ name }: Food): boolean {
@@ -41,7 +52,9 @@ export function getStateFit(food: Food, expectedState: ExpectedState): StateFit 
   const needsCooking = COOKED_CATEGORIES.has(category);
   switch (expectedState) {
     case 'asEaten':
-      return isRaw && needsCooking ? 'conflicting' : 'matching';
+      return isRaw && (needsCooking || COOKED_VEGETABLE_PATTERN.test(name))
+        ? 'conflicting'
+        : 'matching';
     case 'asSold':
       return isCooked ? 'conflicting' : 'matching';
     case 'cooked':

@@ -1,13 +1,14 @@
 import { splitStems, splitWords, stemWord } from '@/domain/search/words';
 
 import { applyRewrites } from './rewrites';
+import { TERM_REWRITES } from './termRewrites';
 import {
   COUNT_UNITS,
   EXCLUSION_PATTERN,
+  FIXED_NAMES,
   FORM_WORDS,
   IGNORED_WORDS,
   REMARK_PATTERN,
-  TERM_REWRITES,
   VARIETY_WORDS,
 } from './vocabulary';
 
@@ -44,7 +45,10 @@ export function isEssentialWord(word: string): boolean {
 }
 
 function listNameWords(text: string): string[] {
-  return splitWords(text).filter((word) => !IGNORED_WORDS.has(word));
+  return splitWords(text).filter(
+    (word, index, words) =>
+      !IGNORED_WORDS.has(word) || FIXED_NAMES.has(`${word} ${words[index + 1]}`),
+  );
 }
 
 /** Takes the first complete alternative: "vegetable stock" in "chicken or vegetable stock". */
@@ -58,10 +62,18 @@ function selectAlternative(segment: string): string[] {
     );
 }
 
+/** Drops parenthesized notes, except one that only gives the food's form: "(cooked)", "(85% lean)". */
+function removeNotes(text: string): string {
+  return text.replace(/\(([^)]*)\)?/g, (_match, note: string) => {
+    const words = splitWords(note);
+    return /[a-z%]/.test(note) && words.every(isAdjective) ? `, ${note},` : ' ';
+  });
+}
+
 export function parseFoodPhrase(description: string): FoodPhrase {
   const fullText = applyRewrites(description.toLowerCase(), TERM_REWRITES);
   const text = fullText.replace(EXCLUSION_PATTERN, '');
-  const nameText = text.replace(/\([^)]*\)?/g, ' ').replace(REMARK_PATTERN, ' ');
+  const nameText = removeNotes(text).replace(REMARK_PATTERN, ' ');
   const segments = nameText
     .replace(/, or\b.*/, '')
     .split(',')

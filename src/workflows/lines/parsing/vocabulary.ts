@@ -1,14 +1,12 @@
 import { splitWords } from '@/domain/search/words';
 
-import type { Rewrite } from './rewrites';
-
 function createWordSet(words: string): ReadonlySet<string> {
   return new Set(splitWords(words));
 }
 
 /** Words that do not change which food is meant. They can still select a portion. */
 export const IGNORED_WORDS = createWordSet(`
-  a an the of and or with plus in on at to into from about approximately approx each total x my
+  a an the of and n or with plus in on at to into from about approximately approx each total x my
   any some more very well then if as optional divided needed desired taste only off left
   finely roughly coarsely thinly thickly freshly lightly loosely firmly tightly slightly fully
   chopped diced sliced minced grated shredded crumbled cubed halved quartered torn julienned shaved
@@ -17,8 +15,16 @@ export const IGNORED_WORDS = createWordSet(`
   softened melted beaten whisked sifted packed separated smashed cracked flaked warmed chilled
   cooled heaped heaping level rounded scant generous room temperature lukewarm warm cold boiling
   small medium med large lg jumbo thick thin size sized extra good quality best organic ripe
-  overripe homemade store bought pure real fine coarse juiced zested top cob vine bone
+  overripe homemade store bought pure real fine coarse juiced zested top cob vine bone cut slivered
+  blanched
 `);
+
+/** Names whose first word is otherwise one of `IGNORED_WORDS`. */
+export const FIXED_NAMES: ReadonlySet<string> = new Set([
+  'shredded wheat',
+  'cold brew',
+  'cold cuts',
+]);
 
 export const RAW_WORDS = createWordSet('raw uncooked dry dried');
 
@@ -27,6 +33,9 @@ export const COOKED_WORDS = createWordSet(`
 `);
 
 export const PRESERVED_WORDS = createWordSet('canned frozen smoked pickled');
+
+/** Stock that is not made up yet. */
+export const CONCENTRATE_PATTERN = /\bbouillon\b|\b(stock|broth) (cube|granule|powder)/;
 
 /** Adjectives that change a food's figures. A match that lacks one is doubtful. */
 export const FORM_WORDS: ReadonlySet<string> = new Set([
@@ -44,7 +53,7 @@ export const VARIETY_WORDS = createWordSet(`
   whole plain ground crushed toasted salted unsalted unsweetened boneless lean baby mini young
   virgin kosher sea flaky sharp mild mature aged natural regular unbleached wild active instant
   hot soft hard firm creamy smooth crunchy runny seedless flat italian english french
-  old fashioned quick elbow golden new skin strong big side mixed streaky floury waxy
+  old fashioned quick elbow golden new skin strong big side mixed streaky floury waxy button
 `);
 
 /** Each count unit with the portions that can stand in for it, which makes an amount doubtful. */
@@ -75,7 +84,7 @@ export const COUNT_UNITS: Record<string, string[]> = {
   glass: ['cup', 'serving'],
   half: [],
   handful: ['serving'],
-  head: [],
+  head: ['bunch'],
   jar: [],
   knob: ['tbsp'],
   leaf: [],
@@ -97,7 +106,7 @@ export const COUNT_UNITS: Record<string, string[]> = {
   serving: [],
   sheet: [],
   shot: ['jigger'],
-  slice: ['piece'],
+  slice: ['piece', 'wedge'],
   spear: [],
   splash: [],
   spoon: ['tsp'],
@@ -118,8 +127,8 @@ export const PACKAGE_PATTERN =
 /** Units in which a food is served, ready to eat. */
 export const SERVING_UNITS = createWordSet('bowl plate glass mug serving portion scoop');
 
-/** Units that hold a fraction of a gram of a dried herb or spice. */
-export const TRACE_UNITS = createWordSet('dash leaf pinch sprig');
+/** Units that add a fraction of a gram of a dried herb or spice to a dish. */
+export const TRACE_UNITS = createWordSet('dash leaf pinch sprig stick');
 
 /** Clauses that give a purpose or an instruction. Their nouns are not foods. */
 export const REMARK_PATTERN =
@@ -133,39 +142,3 @@ export const UNMEASURED_PATTERN = /\b(to taste|as (needed|desired|required))\b/i
 
 /** Names that mean different foods in US and British English. */
 export const AMBIGUOUS_NAME_PATTERN = /^(chips|biscuits?|flapjacks?|squash)$/;
-
-/** Cooks' terms, in the words of the catalogue's sources. */
-export const TERM_REWRITES: Rewrite[] = [
-  [/\b(skin[ -]?(off|removed)|skinned|(without|no) skin)\b/g, 'skinless'],
-  [/\bminced (?=beef|chicken|lamb|meat|pork|turkey|veal)/g, 'ground '],
-  [/\b(\w+), (juice|zest)e?d\b/g, '$1 $2'],
-  [/\bfresh(?=[ -](ground|cracked|grated))/g, 'freshly'],
-  [/\b(?:(?:light|dark|soft) )+brown\b/g, 'brown'],
-  [/\b(quick)[ -]cooking\b|\bfree[ -]range\b/g, '$1'],
-  [/\bdry mustard\b|\bmustard powder\b/g, 'ground mustard'],
-  [/\bhalf[ -]?(and|&)[ -]?half( cream)?\b/g, 'cream half'],
-  [/\b(crab|lobster|clam|chicken|turkey) ?meat\b/g, '$1'],
-  [/\bcooking (?=oil|apple|salt)/g, ''],
-  [/\bnatural(?= (greek )?yogh?urt)/g, 'plain'],
-  [/\bgolden syrup\b/g, 'cane syrup'],
-  [/\b(?:(?:light|dark) )?(?:muscovado|demerara)\b/g, 'brown'],
-  [/\b(?:risotto|arborio|paella|sushi) rice\b/g, 'short grain rice'],
-  [/\b(?:canned )?pumpkin pur[eé]e/g, 'canned pumpkin'],
-  [/\bmash\b(?! potato)/g, 'mashed potato'],
-  [/\bcremini\b/g, 'crimini'],
-  [/\bsemi[ -]sweet\b/g, 'semisweet'],
-  // In parentheses, the shape selects a portion without being part of the name.
-  [/\b((?:semisweet|dark|milk|white) chocolate) (chips|chunks)\b/g, '$1 ($2)'],
-  [/\b(?:non-?stick )?cooking spray\b/g, 'oil cooking spray'],
-  [/\bneutral oil\b/g, 'vegetable oil'],
-  [/\b(eggs?),? (?:over (?:easy|medium|hard)|sunny[ -]side[ -]up)\b/g, 'fried $1'],
-  [/\bzest\b/g, 'peel'],
-  [/\bchil(e|li)(e?s)?\b/g, 'chili'],
-  [/\b(crushed )?(red pepper|chili) flakes\b|\bcrushed red pepper\b/g, 'cayenne pepper'],
-  [/\bconfectioner\S*/g, 'powdered'],
-  [/\btin(s?)\b/g, 'can$1'],
-  [/\btinned\b/g, 'canned'],
-  [/\bfilet(s?)\b(?! mignon)/g, 'fillet$1'],
-  [/\bpkgs?\b/g, 'package'],
-  [/\b(rib|stick)s? (of )?celery|\bcelery (rib|stick)s?\b/g, 'stalk celery'],
-];

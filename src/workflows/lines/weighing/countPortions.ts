@@ -19,9 +19,8 @@ const USUAL_SIZE_STEMS = createStemSet('medium regular');
 const WHOLE_ITEM_STEMS = createStemSet('regular whole item each unit fruit berry nut link patty');
 
 /** What a bare count may mean for a food without a whole-item portion: "2 toast", "a yogurt". */
-const IMPLIED_UNITS = 'slice piece fillet container can bar spear stalk clove ear head cube'.split(
-  ' ',
-);
+const IMPLIED_UNITS =
+  'slice piece fillet container can bar spear stalk clove ear head cube roast'.split(' ');
 
 const MORSEL_G = 10;
 

@@ -19,6 +19,8 @@ export interface Weighing {
 }
 
 const MAX_RETAIL_FILLET_G = 300;
+/** A cup of something lighter than this is leaves, of which a hand holds twice as much. */
+const MAX_LEAF_CUP_G = 50;
 
 /** Returns `amount` times `factor` in a unit whose range holds it, or null if there is none. */
 export function scaleAmount(food: Food, amount: Amount, factor: number): Amount | null {
@@ -45,6 +47,14 @@ function weighMass(food: Food, measure: Measure, line: ParsedLine): Amount | nul
   return { quantity: convertMeasure(measure, unit) ?? 0, unit };
 }
 
+function weighHandfuls(food: Food, handfulCount: number, { stems }: ParsedLine): Weighing | null {
+  const cup = weighVolume(food, { quantity: 1, unitName: 'cup' }, stems);
+  if (!cup) return null;
+  const cupsPerHandful = getBaseQuantity(cup) < MAX_LEAF_CUP_G ? 1 : 0.5;
+  const amount = scaleAmount(food, cup, handfulCount * cupsPerHandful);
+  return amount && { amount, isAssumed: true };
+}
+
 function weighCount(
   food: Food,
   { quantity, unitName }: Measure,
@@ -57,6 +67,7 @@ function weighCount(
   }
   if (match) return { amount: { quantity, unit: match.portion }, isAssumed: match.isAssumed };
 
+  if (unitName === 'handful') return weighHandfuls(food, quantity, line);
   if (unitName !== null) return null;
 
   const half = food.portions.find(({ name }) => name === 'half');
