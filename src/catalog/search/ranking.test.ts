@@ -145,3 +145,9 @@ test("a trademark's own product precedes a brand's many products made with it", 
   const catalog = await openTestCatalog([...otherProducts, product]);
   assert.equal((await catalog.searchFoods('zorbo')).foods[0].id, product.id);
 });
+
+test("a product precedes its maker's product of another trademark", () =>
+  assertRanking('acme zero', [
+    createBrandedFood('Zero Soda', 'Acme'),
+    createMarkedProduct('Acme, Zorbo Zero', 'ACME', 'ZORBO'),
+  ]));

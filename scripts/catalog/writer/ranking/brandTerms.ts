@@ -4,12 +4,13 @@ import { CORPORATE_STEMS } from '@/catalog/names/wordClasses';
 import { splitWords, stemWord } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
+import { splitTrademarks } from './markedTrademarks';
 import { getBrandProbability, type Vocabulary } from './vocabulary';
 
 /** The share of a brand's weight that goes only to a product named by the brand alone. */
 const EPONYMOUS_PRODUCT_WEIGHT = 0.25;
 
-/** SR28 names include the brand on the pack, so a maker that a name lacks is only the owner. */
+/** SR28 names include the brand on the pack, so any other company is only the owner. */
 const PARENT_COMPANY_WEIGHT = 0.25;
 
 /**
@@ -36,16 +37,18 @@ function listBrandWordTerms(brand: string, scale: number, vocabulary: Vocabulary
 }
 
 export function listBrandTerms(
-  { brand, category, sourceName }: StagedFood,
+  food: StagedFood,
   { words, totalSignificance }: NameAnalysis,
   vocabulary: Vocabulary,
 ): Term[] {
+  const { brand, category, sourceName } = food;
   if (brand === null) return [];
-  const [firstBrandStem] = vocabulary.brands.get(brand)?.stems ?? [];
+  const [firstBrandStem = ''] = vocabulary.brands.get(brand)?.stems ?? [];
   const isParentCompany =
     sourceName === 'sr28' &&
     category !== 'restaurants' &&
-    !words.some(({ stem }) => stem === firstBrandStem);
+    (!words.some(({ stem }) => stem === firstBrandStem) ||
+      splitTrademarks(food).makerStems.includes(firstBrandStem));
   if (isParentCompany) return listBrandWordTerms(brand, PARENT_COMPANY_WEIGHT, vocabulary);
   const isEponymous = category !== 'restaurants' && words[0]?.stem === firstBrandStem;
   const brandShare = isEponymous ? 1 / (1 + totalSignificance) : 0;

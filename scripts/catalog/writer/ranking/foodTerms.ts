@@ -5,9 +5,10 @@ import { splitStems } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
 import { listBrandTerms } from './brandTerms';
+import { splitTrademarks } from './markedTrademarks';
 import { listSynonymTerms, type SynonymRules } from './synonyms';
 import { listTrademarkTerms } from './trademarkTerms';
-import { getBrandProbability, splitTrademarks, type Vocabulary } from './vocabulary';
+import { getBrandProbability, type Vocabulary } from './vocabulary';
 
 /** Above this, a word that is in both the name and the brand counts as part of the brand. */
 const BRAND_PROBABILITY_THRESHOLD = 0.5;

@@ -1,9 +1,9 @@
 import type { Term } from '@/catalog/format/postingCodec';
 import type { NameAnalysis, NameWord } from '@/catalog/names/analyzeName';
-import { splitWords, stemWord } from '@/domain/search/words';
 
 import type { StagedFood } from '../stagedFood';
-import { splitTrademarks, type Vocabulary } from './vocabulary';
+import { splitTrademarks } from './markedTrademarks';
+import type { Vocabulary } from './vocabulary';
 
 /** A trademark's weight, and the addition if it is the product's whole name. */
 const TRADEMARK_WEIGHTS = { base: 0.52, wholeName: 0.35 };
@@ -20,11 +20,6 @@ function listOwnWords(words: readonly NameWord[]): NameWord[] {
   return words
     .slice(0, endIndex < 0 ? undefined : endIndex)
     .filter((word) => word.significance > 0);
-}
-
-/** "MILKY WAY" is also typed as "milkyway". */
-function joinProductTrademark({ trademarks = [] }: StagedFood): string {
-  return stemWord(splitWords(trademarks.at(-1) ?? '').join(''));
 }
 
 function getMarkedNameSignificance(
@@ -46,12 +41,13 @@ export function listTrademarkTerms(
 ): Term[] {
   const brandTrademarks = brands.get(food.brand)?.trademarks;
   if (!brandTrademarks || food.category === 'restaurants') return [];
-  const { productStems } = splitTrademarks(food);
-  // A label has no marks, but it starts with its trademark.
+  const { productStems, joinedStem } = splitTrademarks(food);
+  // A label has no marks, but its first segment may be a trademark: "Oreo, Sandwich Cookies".
   const word = listOwnWords(analysis.words).find(
-    ({ stem }, index) =>
+    ({ stem, role }, index) =>
       brandTrademarks.has(stem) ||
-      (markedTrademarks.has(stem) && (index === 0 || productStems.includes(stem))),
+      (markedTrademarks.has(stem) &&
+        ((index === 0 && role === 'head') || productStems.includes(stem))),
   );
   if (!word) return [];
   const isMarked = productStems.includes(word.stem);
@@ -60,6 +56,6 @@ export function listTrademarkTerms(
     : analysis.totalSignificance;
   const nameShare = word.significance / nameSignificance;
   const weight = TRADEMARK_WEIGHTS.base + TRADEMARK_WEIGHTS.wholeName * nameShare;
-  const stems = isMarked ? [word.stem, joinProductTrademark(food)] : [word.stem];
+  const stems = isMarked ? [word.stem, joinedStem] : [word.stem];
   return stems.map((stem) => [stem, { role: 'brand', weight }]);
 }

@@ -3,6 +3,7 @@ import { splitStems } from '@/domain/search/words';
 
 import { Counter } from '../counter';
 import type { StagedFood } from '../stagedFood';
+import { splitTrademarks } from './markedTrademarks';
 
 const GENERIC_USE_WEIGHT = 20;
 
@@ -36,16 +37,6 @@ export interface Vocabulary {
 /** Generic foods are few, so a use in a generic name counts for more than a use by a product. */
 export function getUseWeight(food: StagedFood): number {
   return food.isGeneric ? GENERIC_USE_WEIGHT : 1;
-}
-
-/** Separates "Snickers" from its maker in "Candies, Mars Snackfood US, Snickers Bar". */
-export function splitTrademarks({
-  trademarks = [],
-}: StagedFood): Record<'productStems' | 'makerStems', string[]> {
-  const stemLists = trademarks.map(splitStems);
-  const productStems = stemLists.at(-1) ?? [];
-  const makerStems = stemLists.flat().filter((stem) => !productStems.includes(stem));
-  return { productStems, makerStems };
 }
 
 function groupByBrand(foods: readonly StagedFood[]): Map<string | null, StagedFood[]> {
