@@ -5,10 +5,11 @@ import type { TermUsage } from '@/catalog/format/postingCodec';
 import { stemWord } from '@/domain/search/words';
 
 import { Counter } from './counter';
+import { splitTrademarks } from './ranking/markedTrademarks';
 import type { StagedFood } from './stagedFood';
 
-/** Product names and aliases contain misspellings, so USDA's own names count for more. */
-const GENERIC_NAME_WEIGHT = TRUSTED_FREQUENCY;
+/** Labels and aliases contain misspellings, so USDA's own names and trademarks count for more. */
+const TRUSTED_USE_WEIGHT = TRUSTED_FREQUENCY;
 const WORD_PATTERN = /^[a-z]{2,}$/;
 /** A shorter word is never corrected, and a longer one is seldom near an unrelated term. */
 const DICTIONARY_WORD_PATTERN = /^[a-z]{4,9}$/;
@@ -23,9 +24,11 @@ export function createSpellingTableWriter(database: Database): SpellingTableWrit
   const frequencies = new Counter<string>();
   return {
     countTerms(food, terms) {
+      const { productStems } = splitTrademarks(food);
       for (const [term, { role }] of terms) {
         const isGenericName = food.isGeneric && (role === 'head' || role === 'modifier');
-        frequencies.increment(term, isGenericName ? GENERIC_NAME_WEIGHT : 1);
+        const isTrusted = isGenericName || productStems.includes(term);
+        frequencies.increment(term, isTrusted ? TRUSTED_USE_WEIGHT : 1);
       }
     },
     writeTable() {

@@ -44,6 +44,8 @@ for (const [query, expectedName] of [
   ['milkyway', /, Milky Way Bar$/],
   ['m&ms', /M&M's Milk Chocolate Candies$/],
   ['m&m', /M&M's Milk Chocolate Candies$/],
+  ['smuckers', /Smucker's/],
+  ['cheezwhiz', /Cheez Whiz/],
   ['cheez its', /Cheez-It, Original Crackers$/],
 ]) {
   test(`the starter catalog ranks the trademark's own product first for "${query}"`, async () => {
