@@ -42,7 +42,7 @@ export const QUANTITY_STEMS = createStemSet(
  * of them.
  */
 export const UNSUITABLE_PATTERN =
-  /\b(ns as to|sodium|sugar free|(no|reduced) sugar|kids|fruit ?cake|table fat|stock|broth|bouillon|gluten|lactose|coconut|palm|shortening|hydrogenated|margarine.*\b(stick|hard))\b|^(sandwich|soup|cookie|beef|pork|turkey|sausage|luncheon meat), nfs|^(biscuit|roll, sweet|sweet roll|doughnut|danish|croissant)/i;
+  /\b(ns as to|other than|sodium|sugar free|(no|reduced) sugar|kids|fruit ?cake|table fat|stock|broth|bouillon|gluten|lactose|coconut|palm|shortening|hydrogenated|margarine.*\b(stick|hard))\b|^(sandwich|soup|cookie|beef|pork|turkey|sausage|luncheon meat), nfs|^(biscuit|roll, sweet|sweet roll|doughnut|danish|croissant)/i;
 
 /** A survey food that stands for one brand: "Hamburger (McDonalds)". */
 export const BRAND_REMARK_PATTERN = /\((?!Include)[A-Z][^)]*/;
