@@ -19,6 +19,7 @@ const IMPLICATIONS: Implication[] = [
     rewrite: [/^chips$/i, 'fries'],
   },
   { nextPattern: /\btoast$/i, rewrite: [/^beans$/i, 'baked beans'] },
+  { previousPattern: /\bjacket potato$/i, rewrite: [/^beans$/i, 'baked beans'] },
   // The range marks the amount as assumed.
   {
     context: 'meal',

@@ -1,6 +1,6 @@
 import { analyzeName, type NameWord } from '@/catalog/names/analyzeName';
 import { SYNONYMS } from '@/catalog/names/synonymTable';
-import { CORPORATE_STEMS } from '@/catalog/names/wordClasses';
+import { CORPORATE_STEMS, NEGATION_STEMS } from '@/catalog/names/wordClasses';
 import type { Food } from '@/domain/food/food';
 import { splitStems, stemWord } from '@/domain/search/words';
 
@@ -8,6 +8,9 @@ import type { FoodPhrase } from '../parsing/foodPhrase';
 
 /** How a food's name differs from a typed phrase. */
 export interface NameComparison {
+  nameStems: string[];
+  /** Whether several words are typed and the name has them in a row: "Cookies, fig bars". */
+  containsPhrase: boolean;
   /** The typed words that the name lacks. */
   missingWords: string[];
   /** The words of the name that were not typed. */
@@ -27,12 +30,12 @@ export type NameComparator = (food: Food) => NameComparison;
 
 /** What the sources spell out for the variety that is meant when none is typed. */
 const USUAL_VARIETY_PATTERNS = [
-  /^(wheat(?= flour)|pork, cured|restaurant, family style|soup(?=,.* (broth|stock)))/gi,
+  /^(wheat(?= flour)|pork, cured|restaurant, (family style|chinese|italian|mexican)|soup(?=,.* (broth|stock)))/gi,
   /^salad dressing(?=, mayonnaise)|\b(dark meat(?=, (thigh|drumstick))|loin(?=, tenderloin))/gi,
   /\bpotato(?= chips)|(?<=walnuts), english|(?<=black) turtle|(?<=pizza) chain/gi,
   /\b(long-grain|all-purpose|bleached|granulated|regular and quick|not fortified|cultured|baker's|distilled)\b/gi,
   /\b(includes skin|[\d.]+% milkfat|whole(?![ -](grain|wheat))|dry|uncooked|unprepared|pre-sliced)\b/gi,
-  /\b((with|without) calcium \w+|canned or bottled|ns as to .*)/gi,
+  /\b((with|without) calcium \w+|canned or bottled|\d+ grams protein per .*|ns as to .*)/gi,
   /(?<!egg), (white|red|yellow|sweet|snap|table|tap)(?=,|$)|(?<=peas|snap|sweet), green/gi,
   /(?<=\w )(root|kernels?|seeds?|nuts?|leaf|leaves|weed)\b/gi,
 ];
@@ -43,18 +46,24 @@ const ADDITION_PATTERN = /\bwith (?!(added )?salt|skin)[^,(]+|, breaded\b/i;
 
 const SYNONYM_RULES = Object.entries({
   ...SYNONYMS,
-  // The search finds these without a synonym, by a prefix or by ignoring the word.
+  // The search finds these without a synonym, by a prefix or by another query.
   'meat only': ['skinless'],
   'skin not eaten': ['skinless'],
   'reduced fat 2': ['2%'],
   'low fat 1': ['1%'],
   'lowfat 1': ['1%'],
   'milk beverage cocoa': ['hot cocoa'],
+  'hamburger patty': ['beef burger'],
+  'fat free': ['nonfat'],
   'macaroni cheese': ['mac cheese'],
   'potato french fried': ['fries'],
   'potato french fries': ['fries'],
 }).flatMap(([source, synonyms]) =>
-  synonyms.map((synonym) => ({ nameStems: splitStems(source), typedStems: splitStems(synonym) })),
+  synonyms.map((synonym) => ({
+    nameStems: splitStems(source),
+    typedStems: splitStems(synonym),
+    hasNegation: splitStems(source).some((stem) => NEGATION_STEMS.has(stem)),
+  })),
 );
 
 /** Returns the stems that form one of `compounds` with a neighbor: "bread crumbs". */
@@ -63,6 +72,11 @@ function listCompoundParts(stems: readonly string[], compounds: ReadonlySet<stri
     const nextStem = stems[index + 1];
     return nextStem && compounds.has(stem + nextStem) ? [stem, nextStem, stem + nextStem] : [];
   });
+}
+
+function hasSegmentWith(name: string, consecutiveStems: readonly string[]): boolean {
+  const phrase = ` ${consecutiveStems.join(' ')} `;
+  return name.split(',').some((segment) => ` ${splitStems(segment).join(' ')} `.includes(phrase));
 }
 
 export function createNameComparator(phrase: FoodPhrase): NameComparator {
@@ -84,6 +98,9 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
     const equivalentStems = new Set([
       ...synonymRules
         .filter((rule) => rule.nameStems.every((stem) => nameStems.includes(stem)))
+        .filter(
+          (rule) => rule.hasNegation || !rule.nameStems.some((stem) => negatedStems.includes(stem)),
+        )
         .flatMap((rule) => [...rule.nameStems, ...rule.typedStems]),
       ...listCompoundParts(typedStems, new Set(nameStems)),
       ...listCompoundParts(nameStems, phrase.stems),
@@ -102,6 +119,8 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
     const extraWords = words.filter((word) => !isTyped(word) && !word.isAlternative);
 
     return {
+      nameStems,
+      containsPhrase: typedStems.length > 1 && hasSegmentWith(name, typedStems),
       missingWords: phrase.words.filter((word) => !isInName(stemWord(word))),
       extraWords,
       hasTypedHead: typedWords.some(({ role }) => role === 'head'),

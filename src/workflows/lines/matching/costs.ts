@@ -2,6 +2,7 @@
 export const COSTS = {
   perRankDoubling: 0.35,
   offal: 1,
+  babyFood: 3,
   outlier: 0.9,
   perExtraSignificance: 0.6,
   extraHeadWord: 1.2,

@@ -27,6 +27,7 @@ function listQueries({ words }: ParsedLine): string[][] {
   const essentialWords = words.filter(isEssentialWord);
   const queries = [
     words,
+    words.flatMap((word) => (word === 'nonfat' ? ['fat', 'free'] : word)),
     words.filter((word) => isEssentialWord(word) || isFormWord(word)),
     essentialWords,
     words.slice(-2),

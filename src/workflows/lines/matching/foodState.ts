@@ -47,12 +47,13 @@ export function getStateFit(food: Food, expectedState: ExpectedState): StateFit 
   if ((category === 'soups' || category === 'drinks') && expectedState !== 'asSold') {
     return UNCOOKED_PATTERN.test(name) ? 'unstated' : 'matching';
   }
-  const isCooked = COOKED_NAME_PATTERN.test(name);
+  const isCooked = COOKED_NAME_PATTERN.test(name) || category === 'restaurants';
   const isRaw = isRawFood(food);
   const needsCooking = COOKED_CATEGORIES.has(category);
   switch (expectedState) {
     case 'asEaten':
-      return isRaw && (needsCooking || COOKED_VEGETABLE_PATTERN.test(name))
+      return isRaw &&
+        (needsCooking || COOKED_VEGETABLE_PATTERN.test(name) || name.includes('dry mix'))
         ? 'conflicting'
         : 'matching';
     case 'asSold':
@@ -91,6 +92,8 @@ export function isImpliedWord(word: string, { name, category }: Food): boolean {
       return /^spices|\b(bacon|ham)\b/i.test(name);
     case 'plain':
       return !name.startsWith('Yogurt');
+    case 'beef':
+      return category === 'meals' && name.includes('with meat');
     case 'canned':
       return category === 'drinks' || category === 'soups';
     default:

@@ -12,7 +12,7 @@ const MAX_NAME_COST = 6;
 const PROCESSING_STEMS = createStemSet(`
   frozen canned dehydrated parboiled instant pickled whipped sweetened whole low reduced
   mix breaded white brown powdered greek italian palm meatless imitation evaporated condensed
-  chocolate
+  chocolate turkey
 `);
 
 export function getMissingWordCost(word: string, { words }: ParsedLine): number {

@@ -5,18 +5,20 @@ import { stemWord } from '@/domain/search/words';
 
 import { isEssentialWord } from '../parsing/foodPhrase';
 import type { ParsedLine } from '../parsing/parseLine';
-import type { NameComparison } from './compareName';
+import { FIXED_NAMES } from '../parsing/vocabulary';
+import { hasExtraWord, type NameComparison } from './compareName';
 
 const MAX_TYPO_DISTANCE = 1.5;
 
 const DISH_STEMS = createStemSet(`
   bar burger burrito cake casserole curry fry pie pizza risotto salad sandwich shake smoothie soup
-  stew taco wrap
+  stew taco wrap bolognese carbonara
 `);
 
-const FILLING_STEMS = createStemSet(
-  'bacon beef chicken crab egg fish ham pork sausage shrimp tuna turkey',
+const MEAT_STEMS = createStemSet(
+  'bacon beef chicken crab fish ham hamburger pork sausage shrimp tuna turkey',
 );
+const FILLING_STEMS: ReadonlySet<string> = new Set([...MEAT_STEMS, 'egg']);
 
 const FLAVORED_PRODUCT_STEMS = createStemSet('brownie cake pie pizza salsa soup');
 
@@ -33,6 +35,8 @@ const DEFINING_STEMS: ReadonlySet<string> = new Set([
 /** Whether the name has no typed word, not even misspelled or unfinished as its head. */
 function isUnrelated({ missingWords, extraWords }: NameComparison, line: ParsedLine): boolean {
   const essentialWords = line.words.filter(isEssentialWord);
+  // A name of adjectives alone, such as "flat white", needs them all.
+  if (essentialWords.length === 0) return missingWords.length > 0;
   const headStems = extraWords.filter(({ role }) => role === 'head').map(({ stem }) => stem);
   const isNearHead = (word: string): boolean =>
     headStems.some(
@@ -40,10 +44,7 @@ function isUnrelated({ missingWords, extraWords }: NameComparison, line: ParsedL
         stem.startsWith(word) ||
         (listPrefixDistances(stemWord(word), stem).at(-1) ?? Infinity) <= MAX_TYPO_DISTANCE,
     );
-  return (
-    essentialWords.length > 0 &&
-    essentialWords.every((word) => missingWords.includes(word) && !isNearHead(word))
-  );
+  return essentialWords.every((word) => missingWords.includes(word) && !isNearHead(word));
 }
 
 function lacksDefiningWord(
@@ -65,12 +66,24 @@ function hasOtherFilling({ missingWords, extraWords }: NameComparison): boolean 
 }
 
 /** Whether a dish is typed and the name is another: "Salad dressing", or "Potato salad" for "greek salad". */
-function isOtherDish(comparison: NameComparison, { words }: ParsedLine): boolean {
-  if (!DISH_STEMS.has(stemWord(words.at(-1) ?? ''))) return false;
-  return comparison.extraWords.some(({ stem, significance }) => {
-    if (significance === SIGNIFICANCE.head) return !comparison.hasTypedHead;
+function isOtherDish(
+  comparison: NameComparison,
+  queryWords: readonly string[],
+  { words }: ParsedLine,
+): boolean {
+  const dishStem = stemWord(words.at(-1) ?? '');
+  if (!DISH_STEMS.has(dishStem) || comparison.containsPhrase) return false;
+  const { nameStems, missingWords, extraWords, hasTypedHead } = comparison;
+  // "Beef, chuck for stew" is an ingredient.
+  if (nameStems[nameStems.indexOf(dishStem) - 1] === 'for') return true;
+  const omittedWords = missingWords.filter((word) => !queryWords.includes(word));
+  if (omittedWords.some((word) => FILLING_STEMS.has(stemWord(word)))) return true;
+  if (omittedWords.some(isEssentialWord) && hasExtraWord(comparison, SIGNIFICANCE.noun))
+    return true;
+  return extraWords.some(({ stem, significance }) => {
+    if (significance === SIGNIFICANCE.head) return !hasTypedHead;
     if (significance !== SIGNIFICANCE.headSegment) return false;
-    return comparison.missingWords.length > 0 || FILLING_STEMS.has(stem) || DISH_STEMS.has(stem);
+    return omittedWords.length > 0 || FILLING_STEMS.has(stem);
   });
 }
 
@@ -93,6 +106,19 @@ function isUntypedMeatlessVersion({ extraWords }: NameComparison, { stems }: Par
   );
 }
 
+/** "Hamburger, with vegetables" is not a veggie burger. */
+function isMeatForMeatless({ nameStems }: NameComparison, { words }: ParsedLine): boolean {
+  return (
+    MEATLESS_STEMS.has(stemWord(words[0] ?? '')) &&
+    !nameStems.some((stem) => MEATLESS_STEMS.has(stem)) &&
+    nameStems.some((stem) => MEAT_STEMS.has(stem))
+  );
+}
+
+function lacksFixedName({ containsPhrase }: NameComparison, { words }: ParsedLine): boolean {
+  return FIXED_NAMES.has(words.join(' ')) && !containsPhrase;
+}
+
 /** Whether the name cannot be the food of `line`, in which case no match is better than this one. */
 export function isOtherFood(
   comparison: NameComparison,
@@ -101,12 +127,14 @@ export function isOtherFood(
 ): boolean {
   return (
     lacksDefiningWord(comparison, queryWords, line) ||
+    lacksFixedName(comparison, line) ||
     hasOtherFilling(comparison) ||
     comparison.hasNegatedHead ||
     comparison.isOnlyAdditionTyped ||
-    isOtherDish(comparison, line) ||
+    isOtherDish(comparison, queryWords, line) ||
     isProductFlavor(comparison) ||
     isUntypedMeatlessVersion(comparison, line) ||
+    isMeatForMeatless(comparison, line) ||
     isUnrelated(comparison, line)
   );
 }

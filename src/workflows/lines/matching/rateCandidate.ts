@@ -85,6 +85,7 @@ function getSourceCost(candidate: Candidate, comparison: NameComparison): number
   let cost = getRankCost(rank);
   if (isFamiliar) return cost + (isVariant(comparison) ? COSTS.familiar : COSTS.outlier);
   if (food.name.includes('variety meats')) cost += COSTS.offal;
+  if (food.category === 'babyFood') cost += COSTS.babyFood;
   // A restaurant food's name lists its usual ingredients.
   if (comparison.hasAddedIngredient && food.category !== 'restaurants')
     cost += COSTS.addedIngredient;

@@ -89,7 +89,9 @@ export function parseFoodPhrase(description: string): FoodPhrase {
 
   const firstNounIndex = mainWords.findIndex((word) => !isAdjective(word));
   const isFollowedByName = mainWords.slice(firstNounIndex + 1).some((word) => !findCountUnit(word));
-  const leadingUnit = isFollowedByName ? findCountUnit(mainWords[firstNounIndex]) : null;
+  const isFixedName = FIXED_NAMES.has(mainWords.slice(firstNounIndex).join(' '));
+  const leadingUnit =
+    isFollowedByName && !isFixedName ? findCountUnit(mainWords[firstNounIndex]) : null;
   const trailingUnit = mainWords.some(isEssentialWord) ? findCountUnit(mainWords.at(-1)) : null;
   const words = [
     ...(leadingUnit === 'can' ? ['canned'] : []),

@@ -17,8 +17,10 @@ const ABBREVIATIONS: Rewrite[] = [
 /** Names that leave out a word, without which they would match another food. */
 const ELLIPTICAL_NAMES: Rewrite[] = [
   [/^grilled cheese(?= ?(,|$))/, '$& sandwich'],
-  [/^((small|large|side|green|garden|mixed) )*salad(?= ?(,|$))/, 'bowl lettuce'],
-  [/^chocolate (?=bars?\b)/, 'milk chocolate '],
+  [/^((small|large|big|side|green|garden|mixed) )*salad(?= ?(,|$))/, 'bowl lettuce'],
+  [/^crushed tomatoes\b/, 'canned $&'],
+  [/^agave( nectar)?(?= ?(,|$))/, 'agave syrup'],
+  [/^(shredded|flaked) coconut\b/, 'dried $&'],
   [/^(ranch|thousand island)(?= ?(,|$))/, '$& dressing'],
   [/^(crushed )?ice( cubes?)?(?= ?(,|$))/, 'water'],
   [/^(mini )?chocolate (?=chips|chunks)/, 'semisweet chocolate '],
@@ -32,6 +34,7 @@ export const TERM_REWRITES: Rewrite[] = [
   ...ELLIPTICAL_NAMES,
   [/\b(romaine|lettuce) hearts?\b/g, 'piece $1'],
   [/\b(salad|mixed) (greens|leaves)\b/g, 'lettuce'],
+  [/\b(tuna|salmon|swordfish|halibut|cod) steak/g, '$1 fillet'],
   [/\b(garlic|onion) granules\b|\bgranulated (garlic|onion)\b/g, '$1$2 powder'],
   [/\blasagn[ae] (noodles?|sheets?)\b/g, 'pasta'],
   [/\b(dried )?mixed (dried )?herbs\b/g, 'italian seasoning'],
@@ -51,6 +54,7 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\b(?:risotto|arborio|paella|sushi) rice\b/g, 'short grain rice'],
   [/\b(?:canned )?pumpkin pur[eé]e/g, 'canned pumpkin'],
   [/\bmash\b(?! potato)/g, 'mashed potato'],
+  [/\bport[oa]bell[oa]/g, 'portabella'],
   [/\bcremini\b/g, 'crimini'],
   [/\bsemi[ -]sweet\b/g, 'semisweet'],
   // In parentheses, the shape selects a portion without being part of the name.

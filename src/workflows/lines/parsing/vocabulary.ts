@@ -16,14 +16,18 @@ export const IGNORED_WORDS = createWordSet(`
   cooled heaped heaping level rounded scant generous room temperature lukewarm warm cold boiling
   small medium med large lg jumbo thick thin size sized extra good quality best organic ripe
   overripe homemade store bought pure real fine coarse juiced zested top cob vine bone cut slivered
-  blanched
+  blanched crumbles
 `);
 
-/** Names whose first word is otherwise one of `IGNORED_WORDS`. */
+/** Names whose first word would otherwise be read as a note, a variety or a unit. */
 export const FIXED_NAMES: ReadonlySet<string> = new Set([
   'shredded wheat',
   'cold brew',
   'cold cuts',
+  'french toast',
+  'pot roast',
+  'pot pie',
+  'strip steak',
 ]);
 
 export const RAW_WORDS = createWordSet('raw uncooked dry dried');
@@ -53,7 +57,7 @@ export const VARIETY_WORDS = createWordSet(`
   whole plain ground crushed toasted salted unsalted unsweetened boneless lean baby mini young
   virgin kosher sea flaky sharp mild mature aged natural regular unbleached wild active instant
   hot soft hard firm creamy smooth crunchy runny seedless flat italian english french
-  old fashioned quick elbow golden new skin strong big side mixed streaky floury waxy button
+  old fashioned quick elbow golden new skin strong big side mixed streaky floury waxy button iced
 `);
 
 /** Each count unit with the portions that can stand in for it, which makes an amount doubtful. */

@@ -22,7 +22,7 @@ const WHOLE_ITEM_STEMS = createStemSet('regular whole item each unit fruit berry
 const IMPLIED_UNITS =
   'slice piece fillet container can bar spear stalk clove ear head cube roast'.split(' ');
 
-const MORSEL_G = 10;
+export const MORSEL_G = 10;
 
 const MEASURE_PATTERN = /\b(cup|tbsp|tsp|oz|ml|lb|pint|quart|inch)\b/;
 const MENU_SIZE_PATTERN = /\b(serving|order|\w+ drink)\b/;

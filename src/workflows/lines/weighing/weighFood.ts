@@ -9,7 +9,7 @@ import type { Food } from '@/domain/food/food';
 
 import { convertMeasure, getDimension, type Measure } from '../parsing/measures';
 import type { ParsedLine } from '../parsing/parseLine';
-import { findCountPortion } from './countPortions';
+import { findCountPortion, MORSEL_G } from './countPortions';
 import { weighVolume } from './weighVolume';
 
 export interface Weighing {
@@ -65,6 +65,9 @@ function weighCount(
   if (match && unitName === 'fillet' && match.portion.size > MAX_RETAIL_FILLET_G) {
     return { amount: { quantity: quantity / 2, unit: match.portion }, isAssumed: true };
   }
+  // "A small fries" is an order, not one fry.
+  const isOneOrder = unitName === null && quantity === 1 && line.words.at(-1)?.endsWith('s');
+  if (match && isOneOrder && match.portion.size < MORSEL_G) return null;
   if (match) return { amount: { quantity, unit: match.portion }, isAssumed: match.isAssumed };
 
   if (unitName === 'handful') return weighHandfuls(food, quantity, line);
