@@ -69,5 +69,9 @@ export const about = {
       credit:
         'Dietary Guidelines for Americans; the TLC diet of the National Cholesterol Education Program; the American Heart Association.',
     },
+    spelling: {
+      title: 'Spelling in search',
+      credit: 'Words from SCOWL. Copyright 2000–2018 by Kevin Atkinson.',
+    },
   },
 } as const;
