@@ -5,6 +5,7 @@ import {
   pressButton,
   submitQuickEntry,
   submitRestore,
+  waitForDatabase,
 } from '../../dev/faults/appActions';
 import { createBackupFile, createEntryChanges } from '../../dev/faults/sampleData';
 import { getSummary } from './support/dayLog';
@@ -108,4 +109,19 @@ test('a corrupt user database offers Retry and is never replaced @faults', async
   await invertDatabaseSignature(page);
   await page.goto('/');
   expect(await listRecordRows(page)).toEqual(expectedRows);
+});
+
+test("a reload opens the log although the previous page's worker is still busy @faults", async ({
+  page,
+}) => {
+  const endlessQuery =
+    'WITH RECURSIVE n (i) AS (SELECT 1 UNION ALL SELECT i FROM n) SELECT count(*) FROM n';
+  await waitForDatabase(page);
+  await page.evaluate(async (sql) => {
+    await lipidaryDatabase.runExclusive(async (connection) => void connection.runScript(sql));
+  }, endlessQuery);
+
+  await page.reload();
+
+  await expect(getSummary(page)).toBeVisible();
 });
