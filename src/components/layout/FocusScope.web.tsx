@@ -29,6 +29,8 @@ export function FocusScope({
     if (!isActive || !scope || scope.contains(document.activeElement)) return;
     const opener = document.activeElement;
     const target = lastFocusedRef.current?.isConnected ? lastFocusedRef.current : scope;
+    // With a caret left in an inert scope, Chromium searches the document for it on every layout.
+    getSelection()?.removeAllRanges();
     target.focus({ preventScroll: true });
     return () => {
       if (isModal && opener instanceof HTMLElement) opener.focus();

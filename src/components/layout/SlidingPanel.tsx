@@ -68,7 +68,8 @@ export function SlidingPanel({
         onClose={onClose}
       >
         <BottomSheetView>
-          <View className="bg-card" style={{ height: contentHeight }}>
+          {/* Its own layer, so that a browser does not repaint it on every frame of the slide. */}
+          <View className="bg-card web:will-change-transform" style={{ height: contentHeight }}>
             {/* Anchored at the bottom, so that the footer stays still while the height changes. */}
             <View
               className="absolute inset-x-0 bottom-0"
