@@ -22,7 +22,7 @@ export function formatAxisDate(day: Day, { start, end }: DayRange): string {
 }
 
 export function formatPointValue(chart: TimeSeries, point: ChartPoint): string {
-  return point.text ?? chart.formatValue(point.value);
+  return point.formatText?.() ?? chart.formatValue(point.value);
 }
 
 export function formatChartEvent({ label, date }: ChartEvent): string {

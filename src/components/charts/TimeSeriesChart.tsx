@@ -35,6 +35,14 @@ function InteractivePlot({
 }: TimeSeriesChartProps & { geometry: TimeSeriesGeometry<ColorName> }): ReactNode {
   const [selectedDate, setSelectedDate] = useState<Day | null>(null);
 
+  // Resets the selection without a `key`, which would also remount the gestures and the canvas.
+  const chartId = chart.title + chart.range.start;
+  const [previousChartId, setPreviousChartId] = useState(chartId);
+  if (chartId !== previousChartId) {
+    setPreviousChartId(chartId);
+    setSelectedDate(null);
+  }
+
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
       .runOnJS(true)
@@ -84,7 +92,6 @@ export function TimeSeriesChart({ chart }: TimeSeriesChartProps): ReactNode {
       >
         {width > 0 && (
           <InteractivePlot
-            key={chart.title + chart.range.start}
             chart={chart}
             geometry={calculateTimeSeriesGeometry(chart, { width, height, fontSize }, (day) =>
               formatAxisDate(day, chart.range),

@@ -10,7 +10,7 @@ export interface ChartPoint {
   /** The value is a lower bound or was calculated. Its marker is hollow. */
   isInexact?: boolean;
   /** Replaces `formatValue(value)` in the tooltip and the text equivalent. */
-  text?: string;
+  formatText?(): string;
 }
 
 export interface ChartSeries<Color = string> {

@@ -32,8 +32,9 @@ function listPoints(
       value: convertLipidFromMgDl(key, mgDl, getLipidUnit(unitSystem)),
     };
     if (key !== 'ldlMgDl' || !isLdlCalculated) return [point];
-    const text = i18n.t('intake.calculated', { amount: formatLipid(key, mgDl, unitSystem) });
-    return [{ ...point, text, isInexact: true }];
+    const formatText = (): string =>
+      i18n.t('intake.calculated', { amount: formatLipid(key, mgDl, unitSystem) });
+    return [{ ...point, formatText, isInexact: true }];
   });
 }
 

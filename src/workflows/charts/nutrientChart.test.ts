@@ -25,7 +25,7 @@ test('a day of 0 mg is a point, and a day of unknown figures is not', () => {
 
 test('a partial day reads as a lower bound with its count of unknown foods', () => {
   const [point] = createChart([createQuickEntry(186), createFoodEntry()]).series[0].points;
-  assert.equal(point.text, 'at least 186 mg (1 food has no figure)');
+  assert.equal(point.formatText(), 'at least 186 mg (1 food has no figure)');
 });
 
 test('the text equivalent gives the range, every value and each goal', () => {

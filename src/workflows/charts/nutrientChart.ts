@@ -24,8 +24,9 @@ function listPoints(key: NutrientKey, totals: readonly DailyTotal[]): ChartPoint
     const { date, amount: value, unknownCount } = total;
     if (value === null) return [];
     if (unknownCount === 0) return [{ date, value }];
-    const text = `${formatNutrientTotal(key, total)} (${formatUnknownFoods(total)})`;
-    return [{ date, value, text, isInexact: true }];
+    const formatText = (): string =>
+      `${formatNutrientTotal(key, total)} (${formatUnknownFoods(total)})`;
+    return [{ date, value, formatText, isInexact: true }];
   });
 }
 
