@@ -49,7 +49,10 @@ export function useDatabaseQuery<Data>(query: DatabaseQuery<Data>): UseQueryResu
   });
 }
 
-/** Returns a function that loads a query into the cache. It resolves even if the query fails. */
+/**
+ * Returns a function that loads a query into the cache, and resolves even if that fails. Awaiting it
+ * before navigating lets a route render once, with its data.
+ */
 export function useDatabasePrefetch(): <Data>(query: DatabaseQuery<Data>) => Promise<void> {
   const { database } = useServices();
   const queryClient = useQueryClient();

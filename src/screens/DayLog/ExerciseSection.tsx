@@ -8,7 +8,10 @@ import { ListRow } from '@/components/ListRow';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { sumManualEntries, type ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import { sortChronologically } from '@/domain/health/chronology';
+import { useSelectedDay } from '@/hooks/useDays';
+import { usePrefetchExerciseLibrary } from '@/hooks/useExercises';
 import { useDeleteRecord } from '@/hooks/useRecords';
+import { usePrefetchWeightOnDay } from '@/hooks/useWeightOnDay';
 import { formatMinutes, getExerciseEntryName } from '@/locales/formatHealth';
 import { formatNutrient } from '@/locales/formatNutrient';
 
@@ -47,8 +50,16 @@ function ExerciseEntryRow({ entry }: { entry: ExerciseEntry }): ReactNode {
 export function ExerciseSection({ entries }: { entries: readonly ExerciseEntry[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const day = useSelectedDay();
+  const prefetchLibrary = usePrefetchExerciseLibrary();
+  const prefetchWeight = usePrefetchWeightOnDay();
   const manualEntries = sortChronologically(entries.filter((entry) => entry.source === 'manual'));
   const importedEntries = entries.filter((entry) => entry.source === 'healthStore');
+
+  async function openPicker(): Promise<void> {
+    await Promise.all([prefetchLibrary(), prefetchWeight(day)]);
+    navigation.navigate('ExercisePicker');
+  }
 
   function getSubtitle(): string | null {
     if (manualEntries.length === 0) return null;
@@ -61,7 +72,7 @@ export function ExerciseSection({ entries }: { entries: readonly ExerciseEntry[]
       title={t('exercise.title')}
       subtitle={getSubtitle()}
       addLabel={t('exercise.add')}
-      onAdd={() => navigation.navigate('ExercisePicker')}
+      onAdd={openPicker}
     >
       {[...manualEntries, ...importedEntries].map((entry) => (
         <ExerciseEntryRow key={entry.id} entry={entry} />

@@ -8,8 +8,17 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { PremiumRow } from '@/components/PremiumRow';
+import { useBaseTargets } from '@/hooks/useGoals';
+import { useProfile } from '@/hooks/useProfile';
 
 import { RecipesRow } from '../Recipes/RecipesRow';
+
+/** Keeps the values that Settings shows loaded, so that its first frame is complete. */
+function SettingsPrefetch(): ReactNode {
+  useBaseTargets();
+  useProfile();
+  return null;
+}
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +70,7 @@ export function MoreScreen(): ReactNode {
           onPress={() => navigation.navigate('About')}
         />
       </ListGroup>
+      <SettingsPrefetch />
     </Screen>
   );
 }
