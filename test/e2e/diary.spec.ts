@@ -105,6 +105,19 @@ test('a short swipe neither deletes nor opens an entry', async ({ openDevice }) 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test("a swipe after a change of day deletes that day's entry", async ({ openDevice }) => {
+  const page = await openDayLogAt(openDevice, NOON);
+  const entries = ['2027-01-03', '2027-01-04'].map((date) => createFoodEntry({ food: EGG, date }));
+  await seedRecords(page, createEntryRecords(entries));
+  await expect(getEntryRow(page, EGG_NAME)).toBeVisible();
+  await getButton(page, 'Previous day').click();
+  await getButton(page, 'Go to Today').click();
+
+  await swipeLeft(getEntryRow(page, EGG_NAME), 200);
+
+  await expectSummaryTexts(page, ['0 / 300 mg']);
+});
+
 test('Entry Edit moves an entry to another meal and date', async ({ openDevice }) => {
   const page = await openWithEggLogged(openDevice);
   await getEntryRow(page, EGG_NAME).click();

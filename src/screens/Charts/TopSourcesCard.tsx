@@ -58,8 +58,8 @@ export const TopSourcesCard = memo(function TopSourcesCard({
       }
     >
       <View role="list" className="gap-4">
-        {sources.map((source, index) => (
-          <SourceRow key={index} source={source} nutrientKey={nutrientKey} />
+        {sources.map((source) => (
+          <SourceRow key={source.id} source={source} nutrientKey={nutrientKey} />
         ))}
       </View>
       <SourceSwaps sources={sources} nutrientKey={nutrientKey} />
