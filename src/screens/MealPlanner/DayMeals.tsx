@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { EntryRow } from '@/components/diary/EntryRow';
 import { MealCard } from '@/components/diary/MealCard';
 import type { DayPlan, MealPlan } from '@/domain/planning/dayPlan';
@@ -40,14 +41,16 @@ function PlannedMeal({ mealPlan }: { mealPlan: MealPlan }): ReactNode {
 }
 
 export function DayMeals({ dayPlan }: { dayPlan: DayPlan }): ReactNode {
+  const [firstMeal, ...laterMeals] = dayPlan.meals.map((mealPlan) => (
+    <PlannedMeal key={mealPlan.slot.meal} mealPlan={mealPlan} />
+  ));
   return (
     <View className="gap-3">
       <View className="rounded-card border border-hairline bg-card px-5 py-1">
         <DaySummary dayPlan={dayPlan} />
       </View>
-      {dayPlan.meals.map((mealPlan) => (
-        <PlannedMeal key={mealPlan.slot.meal} mealPlan={mealPlan} />
-      ))}
+      {firstMeal}
+      <AfterFirstPaint>{laterMeals}</AfterFirstPaint>
     </View>
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import { PremiumGate } from '@/components/PremiumGate';
@@ -84,7 +83,7 @@ function MealPlanner({ selectedDay }: { selectedDay: Day }): ReactNode {
         </View>
         <WeekActions week={week} />
         <WeekNotices week={week} />
-        <AfterFirstPaint>{dayPlan && <DayMeals dayPlan={dayPlan} />}</AfterFirstPaint>
+        {dayPlan && <DayMeals dayPlan={dayPlan} />}
       </>
     );
   }
