@@ -33,7 +33,7 @@ export const Icon = memo(function Icon({
   );
 });
 
-export function IconDisc({ name, color, size = 40 }: IconProps): ReactNode {
+export const IconDisc = memo(function IconDisc({ name, color, size = 40 }: IconProps): ReactNode {
   return (
     <View
       className="items-center justify-center rounded-full bg-field"
@@ -42,4 +42,4 @@ export function IconDisc({ name, color, size = 40 }: IconProps): ReactNode {
       <Icon name={name} color={color} size={size / 2} />
     </View>
   );
-}
+});

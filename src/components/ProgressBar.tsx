@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getTint, usePalette } from '@/theme/theme';
@@ -13,7 +13,7 @@ interface ProgressBarProps {
   height?: number;
 }
 
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   fill,
   label,
   color = 'action',
@@ -39,4 +39,4 @@ export function ProgressBar({
       />
     </View>
   );
-}
+});

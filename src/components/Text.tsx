@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -38,7 +38,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   className = '',
@@ -53,7 +53,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 /** The heading of a card or section, one level below the screen's title. */
 export function Heading({ variant = 'title', ...props }: TextProps): ReactNode {

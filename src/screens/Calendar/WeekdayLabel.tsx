@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/days';
 import { formatDay } from '@/locales/formatDay';
 
 /** Its growth with the user's text size is capped, because seven must fit in a row. */
-export function WeekdayLabel({
+export const WeekdayLabel = memo(function WeekdayLabel({
   day,
   isEmphasized,
 }: {
@@ -22,4 +22,4 @@ export function WeekdayLabel({
       {formatDay(day, 'weekdayName')}
     </Text>
   );
-}
+});

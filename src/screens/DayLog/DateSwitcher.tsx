@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +21,7 @@ function formatSubtitle(day: Day, today: Day): string {
   return i18n.t(offset < 0 ? 'diary.daysAgo' : 'diary.daysAhead', { days });
 }
 
-export function DateSwitcher({ day }: { day: Day }): ReactNode {
+export const DateSwitcher = memo(function DateSwitcher({ day }: { day: Day }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
@@ -84,4 +84,4 @@ export function DateSwitcher({ day }: { day: Day }): ReactNode {
       </View>
     </View>
   );
-}
+});

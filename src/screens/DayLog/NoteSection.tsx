@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { DayNote } from '@/domain/diary/dayNote';
 
-export function NoteSection({ note }: { note: DayNote | undefined }): ReactNode {
+export const NoteSection = memo(function NoteSection({
+  note,
+}: {
+  note: DayNote | undefined;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -19,4 +23,4 @@ export function NoteSection({ note }: { note: DayNote | undefined }): ReactNode 
       />
     </ListGroup>
   );
-}
+});
