@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,6 +45,8 @@ export const TopSourcesCard = memo(function TopSourcesCard({
 }): ReactNode {
   const { t } = useTranslation();
   const nutrientKey = useChartNutrient();
+  // The search for swaps would otherwise delay the lower cards' deferred render.
+  const hasRenderedRange = useDeferredValue(history.range.start, '') === history.range.start;
   const sources = listTopSources(history.entries, nutrientKey);
   if (sources.length === 0) return null;
 
@@ -62,7 +64,7 @@ export const TopSourcesCard = memo(function TopSourcesCard({
           <SourceRow key={source.id} source={source} nutrientKey={nutrientKey} />
         ))}
       </View>
-      <SourceSwaps sources={sources} nutrientKey={nutrientKey} />
+      {hasRenderedRange && <SourceSwaps sources={sources} nutrientKey={nutrientKey} />}
     </Card>
   );
 });

@@ -26,10 +26,11 @@ export async function listCustomFoods({ reader }: FoodSources): Promise<Food[]> 
 export type SavedFoods = Omit<FoodLibrary, 'history'>;
 
 export async function readSavedFoods(sources: FoodSources): Promise<SavedFoods> {
-  return {
-    favorites: await listFavoriteFoods(sources),
-    ownFoods: await listRecords(sources.reader, 'foods'),
-  };
+  const [favorites, ownFoods] = await Promise.all([
+    listFavoriteFoods(sources),
+    listRecords(sources.reader, 'foods'),
+  ]);
+  return { favorites, ownFoods };
 }
 
 export async function readFoodLibrary(sources: FoodSources): Promise<FoodLibrary> {
