@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ const DELETE_DISTANCE = 96;
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
 interface SwipeToDeleteProps {
+  /** A list may reuse the row for another record. A change of `recordId` resets the swipe. */
+  recordId: string;
   /** Resolves to whether the row was deleted. If it was not, the row slides back. */
   onDelete(): Promise<boolean>;
   /** A mouse swipe ends in a click, which the row must ignore while `isSwiping`. */
@@ -26,15 +28,19 @@ interface SwipeToDeleteProps {
  * Mounts one gesture and one animated view, where
  * `ReanimatedSwipeable` mounts two and six, because a change of day mounts every row at once.
  */
-function SwipeableRow({ onDelete, children }: SwipeToDeleteProps): ReactNode {
-  const [isSwiping, setIsSwiping] = useState(false);
+function SwipeableRow({ recordId, onDelete, children }: SwipeToDeleteProps): ReactNode {
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const isSwiping = swipedId === recordId;
+  if (swipedId !== null && !isSwiping) setSwipedId(null);
+
   const offset = useSharedValue(0);
+  useEffect(() => offset.set(0), [offset, recordId]);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   function resetRow(): void {
     offset.set(
       withTiming(0, ANIMATION, (isFinished) => {
-        if (isFinished) scheduleOnRN(setIsSwiping, false);
+        if (isFinished) scheduleOnRN(setSwipedId, null);
       }),
     );
   }
@@ -47,7 +53,7 @@ function SwipeableRow({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const pan = Gesture.Pan()
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(setSwipedId, recordId))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
     .onEnd(({ translationX }, isCompleted) => {
       scheduleOnRN(isCompleted && translationX <= -DELETE_DISTANCE ? deleteRow : resetRow);

@@ -21,6 +21,17 @@ async function openWithEggLogged(openDevice) {
   return page;
 }
 
+/** Today's entry is in the row that has just shown the previous day's. */
+async function openWithReusedRow(openDevice) {
+  const page = await openDayLogAt(openDevice, NOON);
+  const entries = ['2027-01-03', '2027-01-04'].map((date) => createFoodEntry({ food: EGG, date }));
+  await seedRecords(page, createEntryRecords(entries));
+  await expect(getEntryRow(page, EGG_NAME)).toBeVisible();
+  await getButton(page, 'Previous day').click();
+  await getButton(page, 'Go to Today').click();
+  return page;
+}
+
 async function expectSummaryTexts(page, texts) {
   for (const text of texts)
     await expect(getSummary(page).getByText(text, { exact: true })).toBeVisible();
@@ -106,16 +117,24 @@ test('a short swipe neither deletes nor opens an entry', async ({ openDevice }) 
 });
 
 test("a swipe after a change of day deletes that day's entry", async ({ openDevice }) => {
-  const page = await openDayLogAt(openDevice, NOON);
-  const entries = ['2027-01-03', '2027-01-04'].map((date) => createFoodEntry({ food: EGG, date }));
-  await seedRecords(page, createEntryRecords(entries));
-  await expect(getEntryRow(page, EGG_NAME)).toBeVisible();
-  await getButton(page, 'Previous day').click();
-  await getButton(page, 'Go to Today').click();
+  const page = await openWithReusedRow(openDevice);
 
   await swipeLeft(getEntryRow(page, EGG_NAME), 200);
 
   await expectSummaryTexts(page, ['0 / 300 mg']);
+});
+
+test("a pending swipe deletion does not hide another day's entry", async ({ openDevice }) => {
+  const page = await openWithReusedRow(openDevice);
+  await page.evaluate(() => {
+    void globalThis.lipidaryDatabase.runTransaction(() => new Promise(() => undefined));
+  });
+  await swipeLeft(getEntryRow(page, EGG_NAME), 200);
+  await expect(getEntryRow(page, EGG_NAME)).not.toBeInViewport();
+
+  await getButton(page, 'Previous day').click();
+
+  await expect(getEntryRow(page, EGG_NAME)).toBeInViewport({ ratio: 1 });
 });
 
 test('Entry Edit moves an entry to another meal and date', async ({ openDevice }) => {

@@ -66,7 +66,7 @@ export function EntryRow({ entry, onPress, onDelete, children }: EntryRowProps):
   );
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete recordId={entry.id} onDelete={onDelete}>
       {(isSwiping) => (
         <Touchable
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}

@@ -32,7 +32,10 @@ function ExerciseEntryRow({ entry }: { entry: ExerciseEntry }): ReactNode {
   const isManual = entry.source === 'manual';
 
   return (
-    <SwipeToDelete onDelete={() => deleteRecord(entry.id, t('exercise.deleted', { name }))}>
+    <SwipeToDelete
+      recordId={entry.id}
+      onDelete={() => deleteRecord(entry.id, t('exercise.deleted', { name }))}
+    >
       {(isSwiping) => (
         <View className="bg-card">
           <ListRow
