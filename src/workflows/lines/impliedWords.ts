@@ -30,7 +30,7 @@ const IMPLICATIONS: Implication[] = [
   // A standard can is 400 g in Britain and 15 oz in the US. The line must not state a size.
   {
     rewrite: [
-      /^(an?|one|two|[\d/½]+) (can|tin)s? \D*\b(beans|chickpeas|lentils|tomatoes|(sweet)?corn|pumpkin|coconut milk)\b(?=\D*$)/i,
+      /^(an?|one|two|[\d/½]+) (can|tin)s? ((?! in )\D)*\b(beans|chickpeas|lentils|tomatoes|(sweet)?corn(?! beef)|pumpkin|coconut milk)\b(?=\D*$)/i,
       '$& (400-425 g)',
     ],
   },

@@ -40,6 +40,16 @@ for (const [text, expectedName, expectedGrams] of [
   ['1 cup coconut milk', /coconut milk, canned/, 226],
   ['1 cup semi-sweet chocolate chips', /^Candies, semisweet chocolate$/, 168],
   ['1 chicken stock cube', /broth cubes, dry$/, 4.8],
+  ['3 eggs (whites only)', /^Egg, white/, 99],
+  ['2 eggs (just the whites)', /^Egg, white/, 66],
+  ['2 eggs, yolks removed', /^Egg, white/, 66],
+  ['2 eggs with no yolks', /^Egg, white/, 66],
+  ['2 large eggs (yolks only)', /^Egg, yolk/, 34],
+  ['1 can chopped tomatoes in juice', /^Tomatoes.*canned/, 412.5],
+  ['100 g chicken cooked in olive oil', /^Chicken/, 100],
+  ['2 eggs fried in butter', /^Egg, whole, cooked, fried/, 92],
+  ['1 can tuna in oil', /^Fish, tuna.*in oil/, 178],
+  ['1 cup butter lettuce', /^Lettuce, butterhead/, 55],
   ['400g can chickpeas, drained', /solids and liquids/, 400],
 ]) {
   test(`"${text}" is ${expectedGrams} g of ${expectedName}`, async () => {
@@ -80,8 +90,18 @@ test('a recipe of the maximum length fits in a synced record', async () => {
   assert.ok(Buffer.byteLength(JSON.stringify(lines)) < MAX_RECORD_BYTES);
 });
 
+test('a can of fish in tomatoes is not weighed as a can of tomatoes', async () => {
+  const [line] = await readRecipe('1 can sardines in tomatoes');
+  assert.notEqual(getLineGrams(line), 412.5);
+});
+
 test('a match that lacks a typed word is doubtful', async () => {
   const [line] = await readRecipe('1 cup xqzzyv milk');
+  assert.deepEqual(line.doubts, ['food']);
+});
+
+test('a match that omits the cooking fat is doubtful', async () => {
+  const [line] = await readRecipe('100 g mushrooms sauteed in butter');
   assert.deepEqual(line.doubts, ['food']);
 });
 
@@ -151,6 +171,17 @@ for (const query of [
 ]) {
   test(`the search "${query}" is not a meal`, async () => {
     assert.deepEqual(await readMeal(query), []);
+  });
+}
+
+for (const text of [
+  'an egg white omelette',
+  '2 boiled eggs no yolk',
+  '2 hard boiled eggs, whites only',
+]) {
+  test(`the meal "${text}" counts no whole egg`, async () => {
+    const [line] = await readMeal(`${text} and a banana`);
+    assert.doesNotMatch(line.food?.name ?? '', /^Egg, whole/);
   });
 }
 

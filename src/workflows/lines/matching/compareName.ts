@@ -9,6 +9,8 @@ import type { FoodPhrase } from '../parsing/foodPhrase';
 /** How a food's name differs from a typed phrase. */
 export interface NameComparison {
   nameStems: string[];
+  /** The stems of the name's head nouns. */
+  headStems: string[];
   /** Whether several words are typed and the name has them in a row: "Cookies, fig bars". */
   containsPhrase: boolean;
   /** The typed words that the name lacks. */
@@ -120,6 +122,7 @@ export function createNameComparator(phrase: FoodPhrase): NameComparator {
 
     return {
       nameStems,
+      headStems: words.filter(({ role }) => role === 'head').map(({ stem }) => stem),
       containsPhrase: typedStems.length > 1 && hasSegmentWith(name, typedStems),
       missingWords: phrase.words.filter((word) => !isInName(stemWord(word))),
       extraWords,

@@ -19,6 +19,7 @@ const MEAT_STEMS = createStemSet(
   'bacon beef chicken crab fish ham hamburger pork sausage shrimp tuna turkey',
 );
 const FILLING_STEMS: ReadonlySet<string> = new Set([...MEAT_STEMS, 'egg']);
+const EGG_PART_STEMS = createStemSet('white yolk');
 
 const FLAVORED_PRODUCT_STEMS = createStemSet('brownie cake pie pizza salsa soup');
 
@@ -50,11 +51,13 @@ function isUnrelated({ missingWords, extraWords }: NameComparison, line: ParsedL
 function lacksDefiningWord(
   { missingWords }: NameComparison,
   queryWords: readonly string[],
-  { words }: ParsedLine,
+  { words, mediumWords }: ParsedLine,
 ): boolean {
   // The search may have matched the head noun by an alias, which the name does not show.
   const isAlias = (word: string): boolean => word === words.at(-1) && queryWords.includes(word);
-  return missingWords.some((word) => DEFINING_STEMS.has(stemWord(word)) && !isAlias(word));
+  return missingWords.some(
+    (word) => DEFINING_STEMS.has(stemWord(word)) && !isAlias(word) && !mediumWords.includes(word),
+  );
 }
 
 /** Whether the name has another meat than the typed one: "Burrito, with beef" for "chicken burrito". */
@@ -115,6 +118,18 @@ function isMeatForMeatless({ nameStems }: NameComparison, { words }: ParsedLine)
   );
 }
 
+/** "Egg, whole, cooked, omelet" is not an egg white omelette. */
+function lacksEggPart({ missingWords }: NameComparison, { words }: ParsedLine): boolean {
+  return missingWords.some(
+    (word) => EGG_PART_STEMS.has(stemWord(word)) && words[words.indexOf(word) - 1] === 'egg',
+  );
+}
+
+/** Whether the name is what the food is cooked or packed in: "Tomato juice" for "tomatoes in juice". */
+function isMedium({ headStems }: NameComparison, { mediumWords }: ParsedLine): boolean {
+  return headStems.includes(stemWord(mediumWords.at(-1) ?? ''));
+}
+
 function lacksFixedName({ containsPhrase }: NameComparison, { words }: ParsedLine): boolean {
   return FIXED_NAMES.has(words.join(' ')) && !containsPhrase;
 }
@@ -127,10 +142,12 @@ export function isOtherFood(
 ): boolean {
   return (
     lacksDefiningWord(comparison, queryWords, line) ||
+    lacksEggPart(comparison, line) ||
     lacksFixedName(comparison, line) ||
     hasOtherFilling(comparison) ||
     comparison.hasNegatedHead ||
     comparison.isOnlyAdditionTyped ||
+    isMedium(comparison, line) ||
     isOtherDish(comparison, queryWords, line) ||
     isProductFlavor(comparison) ||
     isUntypedMeatlessVersion(comparison, line) ||

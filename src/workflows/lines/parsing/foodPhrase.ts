@@ -16,6 +16,8 @@ import {
 export interface FoodPhrase {
   /** The words of the food's name, with the head noun last. */
   words: string[];
+  /** Those of `words` that name what the food is cooked or packed in: "in olive oil". */
+  mediumWords: string[];
   /** The stems of every word, including those of notes such as "finely chopped". */
   stems: ReadonlySet<string>;
   /** A key of `COUNT_UNITS`: `clove` in both "cloves garlic" and "garlic cloves". */
@@ -23,6 +25,8 @@ export interface FoodPhrase {
   /** Whether the line may mean a food other than `words`: "butter or oil", "burger, no bun". */
   hasAlternative: boolean;
 }
+
+const MEDIUM_PATTERN = / in ((?:[a-z]+ ){0,3}(?:oil|butter|margarine|ghee|lard|juice|syrup))\b/;
 
 const COUNT_UNITS_BY_STEM = new Map(Object.keys(COUNT_UNITS).map((unit) => [stemWord(unit), unit]));
 
@@ -76,6 +80,8 @@ export function parseFoodPhrase(description: string): FoodPhrase {
   const nameText = removeNotes(text).replace(REMARK_PATTERN, ' ');
   const segments = nameText
     .replace(/, or\b.*/, '')
+    // The medium becomes a qualifier, so that it is not taken for the head noun.
+    .replace(MEDIUM_PATTERN, ', $1')
     .split(',')
     .map(selectAlternative);
 
@@ -102,6 +108,7 @@ export function parseFoodPhrase(description: string): FoodPhrase {
 
   return {
     words,
+    mediumWords: listNameWords(MEDIUM_PATTERN.exec(nameText)?.[1] ?? ''),
     stems: new Set([...splitStems(text.replace(REMARK_PATTERN, ' ')), ...words.map(stemWord)]),
     countUnit: leadingUnit ?? trailingUnit,
     hasAlternative: / or +\w/.test(nameText) || text !== fullText,

@@ -28,10 +28,20 @@ const ELLIPTICAL_NAMES: Rewrite[] = [
   [/\bhot (chocolate|cocoa)\b/g, 'hot chocolate cocoa'],
 ];
 
+/** A note is otherwise ignored, but these decide the result: all of an egg's cholesterol is in its yolk. */
+const EGG_PART_NOTES: Rewrite[] = [
+  [/\beggs? \((?:just |only )?(?:the )?(white|yolk)s?(?: only)?\)/g, 'egg $1'],
+  [
+    /\beggs?[, (]+(?:(?:with no|no|without|minus) (?:the )?yolks?|yolks? (?:removed|discarded))\)?/g,
+    'egg white',
+  ],
+];
+
 /** Cooks' terms, in the words of the catalogue's sources. */
 export const TERM_REWRITES: Rewrite[] = [
   ...ABBREVIATIONS,
   ...ELLIPTICAL_NAMES,
+  ...EGG_PART_NOTES,
   [/\b(romaine|lettuce) hearts?\b/g, 'piece $1'],
   [/\b(salad|mixed) (greens|leaves)\b/g, 'lettuce'],
   [/\b(tuna|salmon|swordfish|halibut|cod) steak/g, '$1 fillet'],
@@ -49,6 +59,7 @@ export const TERM_REWRITES: Rewrite[] = [
   [/\b(crab|lobster|clam|chicken|turkey) ?meat\b/g, '$1'],
   [/\bcooking (?=oil|apple|salt)/g, ''],
   [/\bnatural(?= (greek )?yogh?urt)/g, 'plain'],
+  [/\bbutter(?= lettuce)/g, 'butterhead'],
   [/\bgolden syrup\b/g, 'cane syrup'],
   [/\b(?:(?:light|dark) )?(?:muscovado|demerara)\b/g, 'brown'],
   [/\b(?:risotto|arborio|paella|sushi) rice\b/g, 'short grain rice'],
