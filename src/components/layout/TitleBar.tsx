@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
+
 import { Text } from '../Text';
 
 interface TitleProps {
@@ -38,11 +40,14 @@ export function TitleBar({
   // The route's title names the browser tab and its history entry.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  const { isCompact } = useLayout();
+  const isTitleNarrow = Boolean(leading || (isCompact && actions));
+
   return (
     <View className="min-h-16 flex-row items-center gap-1 py-2">
       {leading ? <View className="-ml-2">{leading}</View> : null}
       <View className="flex-1">
-        <Text role="heading" variant={leading ? 'figure' : variant} numberOfLines={3}>
+        <Text role="heading" variant={isTitleNarrow ? 'figure' : variant} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

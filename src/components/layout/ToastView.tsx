@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useLayout } from '@/hooks/useLayout';
 import { dismissToast, useToast } from '@/hooks/useToast';
 import { CONTENT_WIDTHS, RADII } from '@/theme/tokens';
 
@@ -31,12 +32,17 @@ export function ToastView({ className, topClassName = className }: ToastViewProp
   // Deferred, so that the change which the toast reports paints first.
   const toast = useDeferredValue(useToast());
   const isFocused = useIsFocused();
+  const { isCompact } = useLayout();
   if (!toast || !isFocused) return null;
 
   async function handleUndo(): Promise<void> {
     dismissToast();
     await toast?.onUndo?.();
   }
+
+  // With large text, Undo would leave the message only a few letters per line.
+  const isStacked = isCompact && toast.onUndo !== undefined;
+  const maxLineCount = isStacked ? 2 : 3;
 
   return (
     <View pointerEvents="box-none" className={toast.isAtTop ? topClassName : className}>
@@ -49,18 +55,27 @@ export function ToastView({ className, topClassName = className }: ToastViewProp
       >
         <View
           role={toast.isError ? 'alert' : 'status'}
-          className="-my-2 -mr-3 flex-row items-center"
+          className={`-my-2 -mr-3 ${isStacked ? '' : 'flex-row items-center'}`}
         >
-          <Icon
-            name={toast.isError ? 'alert-circle-outline' : 'check'}
-            color={toast.isError ? 'error' : 'text'}
-            size={20}
-          />
-          <Text className="mx-3 min-w-0 flex-1" numberOfLines={toast.isError ? undefined : 3}>
-            {toast.message}
-          </Text>
-          {toast.onUndo && <Button variant="text" label={t('common.undo')} onPress={handleUndo} />}
-          <IconButton icon="close" label={t('common.dismiss')} onPress={dismissToast} />
+          <View className={`flex-row items-center ${isStacked ? '' : 'flex-1'}`}>
+            <Icon
+              name={toast.isError ? 'alert-circle-outline' : 'check'}
+              color={toast.isError ? 'error' : 'text'}
+              size={20}
+            />
+            <Text
+              className="mx-3 min-w-0 flex-1"
+              numberOfLines={toast.isError ? undefined : maxLineCount}
+            >
+              {toast.message}
+            </Text>
+          </View>
+          <View className="flex-row items-center justify-end">
+            {toast.onUndo && (
+              <Button variant="text" label={t('common.undo')} onPress={handleUndo} />
+            )}
+            <IconButton icon="close" label={t('common.dismiss')} onPress={dismissToast} />
+          </View>
         </View>
       </Snackbar>
     </View>
