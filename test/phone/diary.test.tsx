@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listRecords } from '@/db/recordQueries';
-import { addDays } from '@/domain/days';
+import { addDays, getMonthRange } from '@/domain/days';
 import { formatDay } from '@/locales/formatDay';
 
 import { createFood, createFoodEntry, createQuickEntry, EGG } from '../support/foods';
@@ -121,6 +121,25 @@ test('Calendar labels a day with its status and total', async () => {
   expect(
     await screen.findByLabelText(`${formatDay(TODAY, 'full')}, Under goal, 186 mg`),
   ).toBeOnTheScreen();
+});
+
+test('a Calendar day that loads after Back does not close the form opened since', async () => {
+  const { database } = await renderDiary('calendar');
+  await pressControl('Next month');
+  const nextMonthDay = addDays(getMonthRange(TODAY).end, 20);
+  const dayButton = await screen.findByLabelText(new RegExp(formatDay(nextMonthDay, 'full')));
+  let releaseDatabase;
+  void database.runTransaction(() => new Promise((resolve) => (releaseDatabase = resolve)));
+  fireEvent.press(dayButton);
+  await pressControl('Back');
+  await pressControl('Quick Entry');
+
+  await act(async () => {
+    releaseDatabase();
+    await database.runTransaction(async () => undefined);
+  });
+
+  expect(screen.getByRole('button', { name: 'Add to log' })).toBeOnTheScreen();
 });
 
 test("All nutrients lists the day's sodium", async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { MonthCalendar } from './MonthCalendar';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const selectedDay = useSelectedDay();
   const returnToDayLog = useReturnToDayLog();
@@ -19,6 +21,8 @@ export function CalendarScreen(): ReactNode {
 
   async function openDay(day: Day): Promise<void> {
     await prefetchWeek(day);
+    // A busy database may answer after the user has left for another screen.
+    if (!navigation.isFocused()) return;
     selectDay(day);
     returnToDayLog();
   }

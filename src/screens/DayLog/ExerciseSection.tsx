@@ -61,7 +61,7 @@ export function ExerciseSection({ entries }: { entries: readonly ExerciseEntry[]
 
   async function openPicker(): Promise<void> {
     await Promise.all([prefetchLibrary(), prefetchWeight(day)]);
-    navigation.navigate('ExercisePicker');
+    if (navigation.isFocused()) navigation.navigate('ExercisePicker');
   }
 
   function getSubtitle(): string | null {
