@@ -8,9 +8,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/components/layout/ThemeProvider';
-import { createQueryClient } from '@/hooks/queryClient';
-import { ServicesContext, type OpenServices } from '@/hooks/useServices';
-import { useStartup } from '@/hooks/useStartup';
+import { ServicesContext, type OpenServices } from '@/hooks/app/useServices';
+import { useStartup } from '@/hooks/app/useStartup';
+import { createQueryClient } from '@/hooks/database/queryClient';
 import { i18n } from '@/locales/i18n';
 import { BackgroundTasks } from '@/navigation/BackgroundTasks';
 import { RootNavigator } from '@/navigation/RootNavigator';

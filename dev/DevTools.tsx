@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { useWaitForCatalog } from '@/hooks/useCatalog';
-import { useServices } from '@/hooks/useServices';
-import { useSettings } from '@/hooks/useSettings';
+import { useServices } from '@/hooks/app/useServices';
+import { useSettings } from '@/hooks/app/useSettings';
+import { useWaitForCatalog } from '@/hooks/foods/useCatalog';
 
 import { DemoDiaryBar } from './demo/DemoDiaryBar';
 import { DemoDiaryShortcut } from './demo/DemoDiaryShortcut';

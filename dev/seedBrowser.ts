@@ -1,7 +1,7 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
 import type { RecordChange } from '@/domain/records/tables';
-import type { Settings } from '@/hooks/useSettings';
+import type { Settings } from '@/hooks/app/useSettings';
 import { splitIntoBatches } from '@/sql/batches';
 
 const RECORDS_PER_TRANSACTION = 5000;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { selectRecords } from '@/db/recordQueries';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 
 import { LOAD_DEMO_LABEL, useLoadDemoDiary } from './useLoadDemoDiary';
 

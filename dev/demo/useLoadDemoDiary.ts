@@ -1,7 +1,7 @@
-import { useWaitForCatalog } from '@/hooks/useCatalog';
-import { useDatabaseWrite } from '@/hooks/useDatabaseWrite';
-import { useToday } from '@/hooks/useDays';
-import { updateSettings } from '@/hooks/useSettings';
+import { updateSettings } from '@/hooks/app/useSettings';
+import { useDatabaseWrite } from '@/hooks/database/useDatabaseWrite';
+import { useToday } from '@/hooks/diary/useDays';
+import { useWaitForCatalog } from '@/hooks/foods/useCatalog';
 import type { Food } from '@/domain/food/food';
 
 import { createDemoDiary } from './demoDiary';

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import { useIsPremium } from '@/hooks/usePremium';
+import { useIsPremium } from '@/hooks/account/usePremium';
 
 import type { FrameProps } from './layout/TitleBar';
 import { PremiumRequired } from './PremiumRequired';

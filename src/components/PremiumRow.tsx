@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsPremium } from '@/hooks/usePremium';
+import { useIsPremium } from '@/hooks/account/usePremium';
 
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';

@@ -2,7 +2,7 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoredRecord, TableName } from '@/domain/records/tables';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/database/useRecords';
 
 import { EmptyState } from './EmptyState';
 import type { FrameProps } from './layout/TitleBar';

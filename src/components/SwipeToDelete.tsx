@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useHasLaunched } from '@/hooks/useHasLaunched';
+import { useHasLaunched } from '@/hooks/app/useHasLaunched';
 import { CONTENT_WIDTHS, MOTION_DURATION_MS } from '@/theme/tokens';
 
 import { Icon } from './Icon';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useAccountRefresh } from '@/hooks/useAccount';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useTodayRefresh } from '@/hooks/useDays';
-import { useAutomaticHealthImport } from '@/hooks/useHealthImport';
-import { useQueryLifecycle } from '@/hooks/useQueryLifecycle';
-import { useAutomaticSync } from '@/hooks/useSync';
+import { useAccountRefresh } from '@/hooks/account/useAccount';
+import { useAutomaticSync } from '@/hooks/account/useSync';
+import { useQueryLifecycle } from '@/hooks/database/useQueryLifecycle';
+import { useTodayRefresh } from '@/hooks/diary/useDays';
+import { useCatalog } from '@/hooks/foods/useCatalog';
+import { useAutomaticHealthImport } from '@/hooks/health/useHealthImport';
 
 /** A component of its own, so that these hooks' updates do not re-render the navigator. */
 export function BackgroundTasks(): ReactNode {

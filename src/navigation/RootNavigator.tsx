@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
 import { OwnershipConflictScreen } from '@/screens/OwnershipConflict/OwnershipConflictScreen';
 import { InitialSignInScreen } from '@/screens/SignIn/SignInScreen';

@@ -12,8 +12,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FocusScope } from '@/components/layout/FocusScope';
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import { selectDay, useToday } from '@/hooks/useDays';
+import { selectDay, useToday } from '@/hooks/diary/useDays';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
 
 function RouteError({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();

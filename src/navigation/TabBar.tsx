@@ -7,7 +7,7 @@ import useLatestCallback from 'use-latest-callback';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 const TAB_ICONS = {
   DayLog: { active: 'notebook', inactive: 'notebook-outline' },

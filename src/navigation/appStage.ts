@@ -1,7 +1,7 @@
-import { useAccount, useIsWebAccess } from '@/hooks/useAccount';
-import { useOwnershipConflict } from '@/hooks/useOwnershipConflict';
-import { useIsPremium } from '@/hooks/usePremium';
-import { useSettings } from '@/hooks/useSettings';
+import { useAccount, useIsWebAccess } from '@/hooks/account/useAccount';
+import { useOwnershipConflict } from '@/hooks/account/useOwnershipConflict';
+import { useIsPremium } from '@/hooks/account/usePremium';
+import { useSettings } from '@/hooks/app/useSettings';
 
 /** `diary` is the app itself. The other stages come before it. */
 type AppStage = 'webSignIn' | 'webAccessRefused' | 'ownershipConflict' | 'onboarding' | 'diary';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 
 import { addDays } from '@/domain/days';
-import { selectChartNutrient } from '@/hooks/useCharts';
+import { selectChartNutrient } from '@/hooks/health/useCharts';
 
 import { PREMIUM_ACCOUNT } from '../support/accounts';
 import { createFoodEntry, EGG } from '../support/foods';

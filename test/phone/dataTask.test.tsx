@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useDataTask } from '@/hooks/useDataTask';
-import { dismissToast, useToast } from '@/hooks/useToast';
+import { useDataTask } from '@/hooks/data/useDataTask';
+import { dismissToast, useToast } from '@/hooks/ui/useToast';
 import { RejectedFileError } from '@/workflows/readFileText';
 
 /** Returns the toast that shows once `task` has ended after its screen was unmounted. */

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { updateSettings, useSettings } from '@/hooks/useSettings';
+import { updateSettings, useSettings } from '@/hooks/app/useSettings';
 
 const SAMPLES_DIRECTORY = path.join(__dirname, '../formats');
 const SAMPLE_SETTINGS = {

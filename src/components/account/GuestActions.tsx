@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHasAccounts } from '@/hooks/useAccount';
+import { useHasAccounts } from '@/hooks/account/useAccount';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';

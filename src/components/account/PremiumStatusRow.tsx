@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@/hooks/useAccount';
-import { useIsPremium } from '@/hooks/usePremium';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useIsPremium } from '@/hooks/account/usePremium';
 import { formatPremiumStatus } from '@/locales/formatAccount';
 
 import { ListRow } from '../ListRow';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsWebAccess } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerAction } from '@/hooks/useServerAction';
-import { useSyncStatus } from '@/hooks/useSync';
+import { useIsWebAccess } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerAction } from '@/hooks/account/useServerAction';
+import { useSyncStatus } from '@/hooks/account/useSync';
 
 import { ConfirmDialog } from '../ConfirmDialog';
 import { ListGroup } from '../ListGroup';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Submission } from '@/hooks/useServerForm';
+import type { Submission } from '@/hooks/account/useServerForm';
 
 import { Button } from '../Button';
 import { Notice } from '../Notice';

@@ -10,7 +10,7 @@ import {
   type TimeSeriesGeometry,
 } from '@/domain/charts/timeSeriesGeometry';
 import type { Day } from '@/domain/days';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { describeChart, formatAxisDate } from '@/locales/formatChart';
 import { TYPE_SCALE, type ColorName } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBackup } from '@/hooks/useOutgoingFiles';
+import { useBackup } from '@/hooks/data/useOutgoingFiles';
 
 import { Button } from '../Button';
 import { OutgoingFileNotice } from './OutgoingFileNotice';

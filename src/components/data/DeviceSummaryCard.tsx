@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeviceSummary } from '@/hooks/useOutgoingFiles';
+import { useDeviceSummary } from '@/hooks/data/useOutgoingFiles';
 
 import { QueryView } from '../QueryView';
 import { RecordSummaryCard } from './RecordSummaryCard';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { OutgoingFileStatus } from '@/hooks/useOutgoingFiles';
+import type { OutgoingFileStatus } from '@/hooks/data/useOutgoingFiles';
 
 import { Notice } from '../Notice';
 import { TaskProgress } from './TaskProgress';

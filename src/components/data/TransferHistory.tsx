@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Transfer, TransferKind } from '@/db/transfers';
 import { getLocalDay } from '@/domain/days';
-import { useTransfers, type UndoTransfer } from '@/hooks/useTransfers';
+import { useTransfers, type UndoTransfer } from '@/hooks/data/useTransfers';
 import { formatDay } from '@/locales/formatDay';
 
 import { Button } from '../Button';

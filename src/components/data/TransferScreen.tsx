@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import type { TaskStatus } from '@/hooks/useDataTask';
+import type { TaskStatus } from '@/hooks/data/useDataTask';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
 
 import { Button } from '../Button';
 import { Screen } from '../layout/Screen';

@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { getLoggableRange } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { createDayField } from '@/domain/text/fieldSchemas';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useToday } from '@/hooks/useDays';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useToday } from '@/hooks/diary/useDays';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { getEntryName } from '@/locales/formatAmount';
 import { formatRelativeDay } from '@/locales/formatDay';
 

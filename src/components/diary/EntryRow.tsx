@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { FoodEntry, LogEntry } from '@/domain/diary/logEntry';
 import { sumNutrient } from '@/domain/diary/totals';
 import type { NutrientKey } from '@/domain/nutrients';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { formatFoodAmount, getEntryName } from '@/locales/formatAmount';
 import { formatNutrientTotal } from '@/locales/formatNutrient';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { FoodEntry } from '@/domain/diary/logEntry';
-import { useAmountState } from '@/hooks/useAmountState';
+import { useAmountState } from '@/hooks/foods/useAmountState';
 
 import { AmountEditor } from '../food/AmountEditor';
 import { NutrientTiles } from '../food/NutrientTiles';

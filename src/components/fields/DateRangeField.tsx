@@ -9,7 +9,7 @@ import {
   type Period,
   type RangeSelection,
 } from '@/domain/periods';
-import { useToday } from '@/hooks/useDays';
+import { useToday } from '@/hooks/diary/useDays';
 import { formatDayRange } from '@/locales/formatDayRange';
 import { formatFieldIssue } from '@/locales/formatFieldIssue';
 

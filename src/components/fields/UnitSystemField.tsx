@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UNIT_SYSTEMS } from '@/domain/units';
-import { updateSettings, useUnitSystem } from '@/hooks/useSettings';
+import { updateSettings, useUnitSystem } from '@/hooks/app/useSettings';
 
 import { FieldFrame } from './FieldFrame';
 import { SegmentedControl } from './SegmentedControl';

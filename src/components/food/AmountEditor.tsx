@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import type { AmountUnit } from '@/domain/food/amounts';
 import type { Food } from '@/domain/food/food';
-import type { AmountState } from '@/hooks/useAmountState';
+import type { AmountState } from '@/hooks/foods/useAmountState';
 import { formatFoodAmount } from '@/locales/formatAmount';
 import { useColorScheme } from '@/theme/theme';
 

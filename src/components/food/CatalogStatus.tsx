@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { useCatalog, useCatalogInstallation, useReinstallCatalog } from '@/hooks/useCatalog';
+import { useCatalog, useCatalogInstallation, useReinstallCatalog } from '@/hooks/foods/useCatalog';
 import { usePalette } from '@/theme/theme';
 import { isStorageFullError } from '@/workflows/storageErrors';
 

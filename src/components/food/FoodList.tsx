@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import type { FoodAmount } from '@/domain/food/amounts';
 import type { Food } from '@/domain/food/food';
 import { getUsualAmount, type FoodHistoryItem } from '@/domain/food/history';
-import { useFoodHistory } from '@/hooks/useFoodHistory';
+import { useFoodHistory } from '@/hooks/foods/useFoodHistory';
 import { formatAmount } from '@/locales/formatAmount';
 
 import { IconButton } from '../IconButton';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Food } from '@/domain/food/food';
-import { useFood } from '@/hooks/useFoods';
+import { useFood } from '@/hooks/foods/useFoods';
 
 import { EmptyState } from '../EmptyState';
 import { QueryView } from '../QueryView';

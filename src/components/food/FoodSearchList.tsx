@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
-import { MIN_QUERY_LENGTH, useFoodSearch } from '@/hooks/useFoodSearch';
+import { MIN_QUERY_LENGTH, useFoodSearch } from '@/hooks/foods/useFoodSearch';
 
 import { EmptyState } from '../EmptyState';
 import { CatalogStatus } from './CatalogStatus';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { EntryContent } from '@/domain/diary/logEntry';
 import { sumNutrient, type NutrientTotal } from '@/domain/diary/totals';
 import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { formatNutrientValue, getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';
 

@@ -5,8 +5,8 @@ import type { LipidFigures } from '@/domain/health/lipidFigures';
 import { rateLipid } from '@/domain/health/lipidRating';
 import { getLipidUnit, type LipidFigureKey } from '@/domain/health/lipidResult';
 import type { HealthTargets } from '@/domain/health/targets';
-import { useLayout } from '@/hooks/useLayout';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { getHealthUnitName } from '@/locales/formatHealth';
 import {
   formatLipidRating,

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getVitalStatus, type VitalKey } from '@/domain/health/vitals';
-import { useToday } from '@/hooks/useDays';
-import type { HealthLog } from '@/hooks/useHealthLog';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useToday } from '@/hooks/diary/useDays';
+import type { HealthLog } from '@/hooks/health/useHealthLog';
 import { formatRelativeDay } from '@/locales/formatDay';
 import { formatVital, getVitalName } from '@/locales/formatHealth';
 

@@ -14,9 +14,9 @@ import {
 } from '@/domain/health/weightEntry';
 import { createDayField, createNumberField } from '@/domain/text/fieldSchemas';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useToday } from '@/hooks/useDays';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useToday } from '@/hooks/diary/useDays';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { getHealthUnitName } from '@/locales/formatHealth';
 
 import { FormDateField, FormTextField } from '../fields/FormFields';

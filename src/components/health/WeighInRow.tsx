@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
 import type { WeightEntry } from '@/domain/health/weightEntry';
-import { useToday } from '@/hooks/useDays';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useToday } from '@/hooks/diary/useDays';
 import { formatRelativeDay } from '@/locales/formatDay';
 import { formatWeight, formatWeightChange } from '@/locales/formatHealth';
 

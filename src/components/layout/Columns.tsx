@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 interface ColumnsProps {
   primary: ReactNode;

@@ -4,7 +4,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme as useSystemColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/app/useSettings';
 import { createPaperTheme } from '@/theme/libraryThemes';
 import { ColorSchemeContext } from '@/theme/theme';
 import { PALETTES, type ColorScheme } from '@/theme/tokens';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { useLayout } from '@/hooks/useLayout';
-import { dismissToast, useToast } from '@/hooks/useToast';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { dismissToast, useToast } from '@/hooks/ui/useToast';
 import { CONTENT_WIDTHS, RADII } from '@/theme/tokens';
 
 import { Button } from '../Button';

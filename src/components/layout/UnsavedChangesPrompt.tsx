@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { isAfterSave } from '@/hooks/useCloseScreen';
+import { isAfterSave } from '@/hooks/ui/useCloseScreen';
 
 import { ConfirmDialog } from '../ConfirmDialog';
 

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { Statistic, StatisticGrid } from '@/components/Statistic';
 import { Text } from '@/components/Text';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();

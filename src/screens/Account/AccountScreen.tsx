@@ -9,8 +9,8 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import type { Account } from '@/domain/api/account';
 import { codeChannelSchema } from '@/domain/api/credentials';
-import { useAccount, useCodeChannels } from '@/hooks/useAccount';
-import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
+import { useAccount, useCodeChannels } from '@/hooks/account/useAccount';
+import { useCloseScreenWhen } from '@/hooks/ui/useCloseScreenWhen';
 
 const CHANNEL_ICONS = { email: 'email-outline', sms: 'cellphone' } as const;
 

@@ -18,13 +18,13 @@ import {
   codeChannelSchema,
   type CodeChannel,
 } from '@/domain/api/credentials';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useServerAction } from '@/hooks/useServerAction';
-import { useServerForm } from '@/hooks/useServerForm';
-import { showToast } from '@/hooks/useToast';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerAction } from '@/hooks/account/useServerAction';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useCloseScreenWhen } from '@/hooks/ui/useCloseScreenWhen';
+import { showToast } from '@/hooks/ui/useToast';
 
 export function AddressSheet({ route }: StaticScreenProps<{ channel: CodeChannel }>): ReactNode {
   const { t } = useTranslation();

@@ -6,12 +6,12 @@ import { currentPasswordField, newPasswordField } from '@/components/account/cre
 import { PasswordInput } from '@/components/account/CredentialInputs';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Sheet } from '@/components/layout/Sheet';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useServerForm } from '@/hooks/useServerForm';
-import { showToast } from '@/hooks/useToast';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useCloseScreenWhen } from '@/hooks/ui/useCloseScreenWhen';
+import { showToast } from '@/hooks/ui/useToast';
 
 const schema = z.object({ password: currentPasswordField, newPassword: newPasswordField });
 

@@ -7,10 +7,10 @@ import { PasswordInput } from '@/components/account/CredentialInputs';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Sheet } from '@/components/layout/Sheet';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useCloseScreenWhen } from '@/hooks/ui/useCloseScreenWhen';
 
 const schema = z.object({ password: currentPasswordField });
 

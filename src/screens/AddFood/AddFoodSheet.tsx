@@ -10,10 +10,10 @@ import type { FoodActions } from '@/components/food/FoodList';
 import { Sheet } from '@/components/layout/Sheet';
 import type { Meal } from '@/domain/diary/meals';
 import type { FoodAmount } from '@/domain/food/amounts';
-import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useLayout } from '@/hooks/useLayout';
-import { useAddLogEntries } from '@/hooks/useLogEntries';
-import { useMealState } from '@/hooks/useMealState';
+import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useAddLogEntries } from '@/hooks/diary/useLogEntries';
+import { useMealState } from '@/hooks/diary/useMealState';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { BrowseTab } from './BrowseTab';

@@ -11,8 +11,8 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { Heading } from '@/components/Text';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/food/categories';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { useSubcategories, useSubcategoryFoods } from '@/hooks/useCatalogQueries';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useSubcategories, useSubcategoryFoods } from '@/hooks/foods/useCatalogQueries';
+import { useHardwareBack } from '@/hooks/ui/useHardwareBack';
 import { i18n } from '@/locales/i18n';
 
 function formatFoodCount(subcategories: readonly Subcategory[]): string {

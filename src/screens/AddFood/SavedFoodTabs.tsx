@@ -9,9 +9,9 @@ import { FoodList, type FoodActions } from '@/components/food/FoodList';
 import type { IconName } from '@/components/Icon';
 import { QueryView } from '@/components/QueryView';
 import type { Food } from '@/domain/food/food';
-import { useFavoriteFoods } from '@/hooks/useFavorites';
-import { useCustomFoods } from '@/hooks/useFoods';
-import { useRecentFoods } from '@/hooks/useRecentFoods';
+import { useFavoriteFoods } from '@/hooks/foods/useFavorites';
+import { useCustomFoods } from '@/hooks/foods/useFoods';
+import { useRecentFoods } from '@/hooks/foods/useRecentFoods';
 
 const EMPTY_STATE_ICONS = {
   recent: 'history',

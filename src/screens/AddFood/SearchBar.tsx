@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Meal } from '@/domain/diary/meals';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 interface SearchBarProps {
   meal: Meal;

@@ -7,7 +7,7 @@ import type { FoodActions } from '@/components/food/FoodList';
 import { FoodSearchList } from '@/components/food/FoodSearchList';
 import type { Meal } from '@/domain/diary/meals';
 import { MAX_FOOD_NAME_LENGTH } from '@/domain/food/food';
-import { useTypedMeal } from '@/hooks/useTypedMeal';
+import { useTypedMeal } from '@/hooks/foods/useTypedMeal';
 
 import { LogTypedMealButton, TypedMealReview } from './TypedMealReview';
 

@@ -9,11 +9,11 @@ import { Heading } from '@/components/Text';
 import type { Meal } from '@/domain/diary/meals';
 import { listLineEntries } from '@/domain/recipes/foodLine';
 import { createPreviewEntry } from '@/domain/recipes/recipeFood';
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import { useSelectedDay } from '@/hooks/useDays';
-import { useOpenLineEditor } from '@/hooks/useLineEditor';
-import { useAddLogEntries } from '@/hooks/useLogEntries';
-import type { TypedMeal } from '@/hooks/useTypedMeal';
+import { useSelectedDay } from '@/hooks/diary/useDays';
+import { useAddLogEntries } from '@/hooks/diary/useLogEntries';
+import type { TypedMeal } from '@/hooks/foods/useTypedMeal';
+import { useOpenLineEditor } from '@/hooks/planning/useLineEditor';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
 
 export function TypedMealReview({ typedMeal }: { typedMeal: TypedMeal }): ReactNode {
   const { t } = useTranslation();

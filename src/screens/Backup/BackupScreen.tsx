@@ -7,8 +7,8 @@ import { OutgoingFileNotice } from '@/components/data/OutgoingFileNotice';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useBackup } from '@/hooks/useOutgoingFiles';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useBackup } from '@/hooks/data/useOutgoingFiles';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { formatDay } from '@/locales/formatDay';
 import { getTint, usePalette } from '@/theme/theme';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/layout/Screen';
 import type { Day } from '@/domain/days';
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import { selectDay, useSelectedDay, useToday } from '@/hooks/useDays';
-import { usePrefetchWeek } from '@/hooks/useDiary';
+import { selectDay, useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { usePrefetchWeek } from '@/hooks/diary/useDiary';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
 
 import { MonthCalendar } from './MonthCalendar';
 

@@ -18,8 +18,8 @@ import {
   type Day,
 } from '@/domain/days';
 import type { DayProgress } from '@/domain/diary/dayProgress';
-import { useFirstWeekday, useToday } from '@/hooks/useDays';
-import { useDiaryMonth } from '@/hooks/useDiary';
+import { useFirstWeekday, useToday } from '@/hooks/diary/useDays';
+import { useDiaryMonth } from '@/hooks/diary/useDiary';
 import { formatDay } from '@/locales/formatDay';
 
 import { CalendarDay } from './CalendarDay';

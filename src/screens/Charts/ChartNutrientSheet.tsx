@@ -5,8 +5,8 @@ import { ChipGroup } from '@/components/fields/ChipGroup';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { Sheet } from '@/components/layout/Sheet';
 import { listNutrientKeys, NUTRIENT_GROUPS, type NutrientKey } from '@/domain/nutrients';
-import { selectChartNutrient, useChartNutrient } from '@/hooks/useCharts';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { selectChartNutrient, useChartNutrient } from '@/hooks/health/useCharts';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { getNutrientName } from '@/locales/formatNutrient';
 
 export function ChartNutrientSheet(): ReactNode {

@@ -6,8 +6,8 @@ import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
 import type { Period } from '@/domain/periods';
-import { useIntakeOverview } from '@/hooks/useCharts';
-import { useLayout } from '@/hooks/useLayout';
+import { useIntakeOverview } from '@/hooks/health/useCharts';
+import { useLayout } from '@/hooks/ui/useLayout';
 import type { IntakeOverview } from '@/workflows/charts/histories';
 
 import { LipidCard } from './LipidCard';

@@ -11,7 +11,7 @@ import { Heading, Text } from '@/components/Text';
 import { groupByDay } from '@/domain/days';
 import { isReferenceEstimated } from '@/domain/intake/referenceIntakes';
 import { listNutrientKeys, type NutrientGroup } from '@/domain/nutrients';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import type { IntakeOverview } from '@/workflows/charts/histories';
 
 import { ReferenceIntakeRow } from './ReferenceIntakeRow';

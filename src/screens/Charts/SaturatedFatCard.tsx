@@ -16,7 +16,7 @@ import {
 } from '@/domain/diary/saturatedFatGuides';
 import { calculateEnergyShare, type EnergyShare } from '@/domain/intake/energyShare';
 import { roundToDecimals } from '@/domain/text/formatNumber';
-import { useSaveProfile } from '@/hooks/useProfile';
+import { useSaveProfile } from '@/hooks/health/useProfile';
 import { formatPercent } from '@/locales/formatIntake';
 import { formatNutrient } from '@/locales/formatNutrient';
 import type { IntakeHistory } from '@/workflows/charts/histories';

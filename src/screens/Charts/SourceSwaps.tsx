@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SwapList } from '@/components/food/SwapList';
 import type { NutrientSource } from '@/domain/intake/topSources';
 import type { NutrientKey } from '@/domain/nutrients';
-import { useSourceSwaps } from '@/hooks/useSwaps';
+import { useSourceSwaps } from '@/hooks/foods/useSwaps';
 
 interface SourceSwapsProps {
   sources: readonly NutrientSource[];

@@ -7,7 +7,7 @@ import { BarRow } from '@/components/charts/BarRow';
 import { Text } from '@/components/Text';
 import { listTopSources, type NutrientSource } from '@/domain/intake/topSources';
 import type { NutrientKey } from '@/domain/nutrients';
-import { useChartNutrient } from '@/hooks/useCharts';
+import { useChartNutrient } from '@/hooks/health/useCharts';
 import { formatPercent, getSourceName } from '@/locales/formatIntake';
 import { formatNutrient, getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';

@@ -14,10 +14,10 @@ import { addDays, getLoggableRange, type Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { mealSchema, type Meal } from '@/domain/diary/meals';
 import { createDayField } from '@/domain/text/fieldSchemas';
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import { selectDay, useSelectedDay, useToday } from '@/hooks/useDays';
-import { useCopyLogEntries, useDayEntries } from '@/hooks/useLogEntries';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { selectDay, useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useCopyLogEntries, useDayEntries } from '@/hooks/diary/useLogEntries';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { getEntryName } from '@/locales/formatAmount';
 import { formatRelativeDay } from '@/locales/formatDay';
 

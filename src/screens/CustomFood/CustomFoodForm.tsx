@@ -13,7 +13,7 @@ import type { Food } from '@/domain/food/food';
 import { LABEL_FORMATS, listMissingFigures, type LabelFormat } from '@/domain/label/figures';
 import { createCustomFood, type LabelText } from '@/domain/label/label';
 import { convertLabelText, omitEmptyFields } from '@/domain/label/labelText';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 import { LabelFiguresCard, MissingFiguresCard } from './FigureCards';
 import { labelFormSchema } from './labelForm';

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import type { Meal } from '@/domain/diary/meals';
 import { formatBarcode, isBarcode } from '@/domain/food/barcodes';
 import { createEmptyLabelText, getLabelText } from '@/domain/label/labelText';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
 
 import { CustomFoodForm } from './CustomFoodForm';
 

@@ -14,7 +14,7 @@ import {
   type FigureKey,
 } from '@/domain/label/figures';
 import { isVolumeUnit } from '@/domain/label/label';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { getUnitName } from '@/locales/formatAmount';
 import { getFigureName } from '@/locales/formatLabel';
 

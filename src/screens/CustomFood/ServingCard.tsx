@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/fields/FormFields';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { measureUnitSchema } from '@/domain/food/amounts';
 import type { LabelFormat } from '@/domain/label/figures';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { getUnitName } from '@/locales/formatAmount';
 
 import type { LabelControl } from './labelForm';

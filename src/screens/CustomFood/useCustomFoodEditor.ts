@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Meal } from '@/domain/diary/meals';
 import type { Food } from '@/domain/food/food';
 import type { RecordData } from '@/domain/records/tables';
-import { markAfterSave, useCloseDeletedFood, useCloseScreen } from '@/hooks/useCloseScreen';
-import { useDeleteRecord, useSaveRecord } from '@/hooks/useRecords';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useDeleteRecord, useSaveRecord } from '@/hooks/database/useRecords';
+import { markAfterSave, useCloseDeletedFood, useCloseScreen } from '@/hooks/ui/useCloseScreen';
 
 interface CustomFoodEditor {
   saveFood(data: RecordData<'foods'>): Promise<void>;

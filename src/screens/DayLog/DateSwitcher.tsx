@@ -8,8 +8,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { addDays, countDaysBetween, getLoggableRange, type Day } from '@/domain/days';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { selectDay, useSelectedDay, useToday } from '@/hooks/useDays';
-import { useLayout } from '@/hooks/useLayout';
+import { selectDay, useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useLayout } from '@/hooks/ui/useLayout';
 import { formatDay, formatRelativeDay } from '@/locales/formatDay';
 import { i18n } from '@/locales/i18n';
 

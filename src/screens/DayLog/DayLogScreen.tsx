@@ -6,9 +6,9 @@ import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
 import type { DiaryWeek } from '@/db/diary';
 import { addDays, getMonthRange, type Day } from '@/domain/days';
-import { selectDay } from '@/hooks/useDays';
-import { useDiaryWeek, useWeekOfDay } from '@/hooks/useDiary';
-import { useLayout } from '@/hooks/useLayout';
+import { selectDay } from '@/hooks/diary/useDays';
+import { useDiaryWeek, useWeekOfDay } from '@/hooks/diary/useDiary';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 import { MonthCalendar } from '../Calendar/MonthCalendar';
 import { DateSwitcher } from './DateSwitcher';

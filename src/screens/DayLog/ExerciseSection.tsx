@@ -8,10 +8,10 @@ import { ListRow } from '@/components/ListRow';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { sumManualEntries, type ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import { sortChronologically } from '@/domain/health/chronology';
-import { useSelectedDay } from '@/hooks/useDays';
-import { usePrefetchExerciseLibrary } from '@/hooks/useExercises';
-import { useDeleteRecord } from '@/hooks/useRecords';
-import { usePrefetchWeightOnDay } from '@/hooks/useWeightOnDay';
+import { useDeleteRecord } from '@/hooks/database/useRecords';
+import { useSelectedDay } from '@/hooks/diary/useDays';
+import { usePrefetchExerciseLibrary } from '@/hooks/health/useExercises';
+import { usePrefetchWeightOnDay } from '@/hooks/health/useWeightOnDay';
 import { formatMinutes, getExerciseEntryName } from '@/locales/formatHealth';
 import { formatNutrient } from '@/locales/formatNutrient';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import { MEALS } from '@/domain/diary/meals';
-import { useHasLaunched } from '@/hooks/useHasLaunched';
+import { useHasLaunched } from '@/hooks/app/useHasLaunched';
 
 import { MealSection } from './MealSection';
 

@@ -10,8 +10,8 @@ import { IconButton } from '@/components/IconButton';
 import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
-import { useCurrentMeal, useToday } from '@/hooks/useDays';
-import { useCopyLogEntries, useDeleteLogEntry } from '@/hooks/useLogEntries';
+import { useCurrentMeal, useToday } from '@/hooks/diary/useDays';
+import { useCopyLogEntries, useDeleteLogEntry } from '@/hooks/diary/useLogEntries';
 
 import { UsualFoods } from './UsualFoods';
 

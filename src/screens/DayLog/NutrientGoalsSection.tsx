@@ -16,7 +16,7 @@ import {
   listPremiumGoals,
   type NutrientGoal,
 } from '@/domain/intake/nutrientGoals';
-import { useIsPremium } from '@/hooks/usePremium';
+import { useIsPremium } from '@/hooks/account/usePremium';
 import {
   formatNutrient,
   formatNutrientValue,

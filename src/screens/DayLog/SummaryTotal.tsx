@@ -9,7 +9,7 @@ import { calculateProgress } from '@/domain/diary/progress';
 import { sumNutrient } from '@/domain/diary/totals';
 import { NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 import {
   formatNutrient,
   formatNutrientValue,

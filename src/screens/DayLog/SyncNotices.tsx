@@ -8,8 +8,8 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import type { Day } from '@/domain/days';
-import { useReplacedNotes } from '@/hooks/useReplacedNotes';
-import { useSyncProgress } from '@/hooks/useSync';
+import { useSyncProgress } from '@/hooks/account/useSync';
+import { useReplacedNotes } from '@/hooks/diary/useReplacedNotes';
 
 /** Says when the diary on show is still arriving, and when a note lost to another device's. */
 export function SyncNotices({ day }: { day: Day }): ReactNode {

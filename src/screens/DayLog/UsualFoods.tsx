@@ -11,10 +11,10 @@ import type { LogEntry } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
 import { isFoodLogged, listUsualFoods } from '@/domain/diary/usualFoods';
 import type { FoodAmount } from '@/domain/food/amounts';
-import { useFoodHistory } from '@/hooks/useFoodHistory';
-import { useLayout } from '@/hooks/useLayout';
-import { useAddLogEntries } from '@/hooks/useLogEntries';
-import { moveToastToTop } from '@/hooks/useToast';
+import { useAddLogEntries } from '@/hooks/diary/useLogEntries';
+import { useFoodHistory } from '@/hooks/foods/useFoodHistory';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { moveToastToTop } from '@/hooks/ui/useToast';
 import { formatAmount } from '@/locales/formatAmount';
 
 /** The height at the bottom of the window that the tab bar and a toast can cover. */

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { getLoggableRange, isInRange, type Day } from '@/domain/days';
 import type { DayProgress } from '@/domain/diary/dayProgress';
-import { selectDay, useToday } from '@/hooks/useDays';
+import { selectDay, useToday } from '@/hooks/diary/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { getTint, usePalette } from '@/theme/theme';
 

@@ -12,11 +12,11 @@ import type { Day } from '@/domain/days';
 import { MAX_NOTE_LENGTH, type DayNote } from '@/domain/diary/dayNote';
 import { createOptionalTextField } from '@/domain/text/fieldSchemas';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useRecord } from '@/hooks/useRecords';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
+import { useRecord } from '@/hooks/database/useRecords';
+import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { ReplacedNotes } from './ReplacedNotes';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Day } from '@/domain/days';
-import { useDiscardReplacedNote, useReplacedNotes } from '@/hooks/useReplacedNotes';
+import { useDiscardReplacedNote, useReplacedNotes } from '@/hooks/diary/useReplacedNotes';
 
 interface ReplacedNotesProps {
   date: Day;

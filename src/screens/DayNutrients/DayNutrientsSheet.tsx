@@ -7,8 +7,8 @@ import { Sheet } from '@/components/layout/Sheet';
 import { SheetQueryView } from '@/components/layout/SheetQueryView';
 import { Notice } from '@/components/Notice';
 import type { LogEntry } from '@/domain/diary/logEntry';
-import { useToday } from '@/hooks/useDays';
-import { useDiaryWeek } from '@/hooks/useDiary';
+import { useToday } from '@/hooks/diary/useDays';
+import { useDiaryWeek } from '@/hooks/diary/useDiary';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 export function DayNutrientsSheet(): ReactNode {

@@ -10,9 +10,9 @@ import { DeviceSummaryCard } from '@/components/data/DeviceSummaryCard';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { useDataDeletion } from '@/hooks/useDataDeletion';
-import { useSyncStatus } from '@/hooks/useSync';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useSyncStatus } from '@/hooks/account/useSync';
+import { useDataDeletion } from '@/hooks/data/useDataDeletion';
 
 function AccountCopyDetails({ username }: { username: string }): ReactNode {
   const { t } = useTranslation();

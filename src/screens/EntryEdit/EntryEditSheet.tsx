@@ -8,8 +8,8 @@ import { Sheet } from '@/components/layout/Sheet';
 import { RecordLoader } from '@/components/RecordLoader';
 import type { QuickEntry } from '@/domain/diary/logEntry';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useDeleteLogEntry, useSaveLogEntry } from '@/hooks/useLogEntries';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useDeleteLogEntry, useSaveLogEntry } from '@/hooks/diary/useLogEntries';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 import { QuickEntryFields, quickEntryFormSchema } from '../QuickEntry/QuickEntryFields';
 

@@ -10,8 +10,8 @@ import { RecordLoader } from '@/components/RecordLoader';
 import { MET_RANGE, type Exercise } from '@/domain/exercise/exercise';
 import { createNumberField, createTextField } from '@/domain/text/fieldSchemas';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 const MAX_NAME_LENGTH = 80;
 

@@ -13,10 +13,10 @@ import { getLoggableRange, type Day } from '@/domain/days';
 import { calculateExerciseKcal, MINUTES_RANGE } from '@/domain/exercise/exercise';
 import { createDayField, createNumberField } from '@/domain/text/fieldSchemas';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { useToday } from '@/hooks/useDays';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnitSystem } from '@/hooks/useSettings';
-import { useWeightOnDay } from '@/hooks/useWeightOnDay';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useToday } from '@/hooks/diary/useDays';
+import { useWeightOnDay } from '@/hooks/health/useWeightOnDay';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatMinutes, formatWeight } from '@/locales/formatHealth';
 import { formatNutrient } from '@/locales/formatNutrient';
 

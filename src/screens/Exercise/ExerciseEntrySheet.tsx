@@ -13,7 +13,7 @@ import {
   type ExerciseEntry,
   type HealthStoreEntry,
 } from '@/domain/exercise/exerciseEntry';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
 import { formatDay } from '@/locales/formatDay';
 import { formatMinutes, getExerciseEntryName } from '@/locales/formatHealth';
 import { formatNutrient } from '@/locales/formatNutrient';

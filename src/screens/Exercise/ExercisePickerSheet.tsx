@@ -7,9 +7,9 @@ import { Button } from '@/components/Button';
 import { SearchField } from '@/components/fields/SearchField';
 import { Sheet } from '@/components/layout/Sheet';
 import { QueryView } from '@/components/QueryView';
-import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useExerciseLibrary } from '@/hooks/useExercises';
-import { useWeightOnDay } from '@/hooks/useWeightOnDay';
+import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useExerciseLibrary } from '@/hooks/health/useExercises';
+import { useWeightOnDay } from '@/hooks/health/useWeightOnDay';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { ExerciseList } from './ExerciseList';

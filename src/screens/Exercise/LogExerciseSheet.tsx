@@ -7,11 +7,11 @@ import { WeighInForm } from '@/components/health/WeighInForm';
 import { Sheet } from '@/components/layout/Sheet';
 import { SheetQueryView } from '@/components/layout/SheetQueryView';
 import { DEFAULT_MINUTES, type Exercise } from '@/domain/exercise/exercise';
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import { useSelectedDay } from '@/hooks/useDays';
-import { useExerciseLibrary } from '@/hooks/useExercises';
-import { useSaveRecord } from '@/hooks/useRecords';
-import { useWeightOnDay } from '@/hooks/useWeightOnDay';
+import { useSaveRecord } from '@/hooks/database/useRecords';
+import { useSelectedDay } from '@/hooks/diary/useDays';
+import { useExerciseLibrary } from '@/hooks/health/useExercises';
+import { useWeightOnDay } from '@/hooks/health/useWeightOnDay';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
 
 import { ExerciseEntryForm, type ExerciseAmount } from './ExerciseEntryForm';
 

@@ -9,9 +9,9 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { getLoggableRange } from '@/domain/days';
 import { resolveRange, type Period, type RangeSelection } from '@/domain/periods';
-import { useToday } from '@/hooks/useDays';
-import { useExport, useExportSummary } from '@/hooks/useOutgoingFiles';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useExport, useExportSummary } from '@/hooks/data/useOutgoingFiles';
+import { useToday } from '@/hooks/diary/useDays';
 
 import { PlanningExportCard } from './PlanningExportCard';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { OutgoingFileNotice } from '@/components/data/OutgoingFileNotice';
 import { Text } from '@/components/Text';
-import { useDeviceSummary, usePlanningExport } from '@/hooks/useOutgoingFiles';
+import { useDeviceSummary, usePlanningExport } from '@/hooks/data/useOutgoingFiles';
 import { hasPlanningRecords } from '@/workflows/export/createPlanningExport';
 
 /** Needs no Premium, so that these records can be exported after it expires. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CholesterolPreview } from '@/components/diary/CholesterolBar';
 import { calculateDayProgress } from '@/domain/diary/dayProgress';
 import type { EntryContent } from '@/domain/diary/logEntry';
-import { useToday } from '@/hooks/useDays';
-import { useDiaryWeek } from '@/hooks/useDiary';
+import { useToday } from '@/hooks/diary/useDays';
+import { useDiaryWeek } from '@/hooks/diary/useDiary';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 /** The selected day's cholesterol bar as it would be with `entry` logged. */

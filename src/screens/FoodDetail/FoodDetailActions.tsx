@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import type { Food } from '@/domain/food/food';
-import { useSaveFavorite } from '@/hooks/useFavorites';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/database/useRecords';
+import { useSaveFavorite } from '@/hooks/foods/useFavorites';
 
 export function FoodDetailActions({ food }: { food: Food }): ReactNode {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { Statistic, StatisticGrid } from '@/components/Statistic';
 import { Text } from '@/components/Text';
 import type { FriendComparison } from '@/domain/api/friends';
 import type { WeeklyFigures } from '@/domain/friends/weeklyFigures';
-import { useFriendActions, type Friends } from '@/hooks/useFriends';
-import { useServerAction } from '@/hooks/useServerAction';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useFriendActions, type Friends } from '@/hooks/account/useFriends';
+import { useServerAction } from '@/hooks/account/useServerAction';
+import { useUnitSystem } from '@/hooks/app/useSettings';
 import { formatWeightChange } from '@/locales/formatHealth';
 import { formatNutrient } from '@/locales/formatNutrient';
 

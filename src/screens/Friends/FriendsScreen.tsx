@@ -10,11 +10,11 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { QueryView } from '@/components/QueryView';
 import type { Account } from '@/domain/api/account';
-import { describeApiError } from '@/hooks/describeApiError';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useFriends } from '@/hooks/useFriends';
-import { useServerAction } from '@/hooks/useServerAction';
+import { describeApiError } from '@/hooks/account/describeApiError';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useFriends } from '@/hooks/account/useFriends';
+import { useServerAction } from '@/hooks/account/useServerAction';
 
 import { Comparison } from './Comparison';
 import { InviteCard } from './InviteCard';

@@ -7,9 +7,9 @@ import { usernameField } from '@/components/account/credentialFields';
 import { UsernameInput } from '@/components/account/CredentialInputs';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Card } from '@/components/Card';
-import { useFriendActions } from '@/hooks/useFriends';
-import { useServerForm } from '@/hooks/useServerForm';
-import { showToast } from '@/hooks/useToast';
+import { useFriendActions } from '@/hooks/account/useFriends';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { showToast } from '@/hooks/ui/useToast';
 
 const schema = z.object({ username: usernameField });
 

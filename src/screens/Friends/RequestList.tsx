@@ -6,8 +6,8 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import type { Friendship } from '@/domain/api/friends';
-import { useFriendActions } from '@/hooks/useFriends';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useFriendActions } from '@/hooks/account/useFriends';
+import { useServerAction } from '@/hooks/account/useServerAction';
 
 type RequestAction = 'accept' | 'decline' | 'withdraw';
 

@@ -7,9 +7,9 @@ import { Sheet } from '@/components/layout/Sheet';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { baseGoalsFormSchema, type BaseTargets } from '@/domain/diary/goals';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useBaseTargets, useSaveBaseGoals } from '@/hooks/useGoals';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useBaseTargets, useSaveBaseGoals } from '@/hooks/diary/useGoals';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 function GoalsForm({ targets }: { targets: BaseTargets }): ReactNode {
   const { t } = useTranslation();

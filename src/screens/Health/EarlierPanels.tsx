@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { calculateLipidFigures } from '@/domain/health/lipidFigures';
 import { getLipidUnit, LIPID_KEYS, type LipidResult } from '@/domain/health/lipidResult';
 import type { UnitSystem } from '@/domain/units';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
 import { getHealthUnitName } from '@/locales/formatHealth';
 import { formatLipidValue, getLipidName } from '@/locales/formatLipid';
 import { formatPanelCaption } from '@/locales/formatPanel';

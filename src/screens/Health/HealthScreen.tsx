@@ -5,7 +5,7 @@ import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
-import { useHealthLog } from '@/hooks/useHealthLog';
+import { useHealthLog } from '@/hooks/health/useHealthLog';
 
 import { EarlierPanels } from './EarlierPanels';
 import { LatestPanelCard } from './LatestPanelCard';

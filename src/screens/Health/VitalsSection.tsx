@@ -6,7 +6,7 @@ import { VitalRow } from '@/components/health/VitalRow';
 import { ListGroup } from '@/components/ListGroup';
 import { PremiumRow } from '@/components/PremiumRow';
 import { VITAL_KEYS } from '@/domain/health/vitals';
-import type { HealthLog } from '@/hooks/useHealthLog';
+import type { HealthLog } from '@/hooks/health/useHealthLog';
 
 /** What was recorded with Premium stays readable without it. */
 export function VitalsSection({ log }: { log: HealthLog }): ReactNode {

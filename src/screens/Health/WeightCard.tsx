@@ -6,7 +6,7 @@ import { WeighInRow } from '@/components/health/WeighInRow';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import type { WeightEntry } from '@/domain/health/weightEntry';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
 import { formatWeight, formatWeightChange } from '@/locales/formatHealth';
 
 const ROW_COUNT = 2;

@@ -8,11 +8,11 @@ import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import type { HealthTargetEdit, HealthTargets } from '@/domain/health/targets';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useHealthTargets, useSaveHealthTargets } from '@/hooks/useHealthTargets';
-import { useRequirePremium } from '@/hooks/usePremium';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useRequirePremium } from '@/hooks/account/usePremium';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useHealthTargets, useSaveHealthTargets } from '@/hooks/health/useHealthTargets';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 import { listTargetFields } from './targetFields';
 

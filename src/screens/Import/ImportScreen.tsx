@@ -7,7 +7,7 @@ import { TransferScreen } from '@/components/data/TransferScreen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { useImport } from '@/hooks/useImport';
+import { useImport } from '@/hooks/data/useImport';
 
 import { ImportPreview } from './ImportPreview';
 

@@ -11,10 +11,14 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { getDefaultAmount } from '@/domain/food/amounts';
 import type { Food } from '@/domain/food/food';
-import { useAmountState } from '@/hooks/useAmountState';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
-import { useCorrectLine, useLineEditRequest, type LineEditRequest } from '@/hooks/useLineEditor';
+import { useAmountState } from '@/hooks/foods/useAmountState';
+import {
+  useCorrectLine,
+  useLineEditRequest,
+  type LineEditRequest,
+} from '@/hooks/planning/useLineEditor';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useCloseScreenWhen } from '@/hooks/ui/useCloseScreenWhen';
 import { formatBrandedName } from '@/locales/formatAmount';
 import { quoteLine } from '@/locales/formatLines';
 import { findLineAmount, getLineQuery } from '@/workflows/lines/lineEditing';

@@ -17,11 +17,11 @@ import {
   type LipidResult,
   type LipidUnit,
 } from '@/domain/health/lipidResult';
-import { useToday } from '@/hooks/useDays';
-import { useLayout } from '@/hooks/useLayout';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
+import { useToday } from '@/hooks/diary/useDays';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatDay } from '@/locales/formatDay';
 import { getHealthUnitName } from '@/locales/formatHealth';
 import { getLipidName } from '@/locales/formatLipid';

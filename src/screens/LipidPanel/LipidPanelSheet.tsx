@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PanelFigures } from '@/components/health/PanelFigures';
 import { Sheet } from '@/components/layout/Sheet';
 import { QueryView } from '@/components/QueryView';
-import { useHealthLog } from '@/hooks/useHealthLog';
+import { useHealthLog } from '@/hooks/health/useHealthLog';
 import { formatPanelCaption } from '@/locales/formatPanel';
 
 export function LipidPanelSheet({ route }: StaticScreenProps<{ id: string }>): ReactNode {

@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import type { PressHandler } from '@/components/Touchable';
 import { getOtherLipidUnit } from '@/domain/health/lipidInput';
 import type { LipidKey, LipidUnit } from '@/domain/health/lipidResult';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { getHealthUnitName } from '@/locales/formatHealth';
 import { getLipidName } from '@/locales/formatLipid';
 

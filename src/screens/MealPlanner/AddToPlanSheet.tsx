@@ -8,9 +8,9 @@ import { PremiumGate } from '@/components/PremiumGate';
 import type { Day } from '@/domain/days';
 import type { Meal } from '@/domain/diary/meals';
 import type { FoodAmount } from '@/domain/food/amounts';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useMealState } from '@/hooks/useMealState';
-import { useAddPlanItem, useRouteDay } from '@/hooks/usePlan';
+import { useMealState } from '@/hooks/diary/useMealState';
+import { useAddPlanItem, useRouteDay } from '@/hooks/planning/usePlan';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { formatMealSlot } from '@/locales/formatPlan';
 
 import { PlanAmountForm } from './PlanAmountForm';

@@ -12,8 +12,8 @@ import { PremiumGate } from '@/components/PremiumGate';
 import { Text } from '@/components/Text';
 import { getWeekRange, type Day, type DayRange } from '@/domain/days';
 import { listCopyTargets, type CopyScope } from '@/domain/planning/planCopy';
-import { useFirstWeekday, useToday } from '@/hooks/useDays';
-import { useCopyPlanItems, usePlanItems, useRouteDay } from '@/hooks/usePlan';
+import { useFirstWeekday, useToday } from '@/hooks/diary/useDays';
+import { useCopyPlanItems, usePlanItems, useRouteDay } from '@/hooks/planning/usePlan';
 import { formatDay } from '@/locales/formatDay';
 import { formatPlanItemCount, formatWeek } from '@/locales/formatPlan';
 

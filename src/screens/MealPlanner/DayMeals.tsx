@@ -7,7 +7,7 @@ import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { EntryRow } from '@/components/diary/EntryRow';
 import { MealCard } from '@/components/diary/MealCard';
 import type { DayPlan, MealPlan } from '@/domain/planning/dayPlan';
-import { useDeletePlanItem } from '@/hooks/usePlan';
+import { useDeletePlanItem } from '@/hooks/planning/usePlan';
 import { formatMealSlot } from '@/locales/formatPlan';
 
 import { DaySummary } from './DaySummary';

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Heading, Text } from '@/components/Text';
 import { sumNutrient } from '@/domain/diary/totals';
 import type { DayPlan } from '@/domain/planning/dayPlan';
-import { useToday } from '@/hooks/useDays';
+import { useToday } from '@/hooks/diary/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { formatNutrientTotal, formatUnknownFoods, getNutrientName } from '@/locales/formatNutrient';
 import { getNutrientColor } from '@/theme/seriesColors';

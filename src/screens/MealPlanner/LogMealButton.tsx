@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { MealPlan } from '@/domain/planning/dayPlan';
-import { useLogPlannedMeal } from '@/hooks/usePlan';
+import { useLogPlannedMeal } from '@/hooks/planning/usePlan';
 import { formatMealSlot } from '@/locales/formatPlan';
 
 export function LoggedLabel({ className = '' }: { className?: string }): ReactNode {

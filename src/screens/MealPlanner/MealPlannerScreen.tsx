@@ -9,9 +9,9 @@ import { PremiumGate } from '@/components/PremiumGate';
 import { QueryView } from '@/components/QueryView';
 import type { WeekPlan } from '@/db/planItems';
 import { countDaysBetween, getWeekRange, isInRange, type Day } from '@/domain/days';
-import { useFirstWeekday, useToday } from '@/hooks/useDays';
-import { useLayout } from '@/hooks/useLayout';
-import { useRouteDay, useWeekPlan } from '@/hooks/usePlan';
+import { useFirstWeekday, useToday } from '@/hooks/diary/useDays';
+import { useRouteDay, useWeekPlan } from '@/hooks/planning/usePlan';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 import { DayMeals } from './DayMeals';
 import { WeekGrid } from './WeekGrid';

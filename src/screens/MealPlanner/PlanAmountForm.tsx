@@ -11,10 +11,10 @@ import type { Day } from '@/domain/days';
 import { calculateDayProgress } from '@/domain/diary/dayProgress';
 import type { EntryContent } from '@/domain/diary/logEntry';
 import type { FoodAmount } from '@/domain/food/amounts';
-import { useAmountState } from '@/hooks/useAmountState';
-import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { usePlanItems } from '@/hooks/usePlan';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/database/useRecords';
+import { useAmountState } from '@/hooks/foods/useAmountState';
+import { usePlanItems } from '@/hooks/planning/usePlan';
+import { useHardwareBack } from '@/hooks/ui/useHardwareBack';
 
 /** The day's planned cholesterol as it would be with `entry` added. */
 function PlanPreview({ day, entry }: { day: Day; entry: EntryContent }): ReactNode {

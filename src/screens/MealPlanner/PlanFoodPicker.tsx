@@ -8,7 +8,7 @@ import { FoodList, type FoodActions } from '@/components/food/FoodList';
 import { FoodPicker } from '@/components/food/FoodPicker';
 import { QueryView } from '@/components/QueryView';
 import type { Food } from '@/domain/food/food';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/database/useRecords';
 
 const SOURCES = ['foods', 'recipes'] as const;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
 import type { DayRange } from '@/domain/days';
-import { usePlanItems } from '@/hooks/usePlan';
+import { usePlanItems } from '@/hooks/planning/usePlan';
 import { formatPlanItemCount } from '@/locales/formatPlan';
 
 export function PlanItemCount({ range }: { range: DayRange }): ReactNode {

@@ -9,8 +9,8 @@ import { Notice } from '@/components/Notice';
 import { PremiumGate } from '@/components/PremiumGate';
 import { RecordLoader } from '@/components/RecordLoader';
 import { getLoggedEntryId } from '@/domain/planning/planItem';
-import { useDeletePlanItem, useSavePlanItems } from '@/hooks/usePlan';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/database/useRecords';
+import { useDeletePlanItem, useSavePlanItems } from '@/hooks/planning/usePlan';
 
 function LoggedNotice({ planItemId }: { planItemId: string }): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { WeekPlan } from '@/db/planItems';
 import { DAYS_PER_WEEK, shiftRange } from '@/domain/days';
-import { useCopyPlanItems, useSavePlanItems } from '@/hooks/usePlan';
+import { useCopyPlanItems, useSavePlanItems } from '@/hooks/planning/usePlan';
 
 /** Offers to fill an empty week from the previous one, or to apply edits to planned recipes. */
 export function WeekNotices({ week }: { week: WeekPlan }): ReactNode {

@@ -10,7 +10,7 @@ import type { Day } from '@/domain/days';
 import { MEALS } from '@/domain/diary/meals';
 import { NUTRIENTS } from '@/domain/nutrients';
 import { findMainItem, type DayPlan, type MealPlan } from '@/domain/planning/dayPlan';
-import { useToday } from '@/hooks/useDays';
+import { useToday } from '@/hooks/diary/useDays';
 import { formatDay } from '@/locales/formatDay';
 import { formatPlanItemCount } from '@/locales/formatPlan';
 import type { ColorName } from '@/theme/tokens';

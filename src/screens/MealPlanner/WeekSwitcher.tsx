@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Heading, Text } from '@/components/Text';
 import { addDays, DAYS_PER_WEEK, getLoggableRange, type Day, type DayRange } from '@/domain/days';
-import { useToday } from '@/hooks/useDays';
+import { useToday } from '@/hooks/diary/useDays';
 import { formatWeek, getRelativeWeekName } from '@/locales/formatPlan';
 
 interface WeekSwitcherProps {

@@ -8,9 +8,9 @@ import { Screen } from '@/components/layout/Screen';
 import { RecordLoader } from '@/components/RecordLoader';
 import { getLoggableRange } from '@/domain/days';
 import { MEDICINE_KINDS, type Medicine } from '@/domain/health/medicine';
-import { useToday } from '@/hooks/useDays';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
+import { useToday } from '@/hooks/diary/useDays';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 import { createMedicineFormSchema, getMedicineFormValues } from './medicineFormSchema';
 

@@ -8,8 +8,8 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { PremiumRow } from '@/components/PremiumRow';
-import { useBaseTargets } from '@/hooks/useGoals';
-import { useProfile } from '@/hooks/useProfile';
+import { useBaseTargets } from '@/hooks/diary/useGoals';
+import { useProfile } from '@/hooks/health/useProfile';
 
 import { RecipesRow } from '../Recipes/RecipesRow';
 

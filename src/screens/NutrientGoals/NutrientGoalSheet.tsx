@@ -15,14 +15,14 @@ import { PREMIUM_GOAL_KEYS, PREMIUM_GOAL_RANGE } from '@/domain/intake/nutrientG
 import { GOAL_DIRECTIONS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
 import { createNumberField } from '@/domain/text/fieldSchemas';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useIsPremium } from '@/hooks/account/usePremium';
 import {
   useNutrientGoal,
   useSaveNutrientGoal,
   type NutrientGoalDetails,
-} from '@/hooks/useNutrientGoal';
-import { useIsPremium } from '@/hooks/usePremium';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+} from '@/hooks/diary/useNutrientGoal';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatNutrient, getNutrientName } from '@/locales/formatNutrient';
 
 const formSchema = z.object({

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
-import { useRequirePremium } from '@/hooks/usePremium';
+import { useRequirePremium } from '@/hooks/account/usePremium';
 
 export function NutrientGoalsRow(): ReactNode {
   const { t } = useTranslation();

@@ -13,9 +13,9 @@ import {
   type NutrientGoal,
 } from '@/domain/intake/nutrientGoals';
 import { NUTRIENT_GROUPS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
-import { useToday } from '@/hooks/useDays';
-import { useIsPremium } from '@/hooks/usePremium';
-import { useRecords } from '@/hooks/useRecords';
+import { useIsPremium } from '@/hooks/account/usePremium';
+import { useRecords } from '@/hooks/database/useRecords';
+import { useToday } from '@/hooks/diary/useDays';
 import { formatGoal } from '@/locales/formatIntake';
 import { getNutrientName } from '@/locales/formatNutrient';
 

@@ -11,11 +11,11 @@ import { UnitSystemField } from '@/components/fields/UnitSystemField';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/Text';
 import { BASE_GOALS, baseGoalsFormSchema, type BaseTargets } from '@/domain/diary/goals';
-import { useAccount, useHasAccounts } from '@/hooks/useAccount';
-import { useSaveBaseGoals } from '@/hooks/useGoals';
-import { useLayout } from '@/hooks/useLayout';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { updateSettings } from '@/hooks/useSettings';
+import { useAccount, useHasAccounts } from '@/hooks/account/useAccount';
+import { updateSettings } from '@/hooks/app/useSettings';
+import { useSaveBaseGoals } from '@/hooks/diary/useGoals';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 const DEFAULT_TARGETS: BaseTargets = {
   cholesterolMg: BASE_GOALS.cholesterolMg.defaultTarget,

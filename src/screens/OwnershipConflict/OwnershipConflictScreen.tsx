@@ -9,10 +9,10 @@ import { DeviceSummaryCard } from '@/components/data/DeviceSummaryCard';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useOwnershipConflict, useResolveConflict } from '@/hooks/useOwnershipConflict';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useOwnershipConflict, useResolveConflict } from '@/hooks/account/useOwnershipConflict';
+import { useServerAction } from '@/hooks/account/useServerAction';
 
 export function OwnershipConflictScreen(): ReactNode {
   const { t } = useTranslation();

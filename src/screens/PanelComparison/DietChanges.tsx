@@ -12,8 +12,8 @@ import {
   MIN_LOGGED_DAYS,
   type ComparedNutrient,
 } from '@/domain/health/panelComparison';
-import { usePanelContexts, type PanelContexts } from '@/hooks/usePanelContexts';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { usePanelContexts, type PanelContexts } from '@/hooks/health/usePanelContexts';
 import { formatWeight, formatWeightChange } from '@/locales/formatHealth';
 import { formatNutrientTotal, getNutrientName } from '@/locales/formatNutrient';
 import { formatAverageChange, formatAverageCoverage } from '@/locales/formatPanel';

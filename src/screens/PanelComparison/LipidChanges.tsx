@@ -8,7 +8,7 @@ import {
   type LipidFigureKey,
   type LipidResult,
 } from '@/domain/health/lipidResult';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
 import {
   formatLipid,
   formatLipidChange,

@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { compareMedicines } from '@/domain/health/panelComparison';
-import { useHealthLog, type HealthLog } from '@/hooks/useHealthLog';
+import { useHealthLog, type HealthLog } from '@/hooks/health/useHealthLog';
 
 import { DietChanges } from './DietChanges';
 import { LipidChanges } from './LipidChanges';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
-import { useToday } from '@/hooks/useDays';
-import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/diary/useDays';
+import { useProfile } from '@/hooks/health/useProfile';
 import { formatProfile } from '@/locales/formatProfile';
 
 export function ProfileRow(): ReactNode {

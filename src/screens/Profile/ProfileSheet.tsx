@@ -10,10 +10,10 @@ import { Text } from '@/components/Text';
 import { AGE_RANGE, getAgeYears, restateAge, SEXES, type Profile } from '@/domain/profile';
 import { createOptionalNumberField, createOptionalTextField } from '@/domain/text/fieldSchemas';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useToday } from '@/hooks/useDays';
-import { useProfile, useSaveProfile } from '@/hooks/useProfile';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useToday } from '@/hooks/diary/useDays';
+import { useProfile, useSaveProfile } from '@/hooks/health/useProfile';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 const MAX_NAME_LENGTH = 80;
 

@@ -6,11 +6,11 @@ import { Button } from '@/components/Button';
 import { MealControl } from '@/components/fields/MealControl';
 import { Sheet } from '@/components/layout/Sheet';
 import type { Meal } from '@/domain/diary/meals';
-import { useReturnToDayLog } from '@/hooks/useCloseScreen';
-import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useAddLogEntries } from '@/hooks/useLogEntries';
-import { useMealState } from '@/hooks/useMealState';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useAddLogEntries } from '@/hooks/diary/useLogEntries';
+import { useMealState } from '@/hooks/diary/useMealState';
+import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { QuickEntryFields, quickEntryFormSchema } from './QuickEntryFields';

@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { PremiumRequired } from '@/components/PremiumRequired';
 import { RecordLoader } from '@/components/RecordLoader';
 import type { Recipe } from '@/domain/recipes/recipe';
-import { useIsPremium } from '@/hooks/usePremium';
+import { useIsPremium } from '@/hooks/account/usePremium';
 
 import { IngredientsCard } from './IngredientsCard';
 import { RecipeForm } from './RecipeForm';

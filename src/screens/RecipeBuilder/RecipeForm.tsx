@@ -13,11 +13,11 @@ import { Screen } from '@/components/layout/Screen';
 import { MAX_FOOD_NAME_LENGTH } from '@/domain/food/food';
 import { SERVING_COUNT_RANGE, type Recipe, type RecipeData } from '@/domain/recipes/recipe';
 import { createNumberField, createTextField } from '@/domain/text/fieldSchemas';
-import { useCloseDeletedFood, useCloseScreen } from '@/hooks/useCloseScreen';
-import { useLayout } from '@/hooks/useLayout';
-import { useRequirePremium } from '@/hooks/usePremium';
-import { useWriteRecipe } from '@/hooks/useRecipes';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useRequirePremium } from '@/hooks/account/usePremium';
+import { useWriteRecipe } from '@/hooks/planning/useRecipes';
+import { useCloseDeletedFood, useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 import { IngredientsCard } from './IngredientsCard';
 import { ServingSummary } from './ServingSummary';

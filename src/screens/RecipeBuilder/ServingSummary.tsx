@@ -6,7 +6,7 @@ import { HeadlineFigures } from '@/components/food/FoodRow';
 import { Text } from '@/components/Text';
 import { isWeighedLine, type FoodLine } from '@/domain/recipes/foodLine';
 import { createPreviewEntry } from '@/domain/recipes/recipeFood';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 interface ServingSummaryProps {
   lines: FoodLine[];

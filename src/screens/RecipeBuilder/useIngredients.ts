@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 
 import { isWeighedLine, type FoodLine } from '@/domain/recipes/foodLine';
 import { MAX_RECIPE_LINE_COUNT } from '@/domain/recipes/recipe';
-import { useOpenLineEditor } from '@/hooks/useLineEditor';
-import { useReadIngredients } from '@/hooks/useRecipes';
-import { showToast } from '@/hooks/useToast';
+import { useOpenLineEditor } from '@/hooks/planning/useLineEditor';
+import { useReadIngredients } from '@/hooks/planning/useRecipes';
+import { showToast } from '@/hooks/ui/useToast';
 import { listTextLines } from '@/workflows/lines/readLines';
 
 const NO_LINES: FoodLine[] = [];

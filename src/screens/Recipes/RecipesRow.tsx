@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PremiumRow } from '@/components/PremiumRow';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/database/useRecords';
 
 export function RecipesRow(): ReactNode {
   const { t } = useTranslation();

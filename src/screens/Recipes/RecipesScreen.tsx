@@ -12,8 +12,8 @@ import { ListGroupCell } from '@/components/ListGroupCell';
 import { QueryView } from '@/components/QueryView';
 import type { Recipe } from '@/domain/recipes/recipe';
 import { createServingEntry } from '@/domain/recipes/recipeFood';
-import { useRequirePremium } from '@/hooks/usePremium';
-import { useRecords } from '@/hooks/useRecords';
+import { useRequirePremium } from '@/hooks/account/usePremium';
+import { useRecords } from '@/hooks/database/useRecords';
 
 function RecipeRow({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();

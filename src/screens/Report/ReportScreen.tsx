@@ -11,11 +11,11 @@ import { PremiumGate } from '@/components/PremiumGate';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { getPeriodRange, resolveRange, type Period, type RangeSelection } from '@/domain/periods';
-import { useToday } from '@/hooks/useDays';
-import { useExportSummary } from '@/hooks/useOutgoingFiles';
-import { usePrintReport } from '@/hooks/useReport';
-import { useServices } from '@/hooks/useServices';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useServices } from '@/hooks/app/useServices';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useExportSummary } from '@/hooks/data/useOutgoingFiles';
+import { useToday } from '@/hooks/diary/useDays';
+import { usePrintReport } from '@/hooks/health/useReport';
 import { canIncludeDiary } from '@/workflows/report/buildReport';
 
 import { ProfileRow } from '../Profile/ProfileRow';

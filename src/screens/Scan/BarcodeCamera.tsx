@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { BARCODE_TYPES, parseScannedBarcode } from '@/domain/food/barcodes';
-import { useCameraAccess } from '@/hooks/useCameraAccess';
+import { useCameraAccess } from '@/hooks/foods/useCameraAccess';
 
 import { CameraPermissionMessage } from './CameraPermissionMessage';
 

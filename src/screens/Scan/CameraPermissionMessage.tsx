@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import type { CameraAccess } from '@/hooks/useCameraAccess';
+import type { CameraAccess } from '@/hooks/foods/useCameraAccess';
 
 /** Explains why the camera is needed while the system asks, and how to allow it once denied. */
 export function CameraPermissionMessage({ access }: { access: CameraAccess }): ReactNode {

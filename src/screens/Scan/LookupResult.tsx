@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { formatBarcode } from '@/domain/food/barcodes';
 import type { Food } from '@/domain/food/food';
-import { describeApiError } from '@/hooks/describeApiError';
+import { describeApiError } from '@/hooks/account/describeApiError';
 
 interface LookupResultProps {
   barcode: string;

@@ -10,10 +10,10 @@ import { useTranslation } from 'react-i18next';
 import { CatalogStatus } from '@/components/food/CatalogStatus';
 import { Screen } from '@/components/layout/Screen';
 import type { Meal } from '@/domain/diary/meals';
-import { useBarcodeLookup } from '@/hooks/useBarcodeLookup';
-import { useSelectedDay, useToday } from '@/hooks/useDays';
-import { useMealState } from '@/hooks/useMealState';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
+import { useMealState } from '@/hooks/diary/useMealState';
+import { useBarcodeLookup } from '@/hooks/foods/useBarcodeLookup';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { BarcodeCamera } from './BarcodeCamera';

@@ -6,7 +6,7 @@ import { PremiumStatusRow } from '@/components/account/PremiumStatusRow';
 import { SharingRow } from '@/components/account/SharingRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { useAccount, useHasAccounts, useHasSessionExpired } from '@/hooks/useAccount';
+import { useAccount, useHasAccounts, useHasSessionExpired } from '@/hooks/account/useAccount';
 
 import { SyncRow } from './SyncRow';
 

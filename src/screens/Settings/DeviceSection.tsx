@@ -6,7 +6,7 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { SegmentedControl } from '@/components/fields/SegmentedControl';
 import { UnitSystemField } from '@/components/fields/UnitSystemField';
 import { ListGroup } from '@/components/ListGroup';
-import { APPEARANCES, updateSettings, useSettings } from '@/hooks/useSettings';
+import { APPEARANCES, updateSettings, useSettings } from '@/hooks/app/useSettings';
 
 export function DeviceSection(): ReactNode {
   const { t } = useTranslation();

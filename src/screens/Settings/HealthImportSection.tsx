@@ -7,8 +7,8 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useHealthImport } from '@/hooks/useHealthImport';
-import { useIsPremium, useRequirePremium } from '@/hooks/usePremium';
+import { useIsPremium, useRequirePremium } from '@/hooks/account/usePremium';
+import { useHealthImport } from '@/hooks/health/useHealthImport';
 import { IMPORT_DAY_COUNT } from '@/workflows/health/importActivity';
 
 export function HealthImportSection(): ReactNode {

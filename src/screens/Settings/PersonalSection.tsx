@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { BaseTargets } from '@/domain/diary/goals';
-import { useBaseTargets } from '@/hooks/useGoals';
+import { useBaseTargets } from '@/hooks/diary/useGoals';
 import { formatNutrient } from '@/locales/formatNutrient';
 
 import { NutrientGoalsRow } from '../NutrientGoals/NutrientGoalsRow';

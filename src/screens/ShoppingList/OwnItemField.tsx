@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
 import { MAX_OWN_ITEM_LENGTH } from '@/domain/planning/shoppingItem';
-import { useAddOwnShoppingItem } from '@/hooks/useShoppingList';
+import { useAddOwnShoppingItem } from '@/hooks/planning/useShoppingList';
 
 export function OwnItemField(): ReactNode {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { CheckRow } from '@/components/CheckRow';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { ShoppingRow } from '@/domain/planning/shoppingList';
-import { useUnitSystem } from '@/hooks/useSettings';
-import { useDeleteOwnShoppingItem, useToggleShoppingRow } from '@/hooks/useShoppingList';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useDeleteOwnShoppingItem, useToggleShoppingRow } from '@/hooks/planning/useShoppingList';
 import { formatShoppingName, formatShoppingQuantity } from '@/locales/formatShopping';
 
 function DeleteButton({ row: { id, name } }: { row: ShoppingRow }): ReactNode {

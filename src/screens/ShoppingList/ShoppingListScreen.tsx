@@ -9,9 +9,9 @@ import { PremiumGate } from '@/components/PremiumGate';
 import { QueryView } from '@/components/QueryView';
 import type { ShoppingList } from '@/db/shoppingList';
 import { groupBySection } from '@/domain/planning/shoppingList';
-import { useUnitSystem } from '@/hooks/useSettings';
-import { useShareText } from '@/hooks/useShareText';
-import { useShoppingList } from '@/hooks/useShoppingList';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useShareText } from '@/hooks/planning/useShareText';
+import { useShoppingList } from '@/hooks/planning/useShoppingList';
 import { formatShoppingList, getSectionName } from '@/locales/formatShopping';
 
 import { OwnItemField } from './OwnItemField';

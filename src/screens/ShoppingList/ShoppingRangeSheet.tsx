@@ -21,9 +21,9 @@ import {
 } from '@/domain/days';
 import { resolveRange } from '@/domain/periods';
 import { isShoppingRangeTooLong, MAX_SHOPPING_DAY_COUNT } from '@/domain/planning/shoppingItem';
-import { useFirstWeekday, useToday } from '@/hooks/useDays';
-import { useRouteDay } from '@/hooks/usePlan';
-import { useSaveShoppingRange, useShoppingList } from '@/hooks/useShoppingList';
+import { useFirstWeekday, useToday } from '@/hooks/diary/useDays';
+import { useRouteDay } from '@/hooks/planning/usePlan';
+import { useSaveShoppingRange, useShoppingList } from '@/hooks/planning/useShoppingList';
 import { formatDayRange } from '@/locales/formatDayRange';
 
 import { PlanItemCount } from '../MealPlanner/PlanItemCount';

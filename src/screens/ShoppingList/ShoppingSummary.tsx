@@ -11,7 +11,7 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import type { ShoppingList } from '@/db/shoppingList';
-import { useClearShoppingChecks } from '@/hooks/useShoppingList';
+import { useClearShoppingChecks } from '@/hooks/planning/useShoppingList';
 import { formatDayRange } from '@/locales/formatDayRange';
 
 function RangeSummary({ range, rows }: ShoppingList): ReactNode {

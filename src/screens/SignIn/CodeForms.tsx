@@ -11,9 +11,9 @@ import { AddressInput, CodeInput, PasswordInput } from '@/components/account/Cre
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
 import { CODE_LIFETIME_MINUTES } from '@/domain/api/credentials';
-import { useCodeChannels } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useCodeChannels } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerForm } from '@/hooks/account/useServerForm';
 
 import { SignInFrame, type SignInFormProps } from './SignInFrame';
 

@@ -6,9 +6,9 @@ import { currentPasswordField, usernameField } from '@/components/account/creden
 import { PasswordInput, UsernameInput } from '@/components/account/CredentialInputs';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
-import { useCodeChannels, useIsWebAccess } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useCodeChannels, useIsWebAccess } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerForm } from '@/hooks/account/useServerForm';
 
 import { SignInFrame, type SignInFormProps } from './SignInFrame';
 

@@ -6,8 +6,8 @@ import { newPasswordField, usernameField } from '@/components/account/credential
 import { PasswordInput, UsernameInput } from '@/components/account/CredentialInputs';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/Button';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerForm } from '@/hooks/account/useServerForm';
 
 import { SignInFrame, type SignInFormProps } from './SignInFrame';
 

@@ -6,8 +6,8 @@ import { AppIntroduction } from '@/components/AppIntroduction';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
-import { useHasAccounts } from '@/hooks/useAccount';
-import { useLayout } from '@/hooks/useLayout';
+import { useHasAccounts } from '@/hooks/account/useAccount';
+import { useLayout } from '@/hooks/ui/useLayout';
 
 export type SignInMode = 'register' | 'password' | 'code' | 'recovery';
 

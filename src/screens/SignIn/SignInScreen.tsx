@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { useAccount } from '@/hooks/useAccount';
-import { useCloseScreenWhen } from '@/hooks/useCloseScreenWhen';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useCloseScreenWhen } from '@/hooks/ui/useCloseScreenWhen';
 
 import { CodeForms } from './CodeForms';
 import { PasswordForm } from './PasswordForm';

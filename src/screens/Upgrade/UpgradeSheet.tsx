@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/layout/Sheet';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { useAccount } from '@/hooks/useAccount';
-import { useBilling } from '@/hooks/useBilling';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useIsPremium } from '@/hooks/usePremium';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useBilling } from '@/hooks/account/useBilling';
+import { useIsPremium } from '@/hooks/account/usePremium';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { formatPremiumStatus } from '@/locales/formatAccount';
 
 import { PremiumFeatures } from './PremiumFeatures';

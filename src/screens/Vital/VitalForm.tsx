@@ -16,11 +16,11 @@ import {
   type VitalUnit,
 } from '@/domain/health/vitals';
 import { formatFieldNumber } from '@/domain/text/formatNumber';
-import { useToday } from '@/hooks/useDays';
-import { useLayout } from '@/hooks/useLayout';
-import { useRequirePremium } from '@/hooks/usePremium';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useRequirePremium } from '@/hooks/account/usePremium';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useToday } from '@/hooks/diary/useDays';
+import { useLayout } from '@/hooks/ui/useLayout';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { getHealthUnitName, getVitalName } from '@/locales/formatHealth';
 
 import { createVitalFormSchema, type DatedMeasurement } from './vitalFormSchema';

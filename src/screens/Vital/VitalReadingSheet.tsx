@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/layout/Sheet';
 import { RecordLoader } from '@/components/RecordLoader';
 import { findVitalKey, type VitalKey } from '@/domain/health/vitals';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
 import { formatVital, getVitalName } from '@/locales/formatHealth';
 
 import { VitalForm } from './VitalForm';

@@ -16,10 +16,10 @@ import {
   type VitalKey,
   type VitalReading,
 } from '@/domain/health/vitals';
-import { useToday } from '@/hooks/useDays';
-import { useRequirePremium } from '@/hooks/usePremium';
-import { useUnitSystem } from '@/hooks/useSettings';
-import { useVitalHistory } from '@/hooks/useVitalHistory';
+import { useRequirePremium } from '@/hooks/account/usePremium';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useToday } from '@/hooks/diary/useDays';
+import { useVitalHistory } from '@/hooks/health/useVitalHistory';
 import { formatRelativeDay } from '@/locales/formatDay';
 import { formatVital, getVitalName } from '@/locales/formatHealth';
 

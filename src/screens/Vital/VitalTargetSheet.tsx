@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SheetQueryView } from '@/components/layout/SheetQueryView';
 import { findVitalKey, type VitalKey } from '@/domain/health/vitals';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
+import { useRecord } from '@/hooks/database/useRecords';
 import { getVitalName } from '@/locales/formatHealth';
 
 import { VitalForm } from './VitalForm';

@@ -6,7 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/ListGroup';
 import { QueryView } from '@/components/QueryView';
 import { VITAL_KEYS } from '@/domain/health/vitals';
-import { useHealthLog } from '@/hooks/useHealthLog';
+import { useHealthLog } from '@/hooks/health/useHealthLog';
 
 export function VitalsScreen(): ReactNode {
   const { t } = useTranslation();

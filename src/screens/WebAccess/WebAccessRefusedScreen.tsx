@@ -6,9 +6,9 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/Notice';
-import { useAccount } from '@/hooks/useAccount';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useServerAction } from '@/hooks/account/useServerAction';
 import { formatPremiumDate } from '@/locales/formatAccount';
 
 export function WebAccessRefusedScreen(): ReactNode {

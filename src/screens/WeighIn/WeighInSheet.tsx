@@ -6,8 +6,8 @@ import { WeighInForm } from '@/components/health/WeighInForm';
 import { Sheet } from '@/components/layout/Sheet';
 import { RecordLoader } from '@/components/RecordLoader';
 import type { WeightEntryData } from '@/domain/health/weightEntry';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { useUnitSystem } from '@/hooks/useSettings';
+import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useRecordEditor } from '@/hooks/database/useRecordEditor';
 import { formatDay } from '@/locales/formatDay';
 import { formatWeight } from '@/locales/formatHealth';
 

@@ -11,7 +11,7 @@ import { ListGroupCell } from '@/components/ListGroupCell';
 import { QueryView } from '@/components/QueryView';
 import { sortChronologically } from '@/domain/health/chronology';
 import type { WeightEntry } from '@/domain/health/weightEntry';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/database/useRecords';
 
 function WeighInList({ entries }: { entries: readonly WeightEntry[] }): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { Linking } from 'react-native';
 
 import { writeDeviceState } from '@/db/deviceState';
 import { getLocalDay } from '@/domain/days';
-import { selectDay } from '@/hooks/useDays';
-import { updateSettings } from '@/hooks/useSettings';
-import { dismissToast } from '@/hooks/useToast';
+import { updateSettings } from '@/hooks/app/useSettings';
+import { selectDay } from '@/hooks/diary/useDays';
+import { dismissToast } from '@/hooks/ui/useToast';
 
 import { App } from '../../../App';
 import { commitChanges, openTestDatabase } from '../../support/database';

@@ -1,0 +1,53 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  addOwnShoppingItem,
+  clearShoppingChecks,
+  deleteOwnShoppingItem,
+  readShoppingList,
+  saveShoppingRange,
+  toggleShoppingRow,
+  type ShoppingList,
+} from '@/db/shoppingList';
+import type { DayRange } from '@/domain/days';
+import type { ShoppingRow } from '@/domain/planning/shoppingList';
+
+import { useDatabaseQuery } from '../database/useDatabaseQuery';
+import { useDatabaseWrite, type DatabaseWrite } from '../database/useDatabaseWrite';
+
+const SHOPPING_LIST_KEY = ['shoppingList'];
+
+export function useShoppingList(): UseQueryResult<ShoppingList> {
+  return useDatabaseQuery({
+    key: SHOPPING_LIST_KEY,
+    tables: ['shoppingRanges', 'shoppingItems', 'shoppingChecks', 'planItems', 'recipes'],
+    load: readShoppingList,
+  });
+}
+
+/** Resolves once the list has reloaded, so that the next screen does not show the previous list. */
+export function useSaveShoppingRange(): DatabaseWrite<DayRange> {
+  const queryClient = useQueryClient();
+  const saveRange = useDatabaseWrite(saveShoppingRange);
+  return async (range, successMessage) => {
+    const isSaved = await saveRange(range, successMessage);
+    await queryClient.refetchQueries({ queryKey: SHOPPING_LIST_KEY }, { cancelRefetch: false });
+    return isSaved;
+  };
+}
+
+export function useToggleShoppingRow(): DatabaseWrite<ShoppingRow> {
+  return useDatabaseWrite(toggleShoppingRow);
+}
+
+export function useClearShoppingChecks(): DatabaseWrite<void> {
+  return useDatabaseWrite(clearShoppingChecks);
+}
+
+export function useAddOwnShoppingItem(): DatabaseWrite<string> {
+  return useDatabaseWrite(addOwnShoppingItem);
+}
+
+export function useDeleteOwnShoppingItem(): DatabaseWrite<string> {
+  return useDatabaseWrite(deleteOwnShoppingItem);
+}
