@@ -42,6 +42,8 @@ for (const [text, expectedName, expectedGrams] of [
   ['1 chicken stock cube', /broth cubes, dry$/, 4.8],
   ['3 eggs (whites only)', /^Egg, white/, 99],
   ['2 eggs (just the whites)', /^Egg, white/, 66],
+  ['whites of 3 eggs', /^Egg, white/, 99],
+  ['2 eggs (white)', /^Egg, whole/, 100],
   ['2 eggs, yolks removed', /^Egg, white/, 66],
   ['2 eggs with no yolks', /^Egg, white/, 66],
   ['2 large eggs (yolks only)', /^Egg, yolk/, 34],

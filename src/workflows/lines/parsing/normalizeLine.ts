@@ -9,6 +9,7 @@ const WORD_ORDER_REWRITES: Rewrite[] = [
   [/^for (breakfast|lunch|dinner|supper),? /i, ''],
   [/^(i (had|ate|drank) |optional:? )?(about |around |approx\w*\.? |roughly )?/i, ''],
   [/^(?:\w+ ){0,2}(juice|zest) (?:of|from) ([^,(]+)/i, '$2 $1'],
+  [/^(?:the )?(white|yolk)s? (?:of|from) ([^,(]*\begg)s?\b/i, '$2 $1'],
   // "Eggs x2" and "Toast: 2 slices".
   [/^(\D+?)(?: [x×] ?|: | [-–] )([\d./]+(?: [a-z]+)?)$/i, '$2 $1'],
 ];

@@ -30,7 +30,8 @@ const ELLIPTICAL_NAMES: Rewrite[] = [
 
 /** A note is otherwise ignored, but these decide the result: all of an egg's cholesterol is in its yolk. */
 const EGG_PART_NOTES: Rewrite[] = [
-  [/\beggs? \((?:just |only )?(?:the )?(white|yolk)s?(?: only)?\)/g, 'egg $1'],
+  // "Eggs (white)" gives the color of the shell.
+  [/\beggs? \((?!white\))(?:just |only )?(?:the )?(white|yolk)s?(?: only)?\)/g, 'egg $1'],
   [
     /\beggs?[, (]+(?:(?:with no|no|without|minus) (?:the )?yolks?|yolks? (?:removed|discarded))\)?/g,
     'egg white',
