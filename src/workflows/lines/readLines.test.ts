@@ -44,6 +44,7 @@ for (const [text, expectedName, expectedGrams] of [
   ['2 eggs (just the whites)', /^Egg, white/, 66],
   ['whites of 3 eggs', /^Egg, white/, 99],
   ['2 eggs (white)', /^Egg, whole/, 100],
+  ['2 white eggs', /^Egg, whole/, 100],
   ['2 eggs, yolks removed', /^Egg, white/, 66],
   ['2 eggs with no yolks', /^Egg, white/, 66],
   ['2 large eggs (yolks only)', /^Egg, yolk/, 34],

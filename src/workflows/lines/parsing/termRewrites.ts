@@ -30,8 +30,9 @@ const ELLIPTICAL_NAMES: Rewrite[] = [
 
 /** A note is otherwise ignored, but these decide the result: all of an egg's cholesterol is in its yolk. */
 const EGG_PART_NOTES: Rewrite[] = [
-  // "Eggs (white)" gives the color of the shell.
-  [/\beggs? \((?!white\))(?:just |only )?(?:the )?(white|yolk)s?(?: only)?\)/g, 'egg $1'],
+  // These give the color of the shell.
+  [/\begg(s?) \(white\)|\bwhite egg(s?)\b/g, 'egg$1$2'],
+  [/\beggs? \((?:just |only )?(?:the )?(white|yolk)s?(?: only)?\)/g, 'egg $1'],
   [
     /\beggs?[, (]+(?:(?:with no|no|without|minus) (?:the )?yolks?|yolks? (?:removed|discarded))\)?/g,
     'egg white',
