@@ -1,3 +1,5 @@
+import { isJsonObject } from '../jsonObject';
+
 export interface RecordKey {
   table: string;
   id: string;
@@ -33,7 +35,7 @@ export function compareVersions(left: RecordVersion, right: RecordVersion): numb
 /** Serializes with sorted keys, so the result is independent of the key order in storage. */
 function formatCanonicalJson(data: RecordVersion['data']): string {
   return JSON.stringify(data, (_key, value: unknown) => {
-    if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+    if (!isJsonObject(value)) return value;
     return Object.fromEntries(
       Object.entries(value).sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1)),
     );
