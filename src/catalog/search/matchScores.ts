@@ -14,6 +14,8 @@ export const MATCH_SCORES = {
   earlierPrefix: -110,
   correction: -30,
   absentDescriptor: -40,
+  /** Added once. It lifts a product above the generic foods that only mention its words. */
+  productName: 50,
 };
 
 /** Match scores by usage code. */

@@ -27,6 +27,10 @@ export function getFoodNumber(sortKey: number): number {
   return sortKey % FOOD_NUMBER_RANGE;
 }
 
+export function getScore(sortKey: number): number {
+  return MAX_SCORE - Math.floor(sortKey / FOOD_NUMBER_RANGE);
+}
+
 /**
  * Reads blocks from `firstBlock` on until they contain `minMatchCount` matches. Blocks are in
  * descending static score order, so the first window has the likeliest foods.

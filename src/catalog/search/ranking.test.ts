@@ -151,3 +151,27 @@ test("a product precedes its maker's product of another trademark", () =>
     createBrandedFood('Zero Soda', 'Acme'),
     createMarkedProduct('Acme, Zorbo Zero', 'ACME', 'ZORBO'),
   ]));
+
+test('a product name in parentheses precedes the same words inside a dish', () =>
+  assertRanking('wheat thins', [
+    createGenericFood('Crackers, wheat, plain (Wheat Thins)'),
+    createGenericFood('Pizza, with meat, whole wheat thin crust'),
+  ]));
+
+test('a product name after its brand precedes the same words in another order', () =>
+  assertRanking('honey raisin bran', [
+    createBrandedFood('Acme Honey Raisin Bran, Toasted Cereal Flakes', 'Acme'),
+    createBrandedFood('Raisin Honey Bran', 'Zenith'),
+  ]));
+
+test('a product name may join two of the typed words', () =>
+  assertRanking('franks red hot', [
+    createBrandedFood("Frank's Redhot, Cayenne Pepper Sauce", 'Acme'),
+    createBrandedFood("Crackers Frank's Redhot", 'Zenith'),
+  ]));
+
+test('a generic food precedes a product whose name is the query', () =>
+  assertRanking('brown sugar', [
+    createGenericFood('Sugars, brown'),
+    createBrandedFood('Brown Sugar', 'Acme'),
+  ]));

@@ -4,6 +4,7 @@ import type { FoodPage } from '../catalog';
 import type { CatalogFile } from '../catalogFile';
 import { createClauses } from './clauses';
 import { readPage } from './paging';
+import { scoreProductName } from './productName';
 import { correctSpelling } from './spelling';
 
 export async function searchFoods(
@@ -14,5 +15,7 @@ export async function searchFoods(
   const words = parseQuery(query);
   if (words.length === 0) return { foods: [], nextCursor: null };
   const correctedQuery = await correctSpelling(file.reader, words);
-  return readPage(file, createClauses(correctedQuery), cursor);
+  return readPage(file, createClauses(correctedQuery), cursor, (food) =>
+    scoreProductName(food, correctedQuery.words),
+  );
 }
