@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 
 import { addDays } from '@/domain/days';
@@ -26,22 +26,22 @@ test('an empty diary shows the empty state of each trend', async () => {
 test('the chart draws its labelled axis once it has a width', async () => {
   await renderApp('charts', { records });
   const chart = await screen.findByLabelText(/^Cholesterol chart/);
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
+  await fireEventAsync(chart, 'layout', { nativeEvent: { layout: { width: 316 } } });
   expect(screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children)).toContain('mg');
 });
 
 test('the picker changes the charted nutrient', async () => {
   await renderApp('charts', { records });
-  fireEvent.press(await screen.findByLabelText('Change nutrient'));
-  fireEvent.press(await screen.findByText('Calories'));
+  await fireEventAsync.press(await screen.findByLabelText('Change nutrient'));
+  await fireEventAsync.press(await screen.findByText('Calories'));
   expect(await screen.findByLabelText(/^Calories chart/)).toBeOnTheScreen();
 });
 
 test('a saved limit appears in the list of nutrient goals', async () => {
   await renderApp('nutrient-goals', { account: PREMIUM_ACCOUNT });
-  fireEvent.press(await screen.findByText('Sodium'));
-  fireEvent.changeText(await screen.findByLabelText('Daily amount (mg)'), '1,500');
-  fireEvent.press(screen.getByLabelText('Save'));
+  await fireEventAsync.press(await screen.findByText('Sodium'));
+  await fireEventAsync.changeText(await screen.findByLabelText('Daily amount (mg)'), '1,500');
+  await fireEventAsync.press(screen.getByLabelText('Save'));
   expect(await screen.findByText('Up to 1,500 mg')).toBeOnTheScreen();
 });
 
