@@ -84,3 +84,9 @@ test('a logged food of another kind is not preferred', async () => {
   const user = await createUser(createHistory(PEANUT_BUTTER));
   assert.equal((await user.readLine('10 g butter')).food.name, BUTTER.name);
 });
+
+test('a corrected line keeps its cooking fat as part of the chosen food', async () => {
+  const user = await createUser();
+  await user.correctLine('100 g eggs in butter', SKIM_MILK);
+  assert.equal((await user.readLine('50 g eggs in butter')).food.name, SKIM_MILK.name);
+});

@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { MAX_RECORD_BYTES } from '@/domain/api/limits';
 import { foodLineSchema, getLineGrams, MAX_LINE_LENGTH } from '@/domain/recipes/foodLine';
 import { MAX_RECIPE_LINE_COUNT } from '@/domain/recipes/recipe';
+import { formatLineFlag } from '@/locales/formatLines';
 
 import { openStarterCatalog } from '../../../test/support/starterCatalog';
 import { createCatalogSources } from './lineSources';
@@ -49,8 +50,6 @@ for (const [text, expectedName, expectedGrams] of [
   ['2 eggs with no yolks', /^Egg, white/, 66],
   ['2 large eggs (yolks only)', /^Egg, yolk/, 34],
   ['1 can chopped tomatoes in juice', /^Tomatoes.*canned/, 412.5],
-  ['100 g chicken cooked in olive oil', /^Chicken/, 100],
-  ['2 eggs fried in butter', /^Egg, whole, cooked, fried/, 92],
   ['1 can tuna in oil', /^Fish, tuna.*in oil/, 178],
   ['1 cup butter lettuce', /^Lettuce, butterhead/, 55],
   ['400g can chickpeas, drained', /solids and liquids/, 400],
@@ -68,6 +67,8 @@ for (const [text, expectedStatuses] of [
   ['salt and pepper to taste', ['unweighed', 'unweighed']],
   ['1 cup oats, sliced banana', ['weighed', 'unweighed']],
   ['1 bunch butter', ['unweighed']],
+  ['100 g mushrooms sauteed in butter', ['weighed', 'unweighed']],
+  ['100 g tuna in olive oil, drained', ['weighed']],
   ['1 lemon, zested', ['unweighed']],
   ['0 eggs', ['unweighed']],
   ['999999 kg butter', ['unweighed']],
@@ -103,9 +104,24 @@ test('a match that lacks a typed word is doubtful', async () => {
   assert.deepEqual(line.doubts, ['food']);
 });
 
-test('a match that omits the cooking fat is doubtful', async () => {
-  const [line] = await readRecipe('100 g mushrooms sauteed in butter');
-  assert.deepEqual(line.doubts, ['food']);
+for (const [text, expectedName, expectedGrams, expectedFatName] of [
+  ['2 eggs fried in butter', /^Egg, whole, cooked, fried/, 92, /^Butter/],
+  ['2 eggs, fried in a little butter', /^Egg, whole, cooked, fried/, 92, /^Butter/],
+  ['2 eggs (fried in butter)', /^Egg, whole, cooked, fried/, 92, /^Butter/],
+  ['200 g chicken breast cooked in olive oil', /^Chicken.*breast/, 200, /^Oil, olive/],
+]) {
+  test(`the fat of "${text}" is listed as not counted`, async () => {
+    const [foodLine, fatLine] = await readMeal(text);
+    assert.match(foodLine.food.name, expectedName);
+    assert.equal(getLineGrams(foodLine), expectedGrams);
+    assert.match(fatLine.food.name, expectedFatName);
+    assert.equal(formatLineFlag(fatLine), 'Not counted: enter an amount');
+  });
+}
+
+test('a cooking fat with a typed amount is counted', async () => {
+  const lines = await readRecipe('2 eggs fried in 10 g butter');
+  assert.deepEqual(lines.map(getLineGrams), [92, 10]);
 });
 
 test('any line gives at least one valid result', async () => {

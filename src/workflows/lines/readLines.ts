@@ -4,6 +4,7 @@ import { getUsualAmount } from '@/domain/food/history';
 import { MAX_LINE_LENGTH, type Doubt, type FoodLine } from '@/domain/recipes/foodLine';
 import { splitWords } from '@/domain/search/words';
 
+import { splitCookingFat } from './cookingFat';
 import { findCorrectedAmount, getCorrectionId } from './corrections';
 import { addImpliedWords } from './impliedWords';
 import type { LineContext, LineSources } from './lineSources';
@@ -65,6 +66,7 @@ async function readFood(
   sources: LineSources,
   parsedLine: ParsedLine,
   context: LineContext,
+  { canAssumeServing = context === 'meal' } = {},
 ): Promise<FoodLine> {
   const { text } = parsedLine;
   const match =
@@ -77,13 +79,30 @@ async function readFood(
   const line = hasAmount ? parsedLine : { ...parsedLine, measures: [] };
   const weighing =
     (hasAmount ? match.weighing : null) ??
-    (context === 'meal' ? assumeServing(sources, line, food) : null);
+    (canAssumeServing ? assumeServing(sources, line, food) : null);
   if (!weighing) return { status: 'unweighed', text, food, isTrace: isTraceAmount(line, food) };
 
   const doubts: Doubt[] = [];
   if (match.isDoubtful || line.hasAlternative) doubts.push('food');
   if (weighing.isAssumed || line.isApproximate) doubts.push('amount');
   return { status: 'weighed', text, food, amount: weighing.amount, doubts };
+}
+
+/** A cooking fat that the food omits gets its own line, and counts only if its amount is typed. */
+async function readFoodAndFat(
+  sources: LineSources,
+  parsedLine: ParsedLine,
+  context: LineContext,
+): Promise<FoodLine[]> {
+  const wholeLine = await readFood(sources, parsedLine, context);
+  const parts = splitCookingFat(wholeLine);
+  if (!parts || findCorrectedMatch(sources, parsedLine, context)) return [wholeLine];
+
+  const [food = parts.food] = addImpliedWords([parts.food], context);
+  return [
+    await readFood(sources, food, context),
+    await readFood(sources, parts.fat, context, { canAssumeServing: false }),
+  ];
 }
 
 /** Returns the non-empty lines of `text`, without list markers. */
@@ -109,7 +128,7 @@ export async function readLines(
     } else {
       const parsedLines = await splitLine(sources, lineText, context);
       for (const parsedLine of addImpliedWords(parsedLines, context)) {
-        lines.push(await readFood(sources, parsedLine, context));
+        lines.push(...(await readFoodAndFat(sources, parsedLine, context)));
       }
     }
   }

@@ -28,6 +28,7 @@ const CONJUNCTION_PATTERN = /\b(and|with(?! (added )?salt)|plus|on|n)\b|[&+]/i;
 const SEPARATOR_REWRITES: Rewrite[] = [
   [/ w\/o(ut)? /gi, ' without '],
   [/ w\/ ?/gi, ' with '],
+  [/, (?=(fried|cooked|scrambled|roasted|saut[eé]ed) in )/gi, ' '],
   [/\b(eggs?), ((?:white|yolk)s? only)\b/gi, '$1 ($2)'],
   [
     /(^|, | and )(avocado|(?:peanut|almond) butter|(?:smoked )?salmon) (?=toast\b|bagel\b)/gi,

@@ -3,6 +3,7 @@ import { splitStems, splitWords, stemWord } from '@/domain/search/words';
 import { applyRewrites } from './rewrites';
 import { TERM_REWRITES } from './termRewrites';
 import {
+  COOKING_FATS,
   COUNT_UNITS,
   EXCLUSION_PATTERN,
   FIXED_NAMES,
@@ -26,7 +27,7 @@ export interface FoodPhrase {
   hasAlternative: boolean;
 }
 
-const MEDIUM_PATTERN = / in ((?:[a-z]+ ){0,3}(?:oil|butter|margarine|ghee|lard|juice|syrup))\b/;
+const MEDIUM_PATTERN = new RegExp(` in ((?:[a-z]+ ){0,3}(?:${COOKING_FATS}|juice|syrup))\\b`);
 
 const COUNT_UNITS_BY_STEM = new Map(Object.keys(COUNT_UNITS).map((unit) => [stemWord(unit), unit]));
 

@@ -142,6 +142,9 @@ export const REMARK_PATTERN =
 export const EXCLUSION_PATTERN =
   /(?<=[\w,] )(no|without) (?!(\w+ )?(salt|added))\w+( (or )?\w+)?(?= ?(,|$))/g;
 
+/** Alternatives for a regular expression. */
+export const COOKING_FATS = 'oil|butter|margarine|ghee|lard';
+
 export const UNMEASURED_PATTERN = /\b(to taste|as (needed|desired|required))\b/i;
 
 /** Names that mean different foods in US and British English. */
