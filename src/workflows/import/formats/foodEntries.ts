@@ -9,11 +9,10 @@ import {
   type MeasureUnit,
 } from '@/domain/food/amounts';
 import { MAX_FOOD_NAME_LENGTH, type Food, type FoodBasis } from '@/domain/food/food';
-import type { NutrientSet } from '@/domain/nutrients';
+import { scaleNutrients, type NutrientSet } from '@/domain/nutrients';
 
 import type { Row } from '../row';
 import type { Field, RowRecord } from '../tableFormat';
-import type { NutrientAmount } from './nutrients';
 
 export interface Serving {
   basis: FoodBasis;
@@ -24,8 +23,8 @@ export interface EatenFood extends Serving {
   name: string;
   brand?: string;
   /** The nutrients in `amount`, not in the basis. */
-  totals: NutrientAmount[];
-  lowerBounds?: NutrientAmount[];
+  totals: NutrientSet;
+  lowerBounds?: NutrientSet;
 }
 
 const MEASURES: { pattern: RegExp; unit: MeasureUnit; basis: FoodBasis }[] = [
@@ -66,14 +65,8 @@ export function createServing(quantity: number | null, unitName: string): Servin
   return { basis: 'serving', amount: { quantity: 1, unit: { name, size: 1 } } };
 }
 
-function createNutrientSet(amounts: readonly NutrientAmount[], factor: number): NutrientSet {
-  const nutrients: NutrientSet = {};
-  for (const { key, amount } of amounts) nutrients[key] = amount * factor;
-  return nutrients;
-}
-
 function createFoodAmount(row: Row, eaten: EatenFood): FoodAmount {
-  const { name, brand, basis, amount, totals, lowerBounds = [] } = eaten;
+  const { name, brand, basis, amount, totals, lowerBounds } = eaten;
   const factor = 1 / getNutrientFactor(basis, amount);
   const food: Food = {
     // Entries of one food share an id, by which the charts group their top sources.
@@ -84,10 +77,10 @@ function createFoodAmount(row: Row, eaten: EatenFood): FoodAmount {
     category: 'other',
     barcode: null,
     basis,
-    nutrients: createNutrientSet(totals, factor),
+    nutrients: scaleNutrients(totals, factor),
     portions: isMeasureUnit(amount.unit) ? [] : [amount.unit],
   };
-  if (lowerBounds.length > 0) food.nutrientLowerBounds = createNutrientSet(lowerBounds, factor);
+  if (lowerBounds) food.nutrientLowerBounds = scaleNutrients(lowerBounds, factor);
   return { food, amount };
 }
 

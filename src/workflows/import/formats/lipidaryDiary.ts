@@ -1,6 +1,6 @@
 import { QUICK_CHOLESTEROL_RANGE } from '@/domain/diary/logEntry';
 import { getBaseQuantity } from '@/domain/food/amounts';
-import { NUTRIENT_KEYS } from '@/domain/nutrients';
+import { NUTRIENT_KEYS, type NutrientSet } from '@/domain/nutrients';
 import type { NumberRange } from '@/domain/text/fieldSchemas';
 import { csv } from '@/locales/en/csv';
 
@@ -14,13 +14,7 @@ import {
   type EatenFood,
   type Serving,
 } from './foodEntries';
-import {
-  acceptsNutrientUnit,
-  NUTRIENT_COLUMNS,
-  readNutrient,
-  readNutrients,
-  type NutrientAmount,
-} from './nutrients';
+import { acceptsNutrientUnit, NUTRIENT_COLUMNS, readNutrient, readNutrients } from './nutrients';
 
 const LOWER_BOUND_PREFIX = /^at least\s*/i;
 const QUANTITY_RANGE: NumberRange = { min: 1e-6, max: 1e9 };
@@ -48,14 +42,14 @@ function readFigures(row: Row): Pick<EatenFood, 'totals' | 'lowerBounds'> {
   // Few rows have a lower bound, and one search of the row is faster than one for each nutrient.
   if (!/at least/i.test(row.getContentText())) return { totals: readNutrients(row) };
 
-  const totals: NutrientAmount[] = [];
-  const lowerBounds: NutrientAmount[] = [];
+  const totals: NutrientSet = {};
+  const lowerBounds: NutrientSet = {};
   for (const key of NUTRIENT_KEYS) {
     const prefix = LOWER_BOUND_PREFIX.exec(row.readText(key))?.[0] ?? '';
     const amount = readNutrient(row, key, prefix.length);
-    if (amount !== null) (prefix ? lowerBounds : totals).push({ key, amount });
+    if (amount !== null) (prefix ? lowerBounds : totals)[key] = amount;
   }
-  return { totals, lowerBounds };
+  return Object.keys(lowerBounds).length > 0 ? { totals, lowerBounds } : { totals };
 }
 
 function readFood(row: Row): EatenFood {

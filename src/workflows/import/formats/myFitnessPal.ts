@@ -12,10 +12,10 @@ const KEYS_WITH_TRUE_ZEROS = ['kcal', 'fatG', 'carbG', 'proteinG'];
 /** A row is a meal's total, with no food names. */
 function readMealTotal(row: Row): EatenFood {
   const name = `${readName(row, 'meal')} (MyFitnessPal)`.trim();
-  const totals = readNutrients(row).filter(
-    ({ key, amount }) => amount > 0 || KEYS_WITH_TRUE_ZEROS.includes(key),
+  const knownAmounts = Object.entries(readNutrients(row)).filter(
+    ([key, amount]) => amount > 0 || KEYS_WITH_TRUE_ZEROS.includes(key),
   );
-  return { name, ...createServing(1, ''), totals };
+  return { name, ...createServing(1, ''), totals: Object.fromEntries(knownAmounts) };
 }
 
 /** The notes on a day's meals are joined into the day's note. */

@@ -1,4 +1,4 @@
-import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey } from '@/domain/nutrients';
+import { NUTRIENT_KEYS, NUTRIENTS, type NutrientKey, type NutrientSet } from '@/domain/nutrients';
 import type { NumberRange } from '@/domain/text/fieldSchemas';
 import { KILOJOULES_PER_KCAL } from '@/domain/units';
 import { nutrients as englishText } from '@/locales/en/nutrients';
@@ -6,11 +6,6 @@ import { nutrients as englishText } from '@/locales/en/nutrients';
 import type { Unit } from '../headerText';
 import type { Row } from '../row';
 import type { ColumnNames, Field } from '../tableFormat';
-
-export interface NutrientAmount {
-  key: NutrientKey;
-  amount: number;
-}
 
 /**
  * Other trackers' names, beside the app's own. A plain "Omega-3" is deliberately absent: it includes
@@ -77,11 +72,11 @@ export function readNutrient(row: Row, key: NutrientKey, prefixLength = 0): numb
 }
 
 /** Returns the amounts that the row gives. */
-export function readNutrients(row: Row): NutrientAmount[] {
-  const amounts: NutrientAmount[] = [];
+export function readNutrients(row: Row): NutrientSet {
+  const amounts: NutrientSet = {};
   for (const key of NUTRIENT_KEYS) {
     const amount = readNutrient(row, key);
-    if (amount !== null) amounts.push({ key, amount });
+    if (amount !== null) amounts[key] = amount;
   }
   return amounts;
 }
