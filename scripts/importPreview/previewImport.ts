@@ -3,7 +3,7 @@ import { sumNutrientByDay } from '@/domain/diary/totals';
 import { LIPID_KEYS } from '@/domain/health/lipidResult';
 import { roundToDecimals } from '@/domain/text/formatNumber';
 import type { IncomingFile } from '@/services/files/files';
-import { formatQuestion, QUESTION_CHOICES } from '@/workflows/import/questions';
+import { formatQuestion, listAnswerChoices } from '@/workflows/import/questions';
 import { readRows, type ReadOptions } from '@/workflows/import/readRows';
 import { formatSkipReason } from '@/workflows/import/skippedRows';
 import { splitTables } from '@/workflows/import/splitTables';
@@ -57,7 +57,7 @@ export async function previewImport(
       .map((question) => ({
         id: question.id,
         text: formatQuestion(question),
-        choices: QUESTION_CHOICES[question.id],
+        choices: listAnswerChoices(question).map(({ value }) => value),
       })),
   };
 }

@@ -39,6 +39,11 @@ export const dataImport = {
     lipidUnit: 'Which unit is the lipid result {{example}} in?',
     weightUnit: 'Which unit is the weight {{example}} in?',
   },
+  dateOrders: {
+    dayFirst: '{{date}} (day first)',
+    monthFirst: '{{date}} (month first)',
+    yearFirst: '{{date}} (year first)',
+  },
   skipReasons: {
     duplicate: 'Already in your log.',
     changed: 'Already in your log with other details, which are kept.',

@@ -1,6 +1,6 @@
-import type { Day } from '@/domain/days';
+import type { Day, DayRange } from '@/domain/days';
 
-import { findRequiredDateOrders, parseDateText, type DateOrder } from './dateText';
+import { findPossibleDateOrders, parseDateText, type DateOrder } from './dateText';
 import { detectDecimalMark, inferMarkFromInteger, type DecimalMark } from './numberText';
 import type { AskQuestion } from './questions';
 import type { ImportSource, SourceTable } from './splitTables';
@@ -20,6 +20,7 @@ export interface Conventions {
 function findStatedDateOrder({ columnsByField }: SourceTable): DateOrder | null {
   const name = columnsByField.get('date')?.[0]?.name ?? '';
   if (name.endsWith('ddmmyyyy')) return 'dayFirst';
+  if (name.endsWith('yyyymmdd')) return 'yearFirst';
   return name.endsWith('mmddyyyy') ? 'monthFirst' : null;
 }
 
@@ -67,26 +68,26 @@ export function createConventions(
   source: ImportSource,
   table: SourceTable,
   askQuestion: AskQuestion,
+  loggableRange: DayRange,
 ): Conventions {
-  const requiredOrders = findRequiredDateOrders(listDateCells(table));
+  const possibleOrders = findPossibleDateOrders(listDateCells(table), loggableRange);
   const daysByText = new Map<string, Day | null>();
   const marksByColumn = new Map<Column, DecimalMark>();
   let fileMarks: DecimalMark[] | undefined;
 
   function resolveDateOrder(text: string): DateOrder {
-    const [order, conflictingOrder] = requiredOrders;
-    if (order && !conflictingOrder) return order;
-    const statedOrder = findStatedDateOrder(table);
-    if (!order && statedOrder) return statedOrder;
-    if (!order && table.format.hasUsDates && text.includes('/')) return 'monthFirst';
+    const [order, otherOrder] = possibleOrders;
+    if (order && !otherOrder) return order;
+    const isUsDate = table.format.hasUsDates && text.includes('/');
+    const statedOrder = findStatedDateOrder(table) ?? (isUsDate ? 'monthFirst' : null);
+    if (statedOrder && possibleOrders.includes(statedOrder)) return statedOrder;
     return askQuestion('dateOrder', text);
   }
 
   function parseDay(text: string): Day | null {
     const readings = parseDateText(text);
-    const { dayFirst, monthFirst } = readings;
-    const isAmbiguous = dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
-    return isAmbiguous ? readings[resolveDateOrder(text)] : (dayFirst ?? monthFirst);
+    const [day = null, otherDay] = new Set(Object.values(readings).filter(Boolean));
+    return otherDay ? readings[resolveDateOrder(text)] : day;
   }
 
   /** Returns null if the file's numbers show no mark, or both. */

@@ -1,6 +1,7 @@
-import { addDays, isDay, type Day } from '@/domain/days';
+import { addDays, isDay, isInRange, type Day, type DayRange } from '@/domain/days';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The day that a text names under each order; null if it names none. */
 type DateReadings = Record<DateOrder, Day | null>;
@@ -26,7 +27,7 @@ function buildDay(year: string, month: string, day: string): Day | null {
 }
 
 function createSingleReading(day: Day | null): DateReadings {
-  return { dayFirst: day, monthFirst: day };
+  return { dayFirst: day, monthFirst: day, yearFirst: day };
 }
 
 /** Reads the date as written. A time of day or a time zone after it is ignored. */
@@ -50,18 +51,21 @@ export function parseDateText(cell: string): DateReadings {
       isYearFirst ? buildDay(first, month, second) : buildDay(second, month, first),
     );
   }
-  return isYearFirst
-    ? createSingleReading(buildDay(first, second, third))
-    : { dayFirst: buildDay(third, second, first), monthFirst: buildDay(third, first, second) };
+  if (isYearFirst) return createSingleReading(buildDay(first, second, third));
+  return {
+    dayFirst: buildDay(third, second, first),
+    monthFirst: buildDay(third, first, second),
+    yearFirst: buildDay(first, second, third),
+  };
 }
 
-/** Returns the orders that some of `cells` are valid only in. */
-export function findRequiredDateOrders(cells: Iterable<string>): DateOrder[] {
-  const orders = new Set<DateOrder>();
-  for (const cell of cells) {
-    const { dayFirst, monthFirst } = parseDateText(cell);
-    if (dayFirst && !monthFirst) orders.add('dayFirst');
-    if (monthFirst && !dayFirst) orders.add('monthFirst');
-  }
-  return [...orders];
+/**
+ * Returns the orders in which all of `cells` are dates. A cell that names no day of `range` in any
+ * order is mistyped, and excludes none.
+ */
+export function findPossibleDateOrders(cells: Iterable<string>, range: DayRange): DateOrder[] {
+  const cellReadings = Array.from(cells, parseDateText).filter((readings) =>
+    Object.values(readings).some((day) => day !== null && isInRange(day, range)),
+  );
+  return DATE_ORDERS.filter((order) => cellReadings.every((readings) => readings[order] !== null));
 }

@@ -4,12 +4,12 @@ import { formatDay } from '@/locales/formatDay';
 import { getHealthUnitName } from '@/locales/formatHealth';
 import { i18n } from '@/locales/i18n';
 
-import { parseDateText } from './dateText';
+import { DATE_ORDERS, parseDateText } from './dateText';
 import { parseAmbiguousNumber } from './numberText';
 
 /** What a file may leave open, and the possible answers. */
 export const QUESTION_CHOICES = {
-  dateOrder: ['dayFirst', 'monthFirst'],
+  dateOrder: DATE_ORDERS,
   decimalMark: ['point', 'comma'],
   lipidUnit: LIPID_UNITS,
   weightUnit: WEIGHT_UNITS,
@@ -25,6 +25,11 @@ export interface Question {
   example: string;
 }
 
+interface AnswerChoice {
+  value: Answer;
+  label: string;
+}
+
 /** Records that the file needs an answer to `id`, and returns the answer or a placeholder. */
 export type AskQuestion = <Id extends QuestionId>(id: Id, example: string) => Answer<Id>;
 
@@ -32,19 +37,26 @@ export function formatQuestion({ id, example }: Question): string {
   return i18n.t(`dataImport.questions.${id}`, { example });
 }
 
-function formatAnswer(answer: Answer, example: string): string {
-  switch (answer) {
-    case 'dayFirst':
-    case 'monthFirst':
-      return formatDay(parseDateText(example)[answer] ?? example);
-    case 'point':
-    case 'comma':
-      return String(parseAmbiguousNumber(example, answer));
-    default:
-      return getHealthUnitName(answer);
-  }
+/** Two orders can agree on `example`, as on 03-03-04, so each label also names its order. */
+function listDateChoices(example: string): AnswerChoice[] {
+  const readings = parseDateText(example);
+  return DATE_ORDERS.flatMap((value) => {
+    const day = readings[value];
+    if (!day) return [];
+    return { value, label: i18n.t(`dataImport.dateOrders.${value}`, { date: formatDay(day) }) };
+  });
 }
 
-export function listAnswerChoices({ id, example }: Question): { value: Answer; label: string }[] {
-  return QUESTION_CHOICES[id].map((value) => ({ value, label: formatAnswer(value, example) }));
+export function listAnswerChoices({ id, example }: Question): AnswerChoice[] {
+  switch (id) {
+    case 'dateOrder':
+      return listDateChoices(example);
+    case 'decimalMark':
+      return QUESTION_CHOICES[id].map((value) => ({
+        value,
+        label: String(parseAmbiguousNumber(example, value)),
+      }));
+    default:
+      return QUESTION_CHOICES[id].map((value) => ({ value, label: getHealthUnitName(value) }));
+  }
 }

@@ -69,7 +69,7 @@ export async function readRows(
 
   const loggableRange = getLoggableRange(today);
   const tasks = source.tables.flatMap((table) => {
-    const conventions = createConventions(source, table, askQuestion);
+    const conventions = createConventions(source, table, askQuestion, loggableRange);
     const contentIndexes = [...table.columnsByField]
       .flatMap(([field, columns]) => (field === 'date' || field === 'id' ? [] : columns))
       .map(({ index }) => index);
