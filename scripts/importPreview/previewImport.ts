@@ -30,7 +30,7 @@ export async function previewImport(
   file: IncomingFile,
   options: ReadOptions,
 ): Promise<ImportPreview> {
-  const { kind, records, skippedRows, questions } = await readRows(
+  const { kind, records, skippedRows, omittedCells, questions } = await readRows(
     await splitTables(file),
     options,
   );
@@ -51,7 +51,10 @@ export async function previewImport(
       ...Object.fromEntries(LIPID_KEYS.map((key) => [key, roundFigure(panel[key])])),
     })),
     weights: weighIns.map(({ date, kg }) => ({ date, kg: roundFigure(kg) })),
-    skipped: skippedRows.map((row) => ({ row: row.rowNumber, reason: formatSkipReason(row) })),
+    skipped: [...omittedCells, ...skippedRows].map((row) => ({
+      row: row.rowNumber,
+      reason: formatSkipReason(row),
+    })),
     questions: questions
       .filter(({ id }) => options.answers[id] === undefined)
       .map((question) => ({

@@ -10,9 +10,9 @@ import { pressControl } from './support/userActions';
 
 const records = createEntryRecords([createQuickEntry(150, { date: TODAY })]);
 
-async function renderWithPickedFile(path, sampleName) {
+async function renderWithPickedFile(path, text) {
   const app = await renderApp(path);
-  app.services.files.pickFile.mockResolvedValue(createIncomingFile(readSample(sampleName)));
+  app.services.files.pickFile.mockResolvedValue(createIncomingFile(text));
   await pressControl(/^Choose .* file$/);
   return app;
 }
@@ -39,7 +39,7 @@ test('Back up reports a file that could not be written', async () => {
 });
 
 test('Restore can go back to its safety copy', async () => {
-  const { database } = await renderWithPickedFile('restore', 'backup-v1.jsonl');
+  const { database } = await renderWithPickedFile('restore', readSample('backup-v1.jsonl'));
   await pressControl('Restore these records');
   expect(await screen.findByText('12 records were restored.')).toBeOnTheScreen();
 
@@ -50,12 +50,20 @@ test('Restore can go back to its safety copy', async () => {
 });
 
 test('Import asks for the unit, then lists the skipped row', async () => {
-  await renderWithPickedFile('import', 'imports/loseit-weights.csv');
+  await renderWithPickedFile('import', readSample('imports/loseit-weights.csv'));
 
   await pressControl('lb', 'radio');
 
   expect(await screen.findByText('It was deleted in Lose It!')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Import 2 records' })).toBeOnTheScreen();
+});
+
+test('Import lists an omitted cell apart from the skipped rows', async () => {
+  await renderWithPickedFile('import', 'Date,Total,LDL\n2024-03-04,110,<40\nsoon,200,130\n');
+
+  expect(await screen.findByText('1 cell will be left out')).toBeOnTheScreen();
+  expect(screen.getByText(/^LDL: “<40” is not an exact number/)).toBeOnTheScreen();
+  expect(screen.getByText('1 row will be skipped')).toBeOnTheScreen();
 });
 
 test('Delete all data removes the records and the temporary files', async () => {

@@ -29,6 +29,8 @@ export const dataImport = {
   ignoredColumns: 'Columns not imported: {{columns}}',
   skippedTitle_one: '{{count}} row will be skipped',
   skippedTitle_other: '{{count, number}} rows will be skipped',
+  omittedTitle_one: '{{count}} cell will be left out',
+  omittedTitle_other: '{{count, number}} cells will be left out',
   row: 'Row {{row, number}}',
   finished: 'Import finished',
   imported_one: '{{count}} record was added.',
@@ -57,6 +59,8 @@ export const dataImport = {
     invalidDate: '“{{text}}” is not a date.',
     dateOutOfRange: '{{text}} is before 1900 or more than a year ahead.',
     invalidNumber: '{{column}}: “{{text}}” is not a number.',
+    keptInNote:
+      '{{column}}: “{{text}}” is not an exact number. It goes in the note, and the row’s other figures are imported.',
     outOfRange: '{{column}}: {{text}} is outside the accepted range.',
     unsupportedUnit: '{{column}}: the unit of “{{text}}” cannot be converted.',
     unitMismatch: '{{column}}: {{text}} does not look like a result in this unit.',

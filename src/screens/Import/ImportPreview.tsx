@@ -41,7 +41,7 @@ function QuestionCards({ plan, answers, onAnswer }: ImportPreviewProps): ReactNo
 
 function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
   const { t } = useTranslation();
-  const { kind, unknownCholesterolCount, ignoredColumns, skippedRows } = plan;
+  const { kind, unknownCholesterolCount, ignoredColumns } = plan;
   return (
     <>
       <RecordSummaryCard
@@ -59,12 +59,18 @@ function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
           {t('dataImport.ignoredColumns', { columns: ignoredColumns.join(', ') })}
         </Text>
       )}
-      {skippedRows.length > 0 && (
-        <Heading className="px-1 pb-3">
-          {t('dataImport.skippedTitle', { count: skippedRows.length })}
-        </Heading>
-      )}
     </>
+  );
+}
+
+/** The heading above the first omitted cell and above the first skipped row. */
+function GroupHeading({ plan, row }: { plan: ImportPlan; row: SkippedRow }): ReactNode {
+  const { t } = useTranslation();
+  const group = [plan.omittedCells, plan.skippedRows].find(([firstRow]) => firstRow === row);
+  if (!group) return null;
+  const key = group === plan.omittedCells ? 'omittedTitle' : 'skippedTitle';
+  return (
+    <Heading className="px-1 pb-3 pt-4">{t(`dataImport.${key}`, { count: group.length })}</Heading>
   );
 }
 
@@ -88,8 +94,13 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
     <FlatList
       // A list without controls must itself take focus to be scrolled by keyboard.
       tabIndex={0}
-      data={plan.skippedRows}
-      renderItem={({ item }) => <SkippedRowItem row={item} />}
+      data={[...plan.omittedCells, ...plan.skippedRows]}
+      renderItem={({ item }) => (
+        <>
+          <GroupHeading plan={plan} row={item} />
+          <SkippedRowItem row={item} />
+        </>
+      )}
       contentContainerClassName="pb-6"
       ListHeaderComponent={
         <View className="gap-4">

@@ -90,6 +90,13 @@ test('a lipid result that gained a figure in a later file is not doubled', async
   assert.deepEqual(plan.skippedRows, [{ rowNumber: 2, reason: 'changed' }]);
 });
 
+test('the omitted cells of a repeated row are not listed', async () => {
+  const database = await openTestDatabase();
+  const text = 'Date,Total,LDL\n2024-03-04,110,<40\n';
+  await importText(database, text);
+  assert.deepEqual((await importText(database, text)).omittedCells, []);
+});
+
 test('undoing an import removes only what it added', async () => {
   const database = await openWithImportedRows(EGG_ROW);
   await importRows(database, EGG_ROW, SOUP_ROW);

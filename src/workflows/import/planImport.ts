@@ -49,9 +49,8 @@ function createIdAllocator(matchedKeys: ReadonlySet<string>): (record: NumberedR
 /** A row can hold two records, such as a panel and a weight, and is listed once. */
 function listRepeatedRows(
   duplicates: readonly SkippedRow[],
-  newRecords: readonly NumberedRecord[],
+  newRowNumbers: ReadonlySet<number>,
 ): SkippedRow[] {
-  const newRowNumbers = new Set(newRecords.map(({ rowNumber }) => rowNumber));
   return [...new Map(duplicates.map((row) => [row.rowNumber, row])).values()]
     .sort((left, right) => left.rowNumber - right.rowNumber)
     .map((row) => (newRowNumbers.has(row.rowNumber) ? { ...row, reason: 'partlyNew' } : row));
@@ -112,11 +111,13 @@ export async function planImport(
   });
 
   const newRecords = [...newRecordsByKey.values()];
+  const newRowNumbers = new Set(newRecords.map(({ rowNumber }) => rowNumber));
   return {
     ...reading,
     fileName: source.fileName,
     // Rows that need the user's attention come before those that are only repeats.
-    skippedRows: [...reading.skippedRows, ...listRepeatedRows(duplicates, newRecords)],
+    skippedRows: [...reading.skippedRows, ...listRepeatedRows(duplicates, newRowNumbers)],
+    omittedCells: reading.omittedCells.filter(({ rowNumber }) => newRowNumbers.has(rowNumber)),
     newRecords,
     summary: summarizeRecords(newRecords),
     unknownCholesterolCount: newRecords.filter(lacksCholesterol).length,

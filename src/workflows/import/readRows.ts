@@ -20,10 +20,12 @@ export interface ImportReading {
   kind: ImportKind;
   /** Every question that the file raises, answered or not. */
   questions: Question[];
-  /** While true, `records` and `skippedRows` are empty. */
+  /** While true, `records`, `skippedRows` and `omittedCells` are empty. */
   hasOpenQuestions: boolean;
   records: NumberedRecord[];
   skippedRows: SkippedRow[];
+  /** The cells that are left out of rows that are otherwise read. */
+  omittedCells: SkippedRow[];
   /** The headers of the columns that are not read. */
   ignoredColumns: string[];
 }
@@ -67,6 +69,7 @@ export async function readRows(
     return answers[id] ?? QUESTION_CHOICES[id][0];
   };
 
+  const omittedCells: SkippedRow[] = [];
   const loggableRange = getLoggableRange(today);
   const tasks = source.tables.flatMap((table) => {
     const conventions = createConventions(source, table, askQuestion, loggableRange);
@@ -75,7 +78,11 @@ export async function readRows(
       .map(({ index }) => index);
     const environment = { table, contentIndexes, conventions, loggableRange };
     const rows = table.rows.map((row) => new Row(row, environment));
-    const readRow = table.format.createRowReader({ rows, askQuestion });
+    const readRow = table.format.createRowReader({
+      rows,
+      askQuestion,
+      reportOmittedCell: (cell) => omittedCells.push(cell),
+    });
     return rows.map((row) => ({ row, table, readRow }));
   });
 
@@ -104,6 +111,7 @@ export async function readRows(
     hasOpenQuestions,
     records: hasOpenQuestions ? [] : records,
     skippedRows: hasOpenQuestions ? [] : skippedRows,
+    omittedCells: hasOpenQuestions ? [] : omittedCells,
     // The app's own unread columns are all derived from the others.
     ignoredColumns:
       kind === 'lipidary' ? [] : [...new Set(source.tables.flatMap(listIgnoredColumns))],

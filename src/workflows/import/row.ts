@@ -10,7 +10,7 @@ import {
   type Measurement,
 } from './numberText';
 import type { AskQuestion } from './questions';
-import { SkippedRowError, type SkipReason } from './skippedRows';
+import { SkippedRowError, type SkippedRow, type SkipReason } from './skippedRows';
 import type { SourceRow, SourceTable } from './splitTables';
 import type { Column, Field } from './tableFormat';
 
@@ -23,6 +23,8 @@ const FALSE_VALUE = /^(0([.,]0+)?|false|f|no|n)$/i;
 export interface TableContext {
   rows: readonly Row[];
   askQuestion: AskQuestion;
+  /** Lists a cell that is left out of a row that is otherwise read. */
+  reportOmittedCell(cell: SkippedRow): void;
 }
 
 interface RowEnvironment {

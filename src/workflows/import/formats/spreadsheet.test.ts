@@ -29,6 +29,25 @@ test("a laboratory's range flag after a result is ignored", async () => {
   assert.deepEqual(await readRoundedValues(text, 'ldlMgDl'), [160, 161, 162]);
 });
 
+for (const text of ['<40', '> 400', '≤40', 'pending']) {
+  test(`an LDL of "${text}" is unknown, and the row's other figures are read`, async () => {
+    const { records } = await readImportText(`Date,Total,LDL\n2024-03-04,110,${text}\n`);
+    assert.deepEqual([records[0].data.totalMgDl, records[0].data.ldlMgDl], [110, null]);
+  });
+}
+
+test("an omitted cell's text is added to the panel's note", async () => {
+  const { records } = await readImportText('Date,Total,LDL,Note\n2024-03-04,110,<40,New lab\n');
+  assert.equal(records[0].data.note, 'New lab\nLDL: <40');
+});
+
+test('an omitted cell is listed even if its row gives only a weight', async () => {
+  const { omittedCells } = await readImportText('Date,LDL,kg\n2024-03-04,pending,80\n');
+  assert.deepEqual(omittedCells, [
+    { rowNumber: 2, reason: 'invalidNumber', column: 'LDL', text: 'pending' },
+  ]);
+});
+
 test('a header that states the date order raises no question', async () => {
   const { records } = await readImportText('Date (MM/DD/YYYY),Weight (kg)\n04/03/2024,80\n');
   assert.equal(records[0].data.date, '2024-04-03');

@@ -6,7 +6,7 @@ import { WEIGHT_UNITS } from '@/domain/health/weightEntry';
 import { parseUnit, type Unit } from '../headerText';
 import type { Measurement } from '../numberText';
 import type { Row, TableContext } from '../row';
-import { SkippedRowError } from '../skippedRows';
+import { SkippedRowError, type SkippedRow } from '../skippedRows';
 import type { Field, RowRecord, TableFormat } from '../tableFormat';
 import {
   createPanel,
@@ -22,6 +22,12 @@ const FOOD_LOG_NAMES = ['Food', 'Food name', 'Meal', 'Exercise'];
 /** Beside these, "Cholesterol" is what was eaten and not a blood result. */
 const DIET_NAMES = ['Calories', 'Energy', 'kcal', 'Fat', 'Protein', 'Saturated fat'];
 
+interface RowFigures {
+  weight: Measurement | null;
+  lipids: LipidMeasurement[];
+  invalidCells: SkippedRow[];
+}
+
 function isResultUnit(unit: Unit | null): boolean {
   return unit !== 'mg' && unit !== 'percent';
 }
@@ -34,25 +40,37 @@ function readFigure(row: Row, field: Field, excludedUnits: readonly Unit[]): Mea
   return { ...measurement, unit };
 }
 
-function readLipids(row: Row): LipidMeasurement[] {
-  return LIPID_KEYS.flatMap((key) => {
-    const measurement = readFigure(row, key, WEIGHT_UNITS);
+/** A cell such as `<40` or `pending` gives no figure, and does not skip the rest of its row. */
+function readFigures(row: Row): RowFigures {
+  const invalidCells: SkippedRow[] = [];
+  function readValidFigure(field: Field, excludedUnits: readonly Unit[]): Measurement | null {
+    try {
+      return readFigure(row, field, excludedUnits);
+    } catch (error) {
+      if (!(error instanceof SkippedRowError)) throw error;
+      invalidCells.push(error.skippedRow);
+      return null;
+    }
+  }
+
+  const weight = readValidFigure('weight', LIPID_UNITS);
+  const lipids = LIPID_KEYS.flatMap((key) => {
+    const measurement = readValidFigure(key, WEIGHT_UNITS);
     return measurement ? [{ ...measurement, key, field: key }] : [];
   });
+  return { weight, lipids, invalidCells };
 }
 
-function readValidLipids(row: Row): LipidMeasurement[] {
-  try {
-    return readLipids(row);
-  } catch (error) {
-    if (error instanceof SkippedRowError) return [];
-    throw error;
-  }
+/** Returns the row's own note, followed by a line for each of `invalidCells`: `LDL: <40`. */
+function readPanelNote(row: Row, invalidCells: readonly SkippedRow[]): string | null {
+  const cellLines = invalidCells.map(({ column, text }) => `${column}: ${text}`);
+  const note = [row.readText('note'), ...cellLines].filter(Boolean).join('\n');
+  return note.length > MAX_NOTE_LENGTH ? row.skip('noteTooLong') : note || null;
 }
 
 /** Returns the unit of the values that state none, or null if the table does not determine it. */
 function inferLipidUnit(rows: readonly Row[]): LipidUnit | null {
-  const measurements = rows.flatMap(readValidLipids);
+  const measurements = rows.flatMap((row) => readFigures(row).lipids);
   const statedUnits = new Set(measurements.flatMap(({ unit }) => unit ?? []));
   const likelyUnits = new Set(
     measurements.flatMap(({ key, value, unit }) => (unit ? [] : getLikelyLipidUnit(key, value))),
@@ -63,7 +81,8 @@ function inferLipidUnit(rows: readonly Row[]): LipidUnit | null {
   return LIPID_UNITS.find((unit) => statedUnits.has(unit) && likelyUnits.has(unit)) ?? null;
 }
 
-function createRowReader({ rows, askQuestion }: TableContext): (row: Row) => RowRecord[] {
+function createRowReader(table: TableContext): (row: Row) => RowRecord[] {
+  const { rows, askQuestion, reportOmittedCell } = table;
   const inferredUnit = inferLipidUnit(rows);
   const getDefaultUnit = (example: string): LipidUnit =>
     inferredUnit ?? askQuestion('lipidUnit', example);
@@ -72,17 +91,22 @@ function createRowReader({ rows, askQuestion }: TableContext): (row: Row) => Row
     // First, so that a row without a date, such as a sheet's averages, is skipped for that reason.
     row.readDay();
     const records: RowRecord[] = [];
-    const weight = readFigure(row, 'weight', LIPID_UNITS);
+    const { weight, lipids, invalidCells } = readFigures(row);
     if (weight) records.push(createWeightRecord(row, 'weight', weight, askQuestion));
-    const lipids = readLipids(row);
     if (lipids.length > 0) {
-      const note = row.readText('note') || null;
-      if (note && note.length > MAX_NOTE_LENGTH) row.skip('noteTooLong');
+      const note = readPanelNote(row, invalidCells);
       const panel = createPanel(row, lipids, getDefaultUnit);
       const data = { ...panel, isFasting: row.readBoolean('fasting'), note };
       records.push({ table: 'lipidResults', data });
     }
-    return records.length > 0 ? records : row.skip('noFigures');
+
+    if (records.length === 0) {
+      if (invalidCells[0]) throw new SkippedRowError(invalidCells[0]);
+      row.skip('noFigures');
+    }
+    const reason = lipids.length > 0 ? 'keptInNote' : 'invalidNumber';
+    for (const cell of invalidCells) reportOmittedCell({ ...cell, reason });
+    return records;
   };
 }
 
