@@ -2,7 +2,7 @@ import { CODE_LENGTH } from '@/domain/api/credentials';
 
 const CODE_PATTERN = new RegExp(`\\d{${CODE_LENGTH}}`);
 
-export interface MailboxMessage {
+interface MailboxMessage {
   to: string;
   text: string;
   code: string | undefined;

@@ -13,7 +13,7 @@ export async function waitForDatabase(page: Page): Promise<void> {
 }
 
 /** Runs `sql` on the app's own connection. */
-export async function selectRows(page: Page, sql: string): Promise<unknown[]> {
+async function selectRows(page: Page, sql: string): Promise<unknown[]> {
   await waitForDatabase(page);
   return page.evaluate((text) => globalThis.lipidaryDatabase?.selectRows(text) ?? [], sql);
 }

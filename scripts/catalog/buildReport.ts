@@ -1,6 +1,6 @@
 import type { SourceName } from './sourceFood';
 
-export type Outcome = 'dropped' | 'corrected';
+type Outcome = 'dropped' | 'corrected';
 
 /** Counts one row that a reader dropped or corrected. `reason` is the label in the report. */
 export type RecordOutcome = (outcome: Outcome, reason: string) => void;

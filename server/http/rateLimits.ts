@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../durations';
 import { ApiError } from './errors';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }
@@ -28,7 +28,7 @@ export const DEFAULT_RATE_LIMITS = {
   barcodesPerIp: { maxCount: 120, windowMs: MINUTE_MS },
 } satisfies Record<string, RateLimit>;
 
-export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
+type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
 
 /** An omitted limit is not enforced. */
 export type RateLimits = Partial<Record<RateLimitName, RateLimit>>;

@@ -22,7 +22,7 @@ export interface UserRow extends RecordTotals {
   epoch: string;
 }
 
-export type UserChanges = Partial<Omit<UserRow, 'id' | 'username' | CodeChannel>>;
+type UserChanges = Partial<Omit<UserRow, 'id' | 'username' | CodeChannel>>;
 
 export interface UserTable {
   /** Returns false if the username is taken. */

@@ -23,7 +23,7 @@ export function buildRequest(name, input, headers = {}) {
  * Wraps `sendRequest`, which resolves to `{ status, headers, body }`. `call` expects success and
  * returns the reply; `getErrorCode` expects failure.
  */
-export function createCaller(sendRequest, headers = {}) {
+function createCaller(sendRequest, headers = {}) {
   const send = (name, input) => sendRequest(buildRequest(name, input, headers));
   const caller = {
     headers,

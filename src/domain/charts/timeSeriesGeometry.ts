@@ -16,7 +16,7 @@ const DENSE_MARKER_RADIUS = 2;
 /** With less width than this per point, only isolated and inexact points have markers. */
 const MIN_WIDTH_PER_MARKER = 7;
 
-export interface SeriesGeometry<Color> {
+interface SeriesGeometry<Color> {
   color: Color;
   strokeWidth: number;
   linePath: string;

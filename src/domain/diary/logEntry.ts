@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { daySchema, timestampSchema } from '../days';
-import { amountSchema, calculateNutrients } from '../food/amounts';
+import { amountSchema } from '../food/amounts';
 import { foodSchema } from '../food/food';
-import type { NutrientSet } from '../nutrients';
 import type { Identified } from '../records/identified';
 import type { NumberRange } from '../text/fieldSchemas';
 import { mealSchema } from './meals';
@@ -40,9 +39,3 @@ export type LogEntry = FoodEntry | QuickEntry;
 export type EntryContent =
   | Pick<FoodEntry, 'kind' | 'food' | 'amount'>
   | Pick<QuickEntry, 'kind' | 'quickCholesterolMg' | 'label'>;
-
-export function calculateEntryNutrients(entry: EntryContent): NutrientSet {
-  return entry.kind === 'quick'
-    ? { cholesterolMg: entry.quickCholesterolMg }
-    : calculateNutrients(entry);
-}

@@ -33,7 +33,7 @@ export const exerciseEntrySchema = z.discriminatedUnion('source', [
   healthStoreEntrySchema,
 ]);
 
-export type ManualExerciseEntry = Identified<z.infer<typeof manualEntrySchema>>;
+type ManualExerciseEntry = Identified<z.infer<typeof manualEntrySchema>>;
 export type HealthStoreEntry = Identified<z.infer<typeof healthStoreEntrySchema>>;
 export type ExerciseEntry = ManualExerciseEntry | HealthStoreEntry;
 

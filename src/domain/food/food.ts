@@ -15,7 +15,7 @@ export const portionSchema = z.object({
   defaultQuantity: z.number().positive().optional(),
 });
 
-export const foodDataSchema = z.object({
+const foodDataSchema = z.object({
   source: z.enum(['bundled', 'custom', 'recipe', 'scanned', 'imported']),
   name: z.string().min(1),
   /** The brand or restaurant chain; null for a generic food. */

@@ -7,7 +7,7 @@ export interface ActivitySample {
   value: number;
 }
 
-export interface ActivitySamples {
+interface ActivitySamples {
   /** Active energy, which excludes resting energy. */
   kcal: ActivitySample[];
   minutes: ActivitySample[];

@@ -4,7 +4,7 @@ import type { Food } from '@/domain/food/food';
 import { findLikeAmount } from './likeAmount';
 
 export const SAVING_KEYS = ['satFatG', 'cholesterolMg'] as const;
-export type SavingKey = (typeof SAVING_KEYS)[number];
+type SavingKey = (typeof SAVING_KEYS)[number];
 
 /** A food in the amount that replaces another, with what that saves. No saving is negative. */
 export interface Swap extends FoodAmount {

@@ -13,7 +13,7 @@ const MIN_TRADEMARK_SHARE = 0.2;
 /** Licensees use a trademark too, but a word that more brands use is an ordinary one: "organic". */
 const MAX_TRADEMARK_BRAND_COUNT = 100;
 
-export interface BrandProfile {
+interface BrandProfile {
   stems: string[];
   foodCount: number;
   /** Whether most of the brand's foods are menu items. */

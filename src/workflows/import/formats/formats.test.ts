@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { calculateEntryNutrients } from '@/domain/diary/logEntry';
+import { calculateNutrients } from '@/domain/food/amounts';
 import { LIPID_KEYS } from '@/domain/health/lipidResult';
 import { TABLE_SCHEMAS } from '@/domain/records/tables';
 import { roundToDecimals } from '@/domain/text/formatNumber';
@@ -21,7 +21,7 @@ function listData({ records }, table) {
 
 function listAmounts(reading, key) {
   return listData(reading, 'logEntries')
-    .map((entry) => calculateEntryNutrients(entry)[key])
+    .map((entry) => calculateNutrients(entry)[key])
     .map((amount) => (amount === undefined ? null : roundToDecimals(amount, 4)));
 }
 
