@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 const TOAST_DURATION_MS = 8000;
 
-interface Toast {
+export interface Toast {
   message: string;
   isError?: boolean;
   isAtTop?: boolean;

@@ -1,4 +1,9 @@
-import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  create as createHttpClient,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 
 import type { Endpoint } from '@/domain/api/endpoint';
 import { ENDPOINTS, type EndpointName } from '@/domain/api/endpoints';
@@ -52,7 +57,7 @@ export function createApi({ baseUrl, tokenStore, adapter }: ApiOptions): Api {
     if (baseUrl === null) throw new ApiError('noServer', 'EXPO_PUBLIC_API_URL was not set');
 
     const endpoint: Endpoint = ENDPOINTS[name];
-    const response = await axios
+    const response = await createHttpClient()
       .request({
         ...createRequestConfig(endpoint, input),
         baseURL: baseUrl,

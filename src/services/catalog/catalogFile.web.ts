@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 import { Asset } from 'expo-asset';
 import { deleteDatabaseAsync, importDatabaseFromAssetAsync } from 'expo-sqlite';
 
@@ -16,7 +16,7 @@ export async function copyCatalogFile(
   onProgress: ProgressListener,
 ): Promise<void> {
   onProgress(null);
-  const response = await axios.get<Blob>(Asset.fromModule(assetModule).uri, {
+  const response = await createHttpClient().get<Blob>(Asset.fromModule(assetModule).uri, {
     responseType: 'blob',
     onDownloadProgress: ({ progress }) => onProgress(progress ?? null),
   });
