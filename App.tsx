@@ -2,15 +2,16 @@ import './src/theme/global.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ComponentType, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { ThemeProvider } from '@/components/layout/ThemeProvider';
-import { ServicesContext, type OpenServices } from '@/hooks/app/useServices';
-import { useStartup } from '@/hooks/app/useStartup';
-import { createQueryClient } from '@/hooks/database/queryClient';
+import { startApp, type Startup } from '@/hooks/app/startApp';
+import { useObservable } from '@/hooks/app/useObservable';
+import { ServicesContext } from '@/hooks/app/useServices';
 import { i18n } from '@/locales/i18n';
 import { BackgroundTasks } from '@/navigation/BackgroundTasks';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -19,54 +20,60 @@ import type { Services } from '@/services/services';
 
 void SplashScreen.preventAutoHideAsync();
 
-interface AppProps<AppServices> {
-  services: AppServices;
-  /** Rendered beneath the app once its database is open, with access to the same hooks. */
-  children?: ReactNode;
+interface AppProps {
+  startup: Startup;
+  Footer?: ComponentType;
 }
 
-function OpenApp({ services, children }: AppProps<OpenServices>): ReactNode {
-  const [queryClient] = useState(() => createQueryClient(services.database));
-  return (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        {children}
-        <BackgroundTasks />
-      </QueryClientProvider>
-    </ServicesContext>
-  );
-}
-
-export function App({ services, children }: AppProps<Services>): ReactNode {
-  const [startup, retryStartup] = useStartup(services);
-  const { status } = startup;
+function AppContent({ startup, Footer }: AppProps): ReactNode {
+  const { status, services } = useObservable(startup.state);
   const isStarting = status === 'loadingSettings' || status === 'opening';
 
   useEffect(() => {
     if (!isStarting) SplashScreen.hide();
   }, [isStarting]);
 
-  if (status === 'loadingSettings') return null;
+  if (!isStarting && status !== 'ready') {
+    return <StartupProblemScreen problem={status} onRetry={startup.retry} />;
+  }
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={startup.queryClient}>
+        <RootNavigator />
+        {services && Footer && <Footer />}
+        {services && (
+          <AfterFirstPaint>
+            <BackgroundTasks />
+          </AfterFirstPaint>
+        )}
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
 
-  // Creating the element loads the navigator's modules while the database is still opening.
-  const navigator = <RootNavigator />;
+function App(props: AppProps): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider>
-            {startup.status === 'ready' && (
-              <OpenApp services={startup.services}>
-                {navigator}
-                {children}
-              </OpenApp>
-            )}
-            {!isStarting && status !== 'ready' && (
-              <StartupProblemScreen problem={status} onRetry={retryStartup} />
-            )}
+            <AppContent {...props} />
           </ThemeProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+/**
+ * Returns the root component. The database starts opening at once, before React first renders.
+ * `Footer` renders beneath the app once it is open, with access to the same hooks.
+ */
+export function createApp(services: Services, Footer?: ComponentType): ComponentType {
+  const startup = startApp(services);
+  return function Root(): ReactNode {
+    // A deferred render yields to the event loop, which lets the database open meanwhile.
+    const hasSettings = useDeferredValue(useObservable(startup.state).status !== 'loadingSettings');
+    return hasSettings && <App startup={startup} Footer={Footer} />;
+  };
 }

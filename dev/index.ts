@@ -1,13 +1,12 @@
 import '@/config/configureZod';
 
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
 import { createCatalogAsset } from '@/services/catalog/catalogAsset';
 import { deviceHealthStore } from '@/services/health/deviceHealthStore';
 import { createDeviceServices, type Services } from '@/services/services';
 
-import { App } from '../App';
+import { createApp } from '../App';
 import { devBilling } from './billing';
 import { DevTools } from './DevTools';
 import { devHealthStore } from './healthStore';
@@ -23,4 +22,4 @@ const services: Services = {
   ...(catalog && { catalogAsset: createCatalogAsset(catalog.info, catalog.url) }),
 };
 
-registerRootComponent(() => createElement(App, { services }, createElement(DevTools)));
+registerRootComponent(createApp(services, DevTools));

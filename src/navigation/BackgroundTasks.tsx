@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAccountRefresh } from '@/hooks/account/useAccount';
 import { useAutomaticSync } from '@/hooks/account/useSync';
+import { useFirstWeekdayRefresh } from '@/hooks/app/useSettings';
 import { useQueryLifecycle } from '@/hooks/database/useQueryLifecycle';
 import { useTodayRefresh } from '@/hooks/diary/useDays';
 import { useCatalog } from '@/hooks/foods/useCatalog';
@@ -10,6 +11,7 @@ import { useAutomaticHealthImport } from '@/hooks/health/useHealthImport';
 /** A component of its own, so that these hooks' updates do not re-render the navigator. */
 export function BackgroundTasks(): ReactNode {
   useTodayRefresh();
+  useFirstWeekdayRefresh();
   useCatalog();
   useQueryLifecycle();
   useAccountRefresh();

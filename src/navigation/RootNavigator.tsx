@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '@/hooks/ui/useLayout';
@@ -14,7 +14,7 @@ import { useColorScheme } from '@/theme/theme';
 
 import { createStageCondition } from './appStage';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { RouteBoundary, TabBoundary } from './RouteBoundary';
+import { StackBoundary, TabBoundary } from './RouteBoundary';
 import { SCREENS, SHEETS, TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -45,9 +45,7 @@ const RootStack = createNativeStackNavigator({
       <DoubleTapGuard routeKey={state.routes[state.index]?.key} />
     </>
   ),
-  screenLayout: ({ children, route }) => (
-    <RouteBoundary closesOnEscape={route.name !== 'Tabs'}>{children}</RouteBoundary>
-  ),
+  screenLayout: ({ children }) => <StackBoundary>{children}</StackBoundary>,
   screens: {
     Tabs: { screen: Tabs, if: useIsDiaryOpen },
     Onboarding: {
@@ -113,7 +111,7 @@ const Navigation = createStaticNavigation(RootStack);
 
 const LINKING = { prefixes: ['lipidary://'], config: { initialRouteName: 'Tabs' } };
 
-export function RootNavigator(): ReactNode {
+export const RootNavigator = memo(function RootNavigator(): ReactNode {
   const { t } = useTranslation();
   const scheme = useColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
@@ -126,4 +124,4 @@ export function RootNavigator(): ReactNode {
       }}
     />
   );
-}
+});

@@ -15,6 +15,8 @@ import { FocusScope } from '@/components/layout/FocusScope';
 import { selectDay, useToday } from '@/hooks/diary/useDays';
 import { useReturnToDayLog } from '@/hooks/ui/useCloseScreen';
 
+import { StartupGate } from './StartupGate';
+
 function RouteError({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -47,11 +49,7 @@ interface RouteBoundaryProps {
 }
 
 /** Wraps every route: contains its errors, and scopes keyboard focus to it. */
-export function RouteBoundary({
-  closesOnEscape,
-  isHidden,
-  children,
-}: RouteBoundaryProps): ReactNode {
+function RouteBoundary({ closesOnEscape, isHidden, children }: RouteBoundaryProps): ReactNode {
   const navigation = useNavigation();
   return (
     <FocusScope
@@ -64,9 +62,22 @@ export function RouteBoundary({
   );
 }
 
+export function StackBoundary({ children }: { children: ReactNode }): ReactNode {
+  if (useRoute().name === 'Tabs') return <RouteBoundary>{children}</RouteBoundary>;
+  return (
+    <RouteBoundary closesOnEscape>
+      <StartupGate>{children}</StartupGate>
+    </RouteBoundary>
+  );
+}
+
 /** The selected tab stays visible while unfocused, because a sheet covers only part of it. */
 export function TabBoundary({ children }: { children: ReactNode }): ReactNode {
   const { key } = useRoute();
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
-  return <RouteBoundary isHidden={!isSelected}>{children}</RouteBoundary>;
+  return (
+    <RouteBoundary isHidden={!isSelected}>
+      <StartupGate>{children}</StartupGate>
+    </RouteBoundary>
+  );
 }

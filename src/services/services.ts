@@ -9,6 +9,7 @@ import type { Billing } from './billing';
 import { BUNDLED_CATALOG } from './catalog/bundledCatalog';
 import type { CatalogAsset } from './catalog/catalogAsset';
 import { subscribeToConnectivity } from './connectivity';
+import { acquireDatabaseLock } from './database/databaseLock';
 import { openDeviceDatabase } from './database/openDeviceDatabase';
 import { deviceFiles } from './files/deviceFiles';
 import type { Files } from './files/files';
@@ -25,7 +26,8 @@ import type { TextSharer } from './textSharer/textSharer';
 /** The app's access to the outside world. An entry point builds it and passes it to `App`. */
 export interface Services {
   /** Calls `onBlocked` if it has to wait for another browser tab to release the database. */
-  openDatabase(onBlocked: () => void): Promise<UserDatabase>;
+  acquireDatabaseLock(onBlocked: () => void): Promise<void>;
+  openDatabase(): Promise<UserDatabase>;
   catalogAsset: CatalogAsset;
   haptics: Haptics;
   printer: Printer;
@@ -44,6 +46,7 @@ export interface Services {
 
 export function createDeviceServices(): Services {
   return {
+    acquireDatabaseLock,
     openDatabase: openDeviceDatabase,
     catalogAsset: BUNDLED_CATALOG,
     haptics: deviceHaptics,

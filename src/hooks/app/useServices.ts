@@ -11,6 +11,7 @@ export interface OpenServices extends Services {
   sync: SyncEngine;
 }
 
+/** null until the database is open. Only the navigator renders before then; screens do not. */
 export const ServicesContext = createContext<OpenServices | null>(null);
 
 export function useServices(): OpenServices {

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { UnitSystem } from '@/domain/units';
 import { getLocaleUnitSystem } from '@/services/deviceLocale';
+import { getLocaleFirstWeekday } from '@/services/firstWeekday';
 
 export const APPEARANCES = ['dark', 'light', 'system'] as const;
 
@@ -13,6 +15,8 @@ export interface Settings {
   appearance: (typeof APPEARANCES)[number];
   isOnboarded: boolean;
   isHealthImportEnabled: boolean;
+  /** A cache of the locale's first weekday: 0 for Sunday, 1 for Monday, and so on. */
+  firstWeekday: number;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -20,11 +24,21 @@ const DEFAULT_SETTINGS: Settings = {
   appearance: 'dark',
   isOnboarded: false,
   isHealthImportEnabled: false,
+  firstWeekday: 1,
 };
 
-/** Reads the locale only if no unit system is stored, because initialising `Intl` slows launch. */
+function readFirstWeekday(): number {
+  try {
+    return getLocaleFirstWeekday();
+  } catch {
+    return DEFAULT_SETTINGS.firstWeekday;
+  }
+}
+
+/** Reads the locale only for a value that is not stored, because initialising `Intl` slows launch. */
 function completeSettings(stored: Partial<Settings> = {}): Settings {
-  return { ...DEFAULT_SETTINGS, ...stored, unitSystem: stored.unitSystem ?? getLocaleUnitSystem() };
+  const { unitSystem = getLocaleUnitSystem(), firstWeekday = readFirstWeekday() } = stored;
+  return { ...DEFAULT_SETTINGS, ...stored, unitSystem, firstWeekday };
 }
 
 export const useSettings = create<Settings>()(
@@ -42,4 +56,9 @@ export function updateSettings(changes: Partial<Settings>): void {
 
 export function useUnitSystem(): UnitSystem {
   return useSettings((settings) => settings.unitSystem);
+}
+
+/** Applies a change of the device's locale since the previous launch. */
+export function useFirstWeekdayRefresh(): void {
+  useEffect(() => updateSettings({ firstWeekday: readFirstWeekday() }), []);
 }

@@ -1,18 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { QueryObserver } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { listRecords } from '@/db/recordQueries';
 
 import { commitChanges, openTestDatabase } from '../../../test/support/database';
-import { createQueryClient, LOCAL_QUERY_OPTIONS, waitForFirstRefetch } from './queryClient';
+import { LOCAL_QUERY_OPTIONS, refetchOnCommits, waitForFirstRefetch } from './queryClient';
 
 const NOTE_CHANGE = {
   table: 'dayNotes',
   id: '2027-01-04',
   data: { date: '2027-01-04', text: 'Ate out' },
 };
+
+function createQueryClient(database) {
+  const queryClient = new QueryClient();
+  refetchOnCommits(queryClient, database);
+  return queryClient;
+}
 
 function waitForData(observer) {
   return new Promise((resolve) => {

@@ -1,4 +1,4 @@
-import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, type Query, type QueryClient } from '@tanstack/react-query';
 
 import type { UserDatabase } from '@/db/userDatabase';
 import { isTransientError } from '@/services/api/api';
@@ -16,9 +16,8 @@ declare module '@tanstack/react-query' {
 // The default scheduler is a timer, which lets a frame paint between a result and its render.
 notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
-/** Creates a client that refetches a query whenever a commit changes one of its tables. */
-export function createQueryClient(database: UserDatabase): QueryClient {
-  const queryClient = new QueryClient();
+/** Makes `queryClient` refetch a query whenever a commit changes one of its tables. */
+export function refetchOnCommits(queryClient: QueryClient, database: UserDatabase): void {
   database.subscribeToCommits((changedTables) => {
     const predicate = (query: Query): boolean =>
       query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
@@ -28,7 +27,6 @@ export function createQueryClient(database: UserDatabase): QueryClient {
     void queryClient.cancelQueries({ predicate });
     void queryClient.invalidateQueries({ predicate });
   });
-  return queryClient;
 }
 
 /** Waits for the first of the running database queries to settle, up to `REFETCH_TIMEOUT_MS`. */

@@ -27,7 +27,7 @@ export interface DatabaseQuery<Data> {
   isLarge?: boolean;
 }
 
-function createQueryOptions<Data>(
+export function createQueryOptions<Data>(
   query: DatabaseQuery<Data>,
   reader: SqlReader,
 ): FetchQueryOptions<Data> {

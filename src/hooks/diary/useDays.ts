@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import { getLocalDay, type Day } from '@/domain/days';
+import { getLocalDay, getWeekRange, type Day, type DayRange } from '@/domain/days';
 import { getMealAtTime, type Meal } from '@/domain/diary/meals';
-import { getLocaleFirstWeekday } from '@/services/firstWeekday';
 
 import { subscribeToClock } from '../app/appStateSubscriptions';
+import { useSettings } from '../app/useSettings';
 
 interface ClockState {
   today: Day;
@@ -15,7 +15,6 @@ interface ClockState {
 interface DayState extends ClockState {
   /** null follows `today`, so the log moves to the new day at midnight. */
   selectedDay: Day | null;
-  firstWeekday: number;
 }
 
 function readClock(): ClockState {
@@ -26,7 +25,6 @@ function readClock(): ClockState {
 const useDayStore = create<DayState>(() => ({
   ...readClock(),
   selectedDay: null,
-  firstWeekday: 1,
 }));
 
 export function useToday(): Day {
@@ -47,16 +45,11 @@ export function selectDay(day: Day): void {
 }
 
 export function useFirstWeekday(): number {
-  return useDayStore((state) => state.firstWeekday);
+  return useSettings((settings) => settings.firstWeekday);
 }
 
-/** Called while the database opens, because the first use of the locale is slow. */
-export function loadFirstWeekday(): void {
-  try {
-    useDayStore.setState({ firstWeekday: getLocaleFirstWeekday() });
-  } catch {
-    // The default `firstWeekday` is usable, so a failing locale API must not stop the launch.
-  }
+export function getCurrentWeek(): DayRange {
+  return getWeekRange(useDayStore.getState().today, useSettings.getState().firstWeekday);
 }
 
 function refreshToday(): void {

@@ -11,7 +11,7 @@ import {
 } from '../database/useDatabaseQuery';
 import { useFirstWeekday, useSelectedDay } from './useDays';
 
-function createWeekQuery(range: DayRange): DatabaseQuery<DiaryWeek> {
+export function createWeekQuery(range: DayRange): DatabaseQuery<DiaryWeek> {
   return {
     key: ['diaryWeek', range],
     tables: ['logEntries', 'exerciseEntries', 'dayNotes', 'goals', 'profileFields'],

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { QueryView } from '@/components/QueryView';
 import type { DiaryWeek } from '@/db/diary';
 import { addDays, getMonthRange, type Day } from '@/domain/days';
+import { useHasLaunched } from '@/hooks/app/useHasLaunched';
 import { selectDay } from '@/hooks/diary/useDays';
 import { useDiaryWeek, useWeekOfDay } from '@/hooks/diary/useDiary';
 import { useLayout } from '@/hooks/ui/useLayout';
@@ -28,6 +29,7 @@ const DayLogContent = memo(function DayLogContent({
   week: DiaryWeek;
 }): ReactNode {
   const { hasTwoColumns } = useLayout();
+  const hasLaunched = useHasLaunched();
   const entries = week.entriesByDay[day] ?? [];
   const previousDayEntries = week.entriesByDay[addDays(day, -1)] ?? [];
 
@@ -40,9 +42,13 @@ const DayLogContent = memo(function DayLogContent({
       <SyncNotices day={day} />
       {!hasTwoColumns && summary}
       <MealList day={day} entries={entries} previousDayEntries={previousDayEntries} />
-      <NutrientGoalsSection day={day} entries={entries} goals={week.goals} />
-      <ExerciseSection entries={week.exerciseEntries.filter((entry) => entry.date === day)} />
-      <NoteSection note={week.notes.find((note) => note.date === day)} />
+      {hasLaunched && (
+        <>
+          <NutrientGoalsSection day={day} entries={entries} goals={week.goals} />
+          <ExerciseSection entries={week.exerciseEntries.filter((entry) => entry.date === day)} />
+          <NoteSection note={week.notes.find((note) => note.date === day)} />
+        </>
+      )}
     </>
   );
   if (!hasTwoColumns) return log;

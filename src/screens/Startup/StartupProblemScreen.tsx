@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
-import type { StartupProblem } from '@/hooks/app/useStartup';
+import type { StartupProblem } from '@/hooks/app/startApp';
 
 const ICONS: Record<StartupProblem, IconName> = {
   failed: 'database-alert-outline',

@@ -7,7 +7,7 @@ import { updateSettings } from '@/hooks/app/useSettings';
 import { selectDay } from '@/hooks/diary/useDays';
 import { dismissToast } from '@/hooks/ui/useToast';
 
-import { App } from '../../../App';
+import { createApp } from '../../../App';
 import { commitChanges, openTestDatabase } from '../../support/database';
 import { EGG } from '../../support/foods';
 import { createTestServices } from './services';
@@ -30,6 +30,7 @@ export async function renderApp(
   selectDay(TODAY);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`lipidary://${path}`);
 
-  render(<App services={services} />);
+  const App = createApp(services);
+  render(<App />);
   return { database, services };
 }

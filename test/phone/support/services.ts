@@ -34,6 +34,7 @@ export function createPullReply(records) {
 /** Real SQLite and a real catalogue file, with mocks for the device's other services. */
 export async function createTestServices(database, foods) {
   return {
+    acquireDatabaseLock: async () => {},
     openDatabase: async () => database,
     catalogAsset: await createInstalledCatalog(foods),
     api: createTestApi(),
