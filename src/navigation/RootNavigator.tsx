@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '@/hooks/ui/useLayout';
 import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
@@ -112,16 +111,7 @@ const Navigation = createStaticNavigation(RootStack);
 const LINKING = { prefixes: ['lipidary://'], config: { initialRouteName: 'Tabs' } };
 
 export const RootNavigator = memo(function RootNavigator(): ReactNode {
-  const { t } = useTranslation();
   const scheme = useColorScheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
-  return (
-    <Navigation
-      theme={theme}
-      linking={LINKING}
-      documentTitle={{
-        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
-      }}
-    />
-  );
+  return <Navigation theme={theme} linking={LINKING} documentTitle={{ enabled: false }} />;
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDocumentTitle } from '@/hooks/ui/useDocumentTitle';
 import { useLayout } from '@/hooks/ui/useLayout';
 import { CONTENT_WIDTHS } from '@/theme/tokens';
 
@@ -39,6 +40,7 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { key } = useRoute();
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === key);
+  useDocumentTitle(titleBar.title);
 
   const column = {
     width: '100%',

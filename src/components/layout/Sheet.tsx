@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDocumentTitle } from '@/hooks/ui/useDocumentTitle';
 import { CONTENT_WIDTHS } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
@@ -39,6 +40,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const marginTop = insets.top + TOP_MARGIN;
   const [maxHeight, setMaxHeight] = useState(useWindowDimensions().height - marginTop);
+  useDocumentTitle(titleBar.title);
 
   function closeSheet(): void {
     if (navigation.isFocused()) navigation.goBack();

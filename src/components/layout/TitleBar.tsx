@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '@/hooks/ui/useLayout';
@@ -36,10 +35,6 @@ export function TitleBar({
   actions,
   variant = 'heading',
 }: TitleBarProps): ReactNode {
-  const navigation = useNavigation();
-  // The route's title names the browser tab and its history entry.
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-
   const { isCompact } = useLayout();
   const isTitleNarrow = Boolean(leading || (isCompact && actions));
 

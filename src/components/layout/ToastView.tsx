@@ -14,9 +14,10 @@ interface ToastViewProps {
 
 /** Shows the current toast. Each screen and sheet positions its own, clear of its main button. */
 export function ToastView({ className, topClassName = className }: ToastViewProps): ReactNode {
-  // Deferred, so that the change which the toast reports paints first.
-  const toast = useDeferredValue(useToast());
+  const currentToast = useToast();
   const isFocused = useIsFocused();
+  // Deferred, so that the change which the toast reports paints first.
+  const toast = useDeferredValue(isFocused ? currentToast : null, null);
   if (!toast || !isFocused) return null;
 
   return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PeriodControl } from '@/components/charts/PeriodControl';
@@ -26,7 +26,13 @@ function PeriodPrefetch({ period }: { period: Period }): ReactNode {
   return null;
 }
 
-function ChartCards({ history, period }: { history: IntakeOverview; period: Period }): ReactNode {
+const ChartCards = memo(function ChartCards({
+  history,
+  period,
+}: {
+  history: IntakeOverview;
+  period: Period;
+}): ReactNode {
   const { hasTwoColumns } = useLayout();
   // The first two cards fill a phone's screen, so the rest render after those have painted.
   const deferredHistory = useDeferredValue<IntakeOverview | null>(history, null);
@@ -65,7 +71,7 @@ function ChartCards({ history, period }: { history: IntakeOverview; period: Peri
       {deferredHistory && <ReferenceIntakeCard history={deferredHistory} />}
     </>
   );
-}
+});
 
 export function ChartsScreen(): ReactNode {
   const { t } = useTranslation();
