@@ -34,10 +34,15 @@ export interface UserDatabase
 /**
  * An entry is about 1 KB, so large pages need fewer file operations. The page size applies only to a
  * new file. The cache (in KiB) can grow to hold the indexes of a ten-year diary. Secure deletion is
- * always on, because a wipe does not overwrite the pages that earlier deletions freed.
+ * always on, because a wipe does not overwrite the pages that earlier deletions freed. Truncating
+ * the journal is as safe as deleting it, and saves file operations in every commit.
  */
-const CONNECTION_SETTINGS =
-  'PRAGMA page_size = 32768; PRAGMA cache_size = -32000; PRAGMA main.secure_delete = ON';
+const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -32000;
+  PRAGMA main.secure_delete = ON;
+  PRAGMA main.journal_mode = TRUNCATE;
+`;
 
 function createTransaction(
   connection: SqlConnection,

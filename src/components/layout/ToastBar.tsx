@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -19,7 +19,7 @@ const WRAPPER_STYLE = {
   paddingBottom: 0,
 } as const;
 
-export function ToastBar({ toast }: { toast: Toast }): ReactNode {
+export const ToastBar = memo(function ToastBar({ toast }: { toast: Toast }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
 
@@ -64,4 +64,4 @@ export function ToastBar({ toast }: { toast: Toast }): ReactNode {
       </View>
     </Snackbar>
   );
-}
+});

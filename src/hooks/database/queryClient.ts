@@ -5,28 +5,44 @@ import { isTransientError } from '@/services/api/api';
 
 const MAX_RETRY_COUNT = 4;
 const REFETCH_TIMEOUT_MS = 100;
+const LOW_PRIORITY_DELAY_MS = 100;
+
+/** A `low` query reruns shortly after a commit, so that the other queries' results paint first. */
+export type QueryPriority = 'normal' | 'low';
 
 declare module '@tanstack/react-query' {
   interface Register {
     /** `tables` lists the database tables that the query reads. */
-    queryMeta: { tables?: readonly string[] };
+    queryMeta: { tables?: readonly string[]; priority?: QueryPriority };
   }
 }
 
 // The default scheduler is a timer, which lets a frame paint between a result and its render.
 notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
+function refetchChangedTables(queryClient: QueryClient, changedTables: ReadonlySet<string>): void {
+  const predicate = (query: Query): boolean =>
+    query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
+
+  function refetchQueries(priority: QueryPriority): void {
+    void queryClient.refetchQueries({
+      type: 'active',
+      predicate: (query) => predicate(query) && (query.meta?.priority ?? 'normal') === priority,
+    });
+  }
+
+  // Unobserved results are dropped, so a screen never opens on outdated figures.
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  // A refetch would join a running first load, whose rows may predate the commit.
+  void queryClient.cancelQueries({ predicate });
+  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  refetchQueries('normal');
+  setTimeout(() => refetchQueries('low'), LOW_PRIORITY_DELAY_MS);
+}
+
 /** Makes `queryClient` refetch a query whenever a commit changes one of its tables. */
 export function refetchOnCommits(queryClient: QueryClient, database: UserDatabase): void {
-  database.subscribeToCommits((changedTables) => {
-    const predicate = (query: Query): boolean =>
-      query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
-    // Unobserved results are dropped, so a screen never opens on outdated figures.
-    queryClient.removeQueries({ predicate, type: 'inactive' });
-    // Invalidation restarts a refetch but joins a first load, whose rows may predate the commit.
-    void queryClient.cancelQueries({ predicate });
-    void queryClient.invalidateQueries({ predicate });
-  });
+  database.subscribeToCommits((changedTables) => refetchChangedTables(queryClient, changedTables));
 }
 
 /** Waits for the first of the running database queries to settle, up to `REFETCH_TIMEOUT_MS`. */

@@ -11,7 +11,7 @@ import type { ObservableTable } from '@/db/userDatabase';
 import type { SqlReader } from '@/sql/connection';
 
 import { useServices } from '../app/useServices';
-import { LOCAL_QUERY_OPTIONS } from './queryClient';
+import { LOCAL_QUERY_OPTIONS, type QueryPriority } from './queryClient';
 
 export interface DatabaseQuery<Data> {
   /** A name followed by every value that `load` depends on. */
@@ -25,6 +25,7 @@ export interface DatabaseQuery<Data> {
   isSubscribed?: boolean;
   /** Skips the deep comparison with the previous data, which is slow for thousands of records. */
   isLarge?: boolean;
+  priority?: QueryPriority;
 }
 
 export function createQueryOptions<Data>(
@@ -35,7 +36,7 @@ export function createQueryOptions<Data>(
     ...LOCAL_QUERY_OPTIONS,
     queryKey: query.key,
     queryFn: () => query.load(reader),
-    meta: { tables: query.tables },
+    meta: { tables: query.tables, priority: query.priority },
     structuralSharing: !query.isLarge,
   };
 }

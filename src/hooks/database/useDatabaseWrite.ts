@@ -18,9 +18,13 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
  */
 export type DatabaseWrite<Input> = (input: Input, successMessage?: string) => Promise<boolean>;
 
-/** `write` runs in one transaction and returns the changes that undo it. */
+/**
+ * `write` runs in one transaction and returns the changes that undo it. `onCommit` then receives
+ * those changes, and is not awaited.
+ */
 export function useDatabaseWrite<Input>(
   write: (transaction: Transaction, input: Input) => Promise<RecordChange[]>,
+  onCommit?: (undoChanges: RecordChange[]) => unknown,
 ): DatabaseWrite<Input> {
   const { database, haptics } = useServices();
   const queryClient = useQueryClient();
@@ -63,6 +67,7 @@ export function useDatabaseWrite<Input>(
     await waitForFirstRefetch(queryClient);
     if (successMessage)
       showToast({ message: successMessage, onUndo: () => undoWrite(undoChanges) });
+    onCommit?.(undoChanges);
     return true;
   };
 }

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import { detectGoalCrossing } from '@/db/goalCrossing';
 import {
@@ -36,19 +35,12 @@ export function useDayEntries(day: Day): UseQueryResult<LogEntry[]> {
 export function useLogEntryWrite<Input>(
   write: (transaction: Transaction, input: Input) => Promise<RecordChange[]>,
 ): DatabaseWrite<Input> {
-  const { haptics } = useServices();
-  const hasCrossedGoal = useRef(false);
-  const commitWrite = useDatabaseWrite<Input>(async (transaction, input) => {
-    const undoChanges = await write(transaction, input);
-    hasCrossedGoal.current = await detectGoalCrossing(transaction, undoChanges);
-    return undoChanges;
+  const { database, haptics } = useServices();
+  return useDatabaseWrite(write, async (undoChanges) => {
+    // The write has committed, so a failed read costs only the haptic warning.
+    const hasCrossedGoal = await detectGoalCrossing(database, undoChanges).catch(() => false);
+    if (hasCrossedGoal) haptics.playWarning();
   });
-
-  return async (input, successMessage) => {
-    const isCommitted = await commitWrite(input, successMessage);
-    if (isCommitted && hasCrossedGoal.current) haptics.playWarning();
-    return isCommitted;
-  };
 }
 
 function describeAddedEntries(entries: readonly NewLogEntry[]): string {

@@ -7,5 +7,7 @@ import { useFoodQuery } from './useFoodQuery';
 
 /** The recently logged foods, most often logged first. */
 export function useFoodHistory(): UseQueryResult<FoodHistoryItem[]> {
-  return useFoodQuery(['foodHistory'], ['logEntries', 'foods'], readFoodHistory);
+  return useFoodQuery(['foodHistory'], ['logEntries', 'foods'], readFoodHistory, {
+    priority: 'low',
+  });
 }

@@ -36,10 +36,10 @@ export function useCustomFoods(): UseQueryResult<Food[]> {
  * foods change, so that logging a food from a list does not reorder that list.
  */
 export function useFoodLibrary(): FoodLibrary | undefined {
-  const { data: history, isFetching } = useFoodHistory();
+  const { data: history, isStale } = useFoodHistory();
   const { data: savedFoods } = useFoodQuery(['savedFoods'], ['foods', 'favorites'], readSavedFoods);
   const [snapshot, setSnapshot] = useState<{ savedFoods: SavedFoods; library: FoodLibrary }>();
-  if (history && !isFetching && savedFoods && savedFoods !== snapshot?.savedFoods) {
+  if (history && !isStale && savedFoods && savedFoods !== snapshot?.savedFoods) {
     setSnapshot({ savedFoods, library: { history, ...savedFoods } });
   }
   return snapshot?.library;

@@ -1,5 +1,6 @@
 import {
   CommonActions,
+  getFocusedRouteNameFromRoute,
   StackActions,
   useNavigation,
   type NavigationAction,
@@ -25,7 +26,13 @@ export function useCloseScreen(): () => void {
 /** Returns a function that closes every screen and sheet and shows Day Log. */
 export function useReturnToDayLog(): () => void {
   const navigation = useNavigation();
-  return () => navigation.dispatch(markAfterSave(StackActions.popTo('Tabs', { screen: 'DayLog' })));
+  return () => {
+    const tabs = navigation.getState()?.routes.find(({ name }) => name === 'Tabs');
+    const isSelected = tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'DayLog') === 'DayLog';
+    // A `screen` parameter costs the tab navigator a second render.
+    const params = isSelected ? undefined : { screen: 'DayLog' };
+    navigation.dispatch(markAfterSave(StackActions.popTo('Tabs', params)));
+  };
 }
 
 /** Returns a function that closes a deleted food's form, and its detail if that is beneath. */

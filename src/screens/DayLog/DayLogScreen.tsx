@@ -45,7 +45,7 @@ const DayLogContent = memo(function DayLogContent({
       {hasLaunched && (
         <>
           <NutrientGoalsSection day={day} entries={entries} goals={week.goals} />
-          <ExerciseSection entries={week.exerciseEntries.filter((entry) => entry.date === day)} />
+          <ExerciseSection day={day} weekEntries={week.exerciseEntries} />
           <NoteSection note={week.notes.find((note) => note.date === day)} />
         </>
       )}

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
+import type { Day } from '@/domain/days';
 import { sumManualEntries, type ExerciseEntry } from '@/domain/exercise/exerciseEntry';
 import { sortChronologically } from '@/domain/health/chronology';
 import { useDeleteRecord } from '@/hooks/database/useRecords';
-import { useSelectedDay } from '@/hooks/diary/useDays';
 import { usePrefetchExerciseLibrary } from '@/hooks/health/useExercises';
 import { usePrefetchWeightOnDay } from '@/hooks/health/useWeightOnDay';
 import { formatMinutes, getExerciseEntryName } from '@/locales/formatHealth';
@@ -50,12 +50,20 @@ function ExerciseEntryRow({ entry }: { entry: ExerciseEntry }): ReactNode {
   );
 }
 
-export function ExerciseSection({ entries }: { entries: readonly ExerciseEntry[] }): ReactNode {
+interface ExerciseSectionProps {
+  day: Day;
+  weekEntries: readonly ExerciseEntry[];
+}
+
+export const ExerciseSection = memo(function ExerciseSection({
+  day,
+  weekEntries,
+}: ExerciseSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const day = useSelectedDay();
   const prefetchLibrary = usePrefetchExerciseLibrary();
   const prefetchWeight = usePrefetchWeightOnDay();
+  const entries = weekEntries.filter((entry) => entry.date === day);
   const manualEntries = sortChronologically(entries.filter((entry) => entry.source === 'manual'));
   const importedEntries = entries.filter((entry) => entry.source === 'healthStore');
 
@@ -82,4 +90,4 @@ export function ExerciseSection({ entries }: { entries: readonly ExerciseEntry[]
       ))}
     </ListCard>
   );
-}
+});

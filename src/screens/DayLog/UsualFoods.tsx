@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { Touchable, type PressHandler } from '@/components/Touchable';
+import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/domain/days';
 import type { LogEntry } from '@/domain/diary/logEntry';
 import type { Meal } from '@/domain/diary/meals';
@@ -23,10 +24,14 @@ const TOAST_ZONE_HEIGHT = 220;
 interface UsualFoodChipProps {
   item: FoodAmount;
   isLogged: boolean;
-  onPress: PressHandler;
+  onLog(item: FoodAmount): Promise<void>;
 }
 
-function UsualFoodChip({ item, isLogged, onPress }: UsualFoodChipProps): ReactNode {
+const UsualFoodChip = memo(function UsualFoodChip({
+  item,
+  isLogged,
+  onLog,
+}: UsualFoodChipProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const amount = formatAmount(item.amount);
@@ -34,7 +39,7 @@ function UsualFoodChip({ item, isLogged, onPress }: UsualFoodChipProps): ReactNo
     <View className={`p-1 ${isCompact ? 'w-full' : 'w-1/2'}`}>
       <Touchable
         aria-label={t('diary.usualFoods.log', { name: item.food.name, amount })}
-        onPress={onPress}
+        onPress={() => onLog(item)}
         className="min-h-12 flex-row items-center gap-1.5 rounded-full border border-outline py-1 pl-2.5 pr-3"
       >
         <Icon name={isLogged ? 'check' : 'plus'} size={18} />
@@ -49,7 +54,7 @@ function UsualFoodChip({ item, isLogged, onPress }: UsualFoodChipProps): ReactNo
       </Touchable>
     </View>
   );
-}
+});
 
 interface UsualFoodsProps {
   day: Day;
@@ -70,13 +75,13 @@ export function UsualFoods({ day, meal, entries }: UsualFoodsProps): ReactNode {
   useEffect(() => navigation.addListener('blur', () => setFrozenItems(null)), [navigation]);
   const items = frozenItems ?? listUsualFoods(history, meal, entries);
 
-  async function logFood({ food, amount }: FoodAmount): Promise<void> {
+  const logFood = useLatestCallback(async ({ food, amount }: FoodAmount) => {
     setFrozenItems(items);
     await addLogEntries([{ kind: 'food', date: day, meal, food, amount }]);
     groupRef.current?.measureInWindow((_x, y, _width, height) => {
       if (y + height > windowHeight - TOAST_ZONE_HEIGHT) moveToastToTop();
     });
-  }
+  });
 
   if (items.length === 0) return null;
   return (
@@ -91,7 +96,7 @@ export function UsualFoods({ day, meal, entries }: UsualFoodsProps): ReactNode {
           key={item.food.id}
           item={item}
           isLogged={isFoodLogged(entries, item.food.id)}
-          onPress={() => logFood(item)}
+          onLog={logFood}
         />
       ))}
     </View>
