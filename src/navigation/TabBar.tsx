@@ -21,10 +21,16 @@ type TabName = keyof typeof TAB_ICONS;
 interface TabButtonProps {
   name: TabName;
   isActive: boolean;
+  onPreload(name: TabName): void;
   onSelect(name: TabName): void;
 }
 
-const TabButton = memo(function TabButton({ name, isActive, onSelect }: TabButtonProps): ReactNode {
+const TabButton = memo(function TabButton({
+  name,
+  isActive,
+  onPreload,
+  onSelect,
+}: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const { hasRail } = useLayout();
   const color = isActive ? 'text' : 'textMuted';
@@ -33,6 +39,9 @@ const TabButton = memo(function TabButton({ name, isActive, onSelect }: TabButto
       role="link"
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
+      // The tab loads while the finger is still down.
+      onPressIn={() => isActive || onPreload(name)}
+      delayPressIn={0}
       onPress={() => onSelect(name)}
       className={`min-h-16 items-center justify-center gap-1 rounded-row ${hasRail ? 'w-20' : 'flex-1'} ${hasRail && isActive ? 'bg-raised' : 'bg-card'}`}
     >
@@ -53,6 +62,7 @@ const TabButton = memo(function TabButton({ name, isActive, onSelect }: TabButto
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { hasRail } = useLayout();
+  const preloadTab = useLatestCallback((name: TabName) => navigation.preload(name));
   const selectTab = useLatestCallback((name: TabName) => navigation.navigate(name));
 
   const tabs = state.routes.map(({ key, name }, index) => (
@@ -60,6 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       key={key}
       name={name as TabName}
       isActive={index === state.index}
+      onPreload={preloadTab}
       onSelect={selectTab}
     />
   ));

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
@@ -18,6 +17,7 @@ import {
 
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
 import { useToday } from '../diary/useDays';
+import { useIsTabActive } from '../ui/useIsTabActive';
 
 /** The nutrient that the Charts tab plots. */
 export const useChartNutrient = create<NutrientKey>(() => 'cholesterolMg');
@@ -39,7 +39,7 @@ function useHistory<History>(
     load: (reader) => readHistory(reader, range),
     keepsPreviousData: true,
     isLarge: true,
-    isSubscribed: useIsFocused(),
+    isSubscribed: useIsTabActive(),
   });
 }
 
