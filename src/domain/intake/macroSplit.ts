@@ -18,10 +18,11 @@ interface MacroSplit {
 export function calculateMacroSplit(entries: readonly EntryContent[]): MacroSplit | null {
   const sumKcal = (key: MacroKey): number =>
     (sumNutrient(entries, key).amount ?? 0) * KCAL_PER_GRAM[key];
-  const totalKcal = MACRONUTRIENT_KEYS.reduce((sum, key) => sum + sumKcal(key), 0);
+  const [carbKcal, proteinKcal, fatKcal] = [sumKcal('carbG'), sumKcal('proteinG'), sumKcal('fatG')];
+  const totalKcal = carbKcal + proteinKcal + fatKcal;
   if (totalKcal === 0) return null;
 
-  const getPercent = (key: MacroKey): number => (sumKcal(key) / totalKcal) * 100;
+  const getPercent = (kcal: number): number => (kcal / totalKcal) * 100;
   const incompleteFoods = entries.filter(
     (entry) =>
       entry.kind === 'food' &&
@@ -29,9 +30,9 @@ export function calculateMacroSplit(entries: readonly EntryContent[]): MacroSpli
   );
   return {
     percents: {
-      carbG: getPercent('carbG'),
-      proteinG: getPercent('proteinG'),
-      fatG: getPercent('fatG'),
+      carbG: getPercent(carbKcal),
+      proteinG: getPercent(proteinKcal),
+      fatG: getPercent(fatKcal),
     },
     incompleteFoodCount: incompleteFoods.length,
   };

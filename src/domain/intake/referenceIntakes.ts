@@ -4,6 +4,8 @@ import type { NutrientKey } from '../nutrients';
 import { getAgeYears, type Profile } from '../profile';
 import { AGE_BAND_STARTS, type ReferenceIntakeRow } from './referenceIntakeTable';
 
+export const MICRONUTRIENT_GROUPS = ['vitamins', 'minerals'] as const;
+
 /** Selects the adult band of 31 to 50 years. */
 const DEFAULT_AGE_YEARS = 31;
 /** The adult limit. Sodium's AI is not an amount that people should be urged to reach. */

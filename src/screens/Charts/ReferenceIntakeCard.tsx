@@ -8,15 +8,12 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Heading, Text } from '@/components/Text';
-import { groupByDay } from '@/domain/days';
-import { isReferenceEstimated } from '@/domain/intake/referenceIntakes';
-import { listNutrientKeys, type NutrientGroup } from '@/domain/nutrients';
+import { isReferenceEstimated, MICRONUTRIENT_GROUPS } from '@/domain/intake/referenceIntakes';
+import { listNutrientKeys } from '@/domain/nutrients';
 import { useLayout } from '@/hooks/ui/useLayout';
 import type { IntakeOverview } from '@/workflows/charts/histories';
 
 import { ReferenceIntakeRow } from './ReferenceIntakeRow';
-
-const GROUPS: NutrientGroup[] = ['vitamins', 'minerals'];
 
 export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
   history,
@@ -27,9 +24,8 @@ export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
   const navigation = useNavigation();
   const { hasTwoColumns } = useLayout();
   const title = t('trends.references.title');
-  const foodEntries = history.entries.filter(({ kind }) => kind === 'food');
-  const loggedDays = [...groupByDay(foodEntries).values()];
-  if (loggedDays.length === 0) {
+  const { loggedDayCount } = history.micronutrients;
+  if (loggedDayCount === 0) {
     return (
       <Card title={title}>
         <EmptyState icon="food-apple-outline" title={t('trends.references.empty')} />
@@ -38,9 +34,13 @@ export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
   }
 
   return (
-    <Card title={title}>
+    // A browser lays this long card out only once it nears the viewport.
+    <Card
+      title={title}
+      className="web:[contain-intrinsic-size:auto_1600px] web:[content-visibility:auto]"
+    >
       <Text color="textMuted" className="-mt-2">
-        {t('trends.references.subtitle', { count: loggedDays.length })}
+        {t('trends.references.subtitle', { count: loggedDayCount })}
       </Text>
       {isReferenceEstimated(history.profile) && (
         <Notice message={t('trends.references.estimatedNotice')}>
@@ -52,19 +52,14 @@ export const ReferenceIntakeCard = memo(function ReferenceIntakeCard({
         </Notice>
       )}
       <View className={hasTwoColumns ? 'flex-row gap-10' : 'gap-6'}>
-        {GROUPS.map((group) => (
+        {MICRONUTRIENT_GROUPS.map((group) => (
           <View key={group} className={`gap-2 ${hasTwoColumns ? 'flex-1' : ''}`}>
             <Heading aria-level={3} variant="overline" color="textMuted">
               {t(`nutrients.groups.${group}`)}
             </Heading>
             <View role="list" className="gap-4">
               {listNutrientKeys(group).map((key) => (
-                <ReferenceIntakeRow
-                  key={key}
-                  history={history}
-                  nutrientKey={key}
-                  loggedDays={loggedDays}
-                />
+                <ReferenceIntakeRow key={key} history={history} nutrientKey={key} />
               ))}
             </View>
           </View>

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarRow } from '@/components/charts/BarRow';
-import type { LogEntry } from '@/domain/diary/logEntry';
 import { getDayStatus, type DayStatus } from '@/domain/diary/progress';
-import { averageDailyTotals, sumNutrient } from '@/domain/diary/totals';
 import { calculateReferencePercent } from '@/domain/intake/referenceIntakes';
 import type { NutrientKey } from '@/domain/nutrients';
 import { formatCompleteness, formatPercent, formatReferenceIntake } from '@/locales/formatIntake';
@@ -20,22 +18,15 @@ const LIMIT_COLORS: Partial<Record<DayStatus, ColorName>> = {
 interface ReferenceIntakeRowProps {
   history: IntakeOverview;
   nutrientKey: NutrientKey;
-  /** The food entries of each logged day, grouped once for all rows. */
-  loggedDays: readonly LogEntry[][];
 }
 
-export function ReferenceIntakeRow({
-  history,
-  nutrientKey,
-  loggedDays,
-}: ReferenceIntakeRowProps): ReactNode {
+export function ReferenceIntakeRow({ history, nutrientKey }: ReferenceIntakeRowProps): ReactNode {
   const { t } = useTranslation();
   const reference = history.references[nutrientKey];
-  if (!reference) return null;
+  const { byNutrient, loggedDayCount } = history.micronutrients;
+  const average = byNutrient[nutrientKey];
+  if (!reference || !average) return null;
 
-  const average = averageDailyTotals(
-    loggedDays.map((entries) => sumNutrient(entries, nutrientKey)),
-  );
   const isKnown = average.amount !== null;
   const isPartial = average.unknownCount > 0;
   const referenceText = formatReferenceIntake(nutrientKey, reference);
@@ -43,7 +34,7 @@ export function ReferenceIntakeRow({
     isKnown ? `${formatNutrientTotal(nutrientKey, average)} · ${referenceText}` : referenceText,
     isPartial && formatCompleteness(average),
     isKnown &&
-      average.dayCount < loggedDays.length &&
+      average.dayCount < loggedDayCount &&
       t('intake.coveredDays', { count: average.dayCount }),
   ];
   const row = {

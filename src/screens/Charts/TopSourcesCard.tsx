@@ -1,7 +1,9 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Card } from '@/components/Card';
 import { BarRow } from '@/components/charts/BarRow';
 import { Text } from '@/components/Text';
@@ -14,6 +16,9 @@ import { getNutrientColor } from '@/theme/seriesColors';
 import type { IntakeHistory } from '@/workflows/charts/histories';
 
 import { SourceSwaps } from './SourceSwaps';
+
+/** After a change of range, the other cards render before the search for swaps starts. */
+const SWAP_DELAY_MS = 150;
 
 function SourceRow({
   source,
@@ -45,8 +50,7 @@ export const TopSourcesCard = memo(function TopSourcesCard({
 }): ReactNode {
   const { t } = useTranslation();
   const nutrientKey = useChartNutrient();
-  // The search for swaps would otherwise delay the lower cards' deferred render.
-  const hasRenderedRange = useDeferredValue(history.range.start, '') === history.range.start;
+  const [settledStart] = useDebounce(history.range.start, SWAP_DELAY_MS);
   const sources = listTopSources(history.entries, nutrientKey);
   if (sources.length === 0) return null;
 
@@ -64,7 +68,11 @@ export const TopSourcesCard = memo(function TopSourcesCard({
           <SourceRow key={source.id} source={source} nutrientKey={nutrientKey} />
         ))}
       </View>
-      {hasRenderedRange && <SourceSwaps sources={sources} nutrientKey={nutrientKey} />}
+      {settledStart === history.range.start && (
+        <AfterFirstPaint>
+          <SourceSwaps sources={sources} nutrientKey={nutrientKey} />
+        </AfterFirstPaint>
+      )}
     </Card>
   );
 });

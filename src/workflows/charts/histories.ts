@@ -10,7 +10,9 @@ import type { LipidResult } from '@/domain/health/lipidResult';
 import { isTakenInRange, type Medicine } from '@/domain/health/medicine';
 import type { HealthTargets } from '@/domain/health/targets';
 import type { WeightEntry } from '@/domain/health/weightEntry';
-import type { ReferenceIntakes } from '@/domain/intake/referenceIntakes';
+import { averageFoodNutrients, type FoodAverages } from '@/domain/intake/foodAverages';
+import { MICRONUTRIENT_GROUPS, type ReferenceIntakes } from '@/domain/intake/referenceIntakes';
+import { listNutrientKeys } from '@/domain/nutrients';
 import type { Profile } from '@/domain/profile';
 import type { SqlReader } from '@/sql/connection';
 
@@ -24,6 +26,8 @@ export interface IntakeHistory {
 export interface IntakeOverview extends IntakeHistory {
   /** For `profile` on the last day of `range`. */
   references: ReferenceIntakes;
+  /** Of the nutrients in `MICRONUTRIENT_GROUPS`. */
+  micronutrients: FoodAverages;
 }
 
 export interface WeightHistory {
@@ -61,8 +65,12 @@ export async function readIntakeOverview(
   reader: SqlReader,
   range: DayRange,
 ): Promise<IntakeOverview> {
-  const history = await readIntakeHistory(reader, range);
-  return { ...history, references: await readReferenceIntakes(reader, history.profile, range.end) };
+  const [references, history] = await Promise.all([
+    readProfile(reader).then((profile) => readReferenceIntakes(reader, profile, range.end)),
+    readIntakeHistory(reader, range),
+  ]);
+  const keys = MICRONUTRIENT_GROUPS.flatMap((group) => listNutrientKeys(group));
+  return { ...history, references, micronutrients: averageFoodNutrients(history.entries, keys) };
 }
 
 export async function readWeightHistory(
