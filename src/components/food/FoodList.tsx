@@ -78,7 +78,7 @@ export function FoodList({
           ListFooterComponent={footer}
           onEndReached={onEndReached}
           onEndReachedThreshold={1}
-          initialNumToRender={8}
+          initialNumToRender={6}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="px-5 pb-4"

@@ -1,11 +1,4 @@
-import { useDeferredValue, useEffect } from 'react';
+import { createFirstPaintHook } from './createFirstPaintHook';
 
-let hasLaunched = false;
-
-/** False only in the app's first render that uses it, so that launch can paint before further work. */
-export function useHasLaunched(): boolean {
-  useEffect(() => {
-    hasLaunched = true;
-  }, []);
-  return useDeferredValue(true, hasLaunched);
-}
+/** False until Day Log has first painted. */
+export const useHasLaunched = createFirstPaintHook();

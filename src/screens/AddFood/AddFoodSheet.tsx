@@ -10,6 +10,7 @@ import type { FoodActions } from '@/components/food/FoodList';
 import { Sheet } from '@/components/layout/Sheet';
 import type { Meal } from '@/domain/diary/meals';
 import type { FoodAmount } from '@/domain/food/amounts';
+import { createFirstPaintHook } from '@/hooks/app/createFirstPaintHook';
 import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
 import { useAddLogEntries } from '@/hooks/diary/useLogEntries';
 import { useMealState } from '@/hooks/diary/useMealState';
@@ -21,6 +22,8 @@ import { FoodTabBar, type FoodTab } from './FoodTabBar';
 import { CustomTab, FavoritesTab, RecentTab } from './SavedFoodTabs';
 import { SearchBar } from './SearchBar';
 import { SearchTab } from './SearchTab';
+
+const useHasOpened = createFirstPaintHook();
 
 /** The callbacks keep their identity, so typing does not re-render every row. */
 function useFoodActions(meal: Meal): FoodActions {
@@ -46,6 +49,7 @@ export function AddFoodSheet({ route }: StaticScreenProps<{ meal?: Meal } | unde
   const [isChoosingMeal, setIsChoosingMeal] = useState(false);
   const [tab, setTab] = useState<FoodTab>('search');
   const [text, setText] = useState('');
+  const hasOpened = useHasOpened();
   const actions = useFoodActions(meal);
 
   function chooseMeal(chosenMeal: Meal): void {
@@ -87,12 +91,16 @@ export function AddFoodSheet({ route }: StaticScreenProps<{ meal?: Meal } | unde
         {isChoosingMeal && <MealControl value={meal} onChange={chooseMeal} />}
         <SearchBar meal={meal} text={tab === 'search' ? text : ''} onChangeText={changeText} />
       </View>
-      <FoodTabBar value={tab} onChange={changeTab} />
-      {tab === 'search' && <SearchTab meal={meal} text={text} {...actions} />}
-      {tab === 'browse' && <BrowseTab {...actions} />}
-      {tab === 'recent' && <RecentTab {...actions} />}
-      {tab === 'favorites' && <FavoritesTab {...actions} />}
-      {tab === 'custom' && <CustomTab {...actions} />}
+      {hasOpened && (
+        <>
+          <FoodTabBar value={tab} onChange={changeTab} />
+          {tab === 'search' && <SearchTab meal={meal} text={text} {...actions} />}
+          {tab === 'browse' && <BrowseTab {...actions} />}
+          {tab === 'recent' && <RecentTab {...actions} />}
+          {tab === 'favorites' && <FavoritesTab {...actions} />}
+          {tab === 'custom' && <CustomTab {...actions} />}
+        </>
+      )}
     </Sheet>
   );
 }
