@@ -7,7 +7,7 @@ import { listRecords, selectRecords } from './recordQueries';
 const MAX_RECENT_EXERCISE_COUNT = 5;
 const SCANNED_ENTRY_COUNT = 100;
 
-export interface RecentExercise extends Exercise {
+interface RecentExercise extends Exercise {
   lastMinutes: number;
 }
 

@@ -22,7 +22,7 @@ export interface Transaction extends SqlConnection, RecordEnvironment {
   markChanged(table: string): void;
 }
 
-export type CommitListener = (changedTables: ReadonlySet<string>) => void;
+type CommitListener = (changedTables: ReadonlySet<string>) => void;
 
 export interface UserDatabase
   extends Pick<QueuedConnection, 'selectRows' | 'runExclusive'>, RecordEnvironment {

@@ -30,3 +30,10 @@ test('the week starts on Sunday in the US', async ({ openDevice }) => {
   const days = page.getByRole('group', { name: 'Week' }).getByRole('button');
   await expect(days.first()).toHaveAccessibleName(/^Sunday 3 January/);
 });
+
+test('the browser tab is named after the focused route', async ({ page }) => {
+  await getButton(page, 'Quick Entry').click();
+  await expect(page).toHaveTitle('Quick Entry · Lipidary');
+  await getButton(page, 'Close').click();
+  await expect(page).toHaveTitle('Log · Lipidary');
+});

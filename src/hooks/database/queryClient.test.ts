@@ -28,12 +28,12 @@ function waitForData(observer) {
   });
 }
 
-function observeNotes(queryClient, queryFn) {
+function observeNotes(queryClient, queryFn, priority) {
   return new QueryObserver(queryClient, {
     ...LOCAL_QUERY_OPTIONS,
     gcTime: Infinity,
     queryKey: ['notes'],
-    meta: { tables: ['dayNotes'] },
+    meta: { tables: ['dayNotes'], priority },
     queryFn,
   });
 }
@@ -49,6 +49,18 @@ test("a commit during a query's first load reruns the query", async () => {
   });
 
   assert.equal(await waitForData(observer), 1);
+});
+
+test('a low-priority query reruns after a delay', async () => {
+  const database = await openTestDatabase();
+  const queryClient = createQueryClient(database);
+  const observer = observeNotes(queryClient, () => listRecords(database, 'dayNotes'), 'low');
+  await waitForData(observer);
+
+  await commitChanges(database, [NOTE_CHANGE]);
+
+  assert.equal(observer.getCurrentResult().isFetching, false);
+  assert.equal((await waitForData(observer)).length, 1);
 });
 
 test('waitForFirstRefetch resolves once the committed rows are in the cache', async () => {
