@@ -16,6 +16,8 @@ export interface ListRowProps {
   /** Replaces the chevron. It may be a control only if the row has no `onPress`. */
   trailing?: ReactNode;
   onPress?: PressHandler;
+  /** Loads the data of the screen that `onPress` opens, while the finger is still down. */
+  onPrefetch?(): unknown;
 }
 
 const ROW_CLASSES = 'min-h-[68px] flex-row items-center gap-3 border-t border-hairline px-4 py-3';
@@ -27,6 +29,7 @@ export function ListRow({
   color,
   trailing,
   onPress,
+  onPrefetch,
 }: ListRowProps): ReactNode {
   const content = (
     <>
@@ -43,7 +46,11 @@ export function ListRow({
 
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
   return (
-    <Touchable onPress={onPress} className={`${ROW_CLASSES} web:-outline-offset-2`}>
+    <Touchable
+      onPressIn={onPrefetch}
+      onPress={onPress}
+      className={`${ROW_CLASSES} web:-outline-offset-2`}
+    >
       {content}
       {!trailing && <Icon name="chevron-right" color="textMuted" size={20} />}
     </Touchable>

@@ -26,6 +26,7 @@ export function Touchable({ onPress, className = '', ...props }: TouchableProps)
     <Pressable
       role="button"
       className={`active:opacity-60 ${props.disabled ? 'opacity-40' : ''} ${className}`}
+      delayPressIn={0}
       onPress={handlePress}
       {...props}
     />

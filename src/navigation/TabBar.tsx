@@ -41,7 +41,6 @@ const TabButton = memo(function TabButton({
       accessibilityState={{ selected: isActive }}
       // The tab loads while the finger is still down.
       onPressIn={() => isActive || onPreload(name)}
-      delayPressIn={0}
       onPress={() => onSelect(name)}
       className={`min-h-16 items-center justify-center gap-1 rounded-row ${hasRail ? 'w-20' : 'flex-1'} ${hasRail && isActive ? 'bg-raised' : 'bg-card'}`}
     >

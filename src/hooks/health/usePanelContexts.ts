@@ -9,7 +9,11 @@ import {
 } from '@/domain/health/panelComparison';
 import type { SqlReader } from '@/sql/connection';
 
-import { useDatabaseQuery } from '../database/useDatabaseQuery';
+import {
+  useDatabasePrefetch,
+  useDatabaseQuery,
+  type DatabaseQuery,
+} from '../database/useDatabaseQuery';
 import { useToday } from '../diary/useDays';
 
 export interface PanelContexts {
@@ -26,15 +30,31 @@ async function loadContext(reader: SqlReader, panelDate: Day, today: Day): Promi
   return summarizePanelContext(panelDate, { entries, weighIns }, today);
 }
 
-/** The diet and weight in the weeks before each of two panels. */
-export function usePanelContexts(earlierDate: Day, laterDate: Day): UseQueryResult<PanelContexts> {
-  const today = useToday();
-  return useDatabaseQuery({
+function createContextsQuery(
+  earlierDate: Day,
+  laterDate: Day,
+  today: Day,
+): DatabaseQuery<PanelContexts> {
+  return {
     key: ['panelContexts', earlierDate, laterDate, today],
     tables: ['logEntries', 'weightEntries'],
-    load: async (reader) => ({
-      earlier: await loadContext(reader, earlierDate, today),
-      later: await loadContext(reader, laterDate, today),
-    }),
-  });
+    async load(reader) {
+      const [earlier, later] = await Promise.all([
+        loadContext(reader, earlierDate, today),
+        loadContext(reader, laterDate, today),
+      ]);
+      return { earlier, later };
+    },
+  };
+}
+
+/** The diet and weight in the weeks before each of two panels. */
+export function usePanelContexts(earlierDate: Day, laterDate: Day): UseQueryResult<PanelContexts> {
+  return useDatabaseQuery(createContextsQuery(earlierDate, laterDate, useToday()));
+}
+
+export function usePrefetchPanelContexts(earlierDate: Day, laterDate: Day): () => Promise<void> {
+  const today = useToday();
+  const prefetchQuery = useDatabasePrefetch();
+  return () => prefetchQuery(createContextsQuery(earlierDate, laterDate, today));
 }

@@ -17,10 +17,14 @@ import { createDayField } from '@/domain/text/fieldSchemas';
 import { formatMealSlot } from '@/locales/formatPlan';
 import { i18n } from '@/locales/i18n';
 
-import { useDatabaseQuery } from '../database/useDatabaseQuery';
+import {
+  useDatabasePrefetch,
+  useDatabaseQuery,
+  type DatabaseQuery,
+} from '../database/useDatabaseQuery';
 import { useDatabaseWrite, type DatabaseWrite } from '../database/useDatabaseWrite';
 import { useDeleteRecord } from '../database/useRecords';
-import { useToday } from '../diary/useDays';
+import { getCurrentWeek, useToday } from '../diary/useDays';
 import { useLogEntryWrite } from '../diary/useLogEntries';
 
 /** Returns the route's `day` parameter if it is a loggable day, and otherwise today. */
@@ -29,14 +33,22 @@ export function useRouteDay(routeDay: string | undefined): Day {
   return createDayField(getLoggableRange(today)).safeParse(routeDay).data ?? today;
 }
 
-/** While `range` loads, the data is that of the previous range. */
-export function useWeekPlan(range: DayRange): UseQueryResult<WeekPlan> {
-  return useDatabaseQuery({
+function createWeekPlanQuery(range: DayRange): DatabaseQuery<WeekPlan> {
+  return {
     key: ['weekPlan', range],
     tables: ['planItems', 'logEntries', 'goals', 'foods'],
     load: (reader) => readWeekPlan(reader, range),
-    keepsPreviousData: true,
-  });
+  };
+}
+
+/** While `range` loads, the data is that of the previous range. */
+export function useWeekPlan(range: DayRange): UseQueryResult<WeekPlan> {
+  return useDatabaseQuery({ ...createWeekPlanQuery(range), keepsPreviousData: true });
+}
+
+export function usePrefetchCurrentWeekPlan(): () => Promise<void> {
+  const prefetchQuery = useDatabasePrefetch();
+  return () => prefetchQuery(createWeekPlanQuery(getCurrentWeek()));
 }
 
 export function usePlanItems(range: DayRange): UseQueryResult<PlanItem[]> {

@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
   addOwnShoppingItem,
@@ -12,26 +12,35 @@ import {
 import type { DayRange } from '@/domain/days';
 import type { ShoppingRow } from '@/domain/planning/shoppingList';
 
-import { useDatabaseQuery } from '../database/useDatabaseQuery';
+import {
+  useDatabasePrefetch,
+  useDatabaseQuery,
+  type DatabaseQuery,
+} from '../database/useDatabaseQuery';
 import { useDatabaseWrite, type DatabaseWrite } from '../database/useDatabaseWrite';
 
-const SHOPPING_LIST_KEY = ['shoppingList'];
+const SHOPPING_LIST_QUERY: DatabaseQuery<ShoppingList> = {
+  key: ['shoppingList'],
+  tables: ['shoppingRanges', 'shoppingItems', 'shoppingChecks', 'planItems', 'recipes'],
+  load: readShoppingList,
+};
 
 export function useShoppingList(): UseQueryResult<ShoppingList> {
-  return useDatabaseQuery({
-    key: SHOPPING_LIST_KEY,
-    tables: ['shoppingRanges', 'shoppingItems', 'shoppingChecks', 'planItems', 'recipes'],
-    load: readShoppingList,
-  });
+  return useDatabaseQuery(SHOPPING_LIST_QUERY);
+}
+
+export function usePrefetchShoppingList(): () => Promise<void> {
+  const prefetchQuery = useDatabasePrefetch();
+  return () => prefetchQuery(SHOPPING_LIST_QUERY);
 }
 
 /** Resolves once the list has reloaded, so that the next screen does not show the previous list. */
 export function useSaveShoppingRange(): DatabaseWrite<DayRange> {
-  const queryClient = useQueryClient();
+  const prefetchList = usePrefetchShoppingList();
   const saveRange = useDatabaseWrite(saveShoppingRange);
   return async (range, successMessage) => {
     const isSaved = await saveRange(range, successMessage);
-    await queryClient.refetchQueries({ queryKey: SHOPPING_LIST_KEY }, { cancelRefetch: false });
+    await prefetchList();
     return isSaved;
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/domain/days';
 import type { DayProgress } from '@/domain/diary/dayProgress';
+import { usePrefetchWeek } from '@/hooks/diary/useDiary';
 
 import { describeDayProgress } from './dayStatus';
 
@@ -28,12 +29,14 @@ export function SelectableDay({
   className,
   children,
 }: SelectableDayProps): ReactNode {
+  const prefetchWeek = usePrefetchWeek();
   return (
     <Touchable
       aria-label={describeDayProgress(progress)}
       aria-current={isSelected ? 'date' : undefined}
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
+      onPressIn={() => prefetchWeek(progress.day)}
       onPress={() => onSelect(progress.day)}
       className={className}
     >

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -28,7 +28,12 @@ interface SummaryCardProps {
   profile: Profile;
 }
 
-export function SummaryCard({ day, entries, goals, profile }: SummaryCardProps): ReactNode {
+export const SummaryCard = memo(function SummaryCard({
+  day,
+  entries,
+  goals,
+  profile,
+}: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { total, goalMg, status, fill } = calculateDayProgress(day, entries, goals);
@@ -110,4 +115,4 @@ export function SummaryCard({ day, entries, goals, profile }: SummaryCardProps):
       </View>
     </Pressable>
   );
-}
+});

@@ -14,6 +14,7 @@ import { calculateLipidFigures } from '@/domain/health/lipidFigures';
 import type { LipidResult } from '@/domain/health/lipidResult';
 import { useUnitSystem } from '@/hooks/app/useSettings';
 import type { HealthLog } from '@/hooks/health/useHealthLog';
+import { usePrefetchPanelContexts } from '@/hooks/health/usePanelContexts';
 import { formatDay } from '@/locales/formatDay';
 import { formatLipidChange, getLipidName } from '@/locales/formatLipid';
 import { formatPanelCaption } from '@/locales/formatPanel';
@@ -27,6 +28,7 @@ function ComparisonRow({ previous, latest }: ComparisonRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unitSystem = useUnitSystem();
+  const prefetchContexts = usePrefetchPanelContexts(previous.date, latest.date);
   const before = calculateLipidFigures(previous);
   const after = calculateLipidFigures(latest);
 
@@ -43,6 +45,7 @@ function ComparisonRow({ previous, latest }: ComparisonRowProps): ReactNode {
       icon="compare-horizontal"
       title={t('health.comparison.title')}
       subtitle={subtitle}
+      onPrefetch={prefetchContexts}
       onPress={() => navigation.navigate('PanelComparison')}
     />
   );

@@ -10,6 +10,8 @@ import { ListRow } from '@/components/ListRow';
 import { PremiumRow } from '@/components/PremiumRow';
 import { useBaseTargets } from '@/hooks/diary/useGoals';
 import { useProfile } from '@/hooks/health/useProfile';
+import { usePrefetchCurrentWeekPlan } from '@/hooks/planning/usePlan';
+import { usePrefetchShoppingList } from '@/hooks/planning/useShoppingList';
 
 import { RecipesRow } from '../Recipes/RecipesRow';
 
@@ -23,6 +25,8 @@ function SettingsPrefetch(): ReactNode {
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const prefetchWeekPlan = usePrefetchCurrentWeekPlan();
+  const prefetchShoppingList = usePrefetchShoppingList();
   return (
     <Screen title={t('shell.tabs.More')}>
       <ListGroup title={t('recipes.section')}>
@@ -31,12 +35,14 @@ export function MoreScreen(): ReactNode {
           icon="calendar-week-outline"
           title={t('planner.title')}
           subtitle={t('planner.summary')}
+          onPrefetch={prefetchWeekPlan}
           onPress={() => navigation.navigate('MealPlanner')}
         />
         <PremiumRow
           icon="cart-outline"
           title={t('shopping.title')}
           subtitle={t('shopping.summary')}
+          onPrefetch={prefetchShoppingList}
           onPress={() => navigation.navigate('ShoppingList')}
         />
       </ListGroup>
