@@ -2,6 +2,7 @@ import { isWeighedLine, type FoodLine } from '@/domain/recipes/foodLine';
 import { splitWords } from '@/domain/search/words';
 
 import { parseLine, type ParsedLine } from './parsing/parseLine';
+import type { Rewrite } from './parsing/rewrites';
 import { COOKING_FATS } from './parsing/vocabulary';
 
 /** Captures the phrase after "in" and its fat: "a little olive oil" and "oil". */
@@ -11,6 +12,19 @@ const FAT_PHRASE_PATTERN = new RegExp(
 );
 /** The oil of these lines is from the can, and is not eaten as a food of its own. */
 const PACKED_PATTERN = /\b(packed in|drained\W*$)/i;
+
+/** The catalogue's fried foods are mostly battered or deep-fried, and include their fat. */
+const FRYING_VERBS = '(?:(?:pan|stir|shallow)[ -])?(?<!deep[ -])fried|saut[eé]ed';
+const FRYING_PATTERN = new RegExp(`\\b(?:${FRYING_VERBS})\\b`, 'i');
+
+/** Reads "cod fried in 1 tbsp oil" as plain cod and oil, so that the oil counts once. */
+export const MEASURED_FAT_REWRITE: Rewrite = [
+  new RegExp(
+    `,? (?:${FRYING_VERBS}|scrambled) in (?=[\\d½¼¾](?:[^ ,()]* ){1,4}(?:${COOKING_FATS})\\b)`,
+    'gi',
+  ),
+  ', ',
+];
 
 /** A doubtful product may match only by its fat: sardines in oil for "chicken in oil". */
 function includesFat(line: FoodLine, fatName: string): boolean {
@@ -29,5 +43,8 @@ export function splitCookingFat(line: FoodLine): { food: ParsedLine; fat: Parsed
   if (!phrase || PACKED_PATTERN.test(line.text)) return null;
   const fat = parseLine(fatText);
   if (fat.measures.length === 0 && includesFat(line, fatName)) return null;
-  return { food: parseLine(line.text.replace(phrase, '')), fat };
+
+  const foodText = line.text.replace(phrase, '');
+  const isEgg = /\beggs?\b/i.test(foodText);
+  return { food: parseLine(isEgg ? foodText : foodText.replace(FRYING_PATTERN, 'cooked')), fat };
 }

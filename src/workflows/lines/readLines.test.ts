@@ -121,8 +121,15 @@ for (const [text, expectedName, expectedGrams, expectedFatName] of [
 
 test('a cooking fat with a typed amount is counted', async () => {
   const lines = await readRecipe('2 eggs fried in 10 g butter');
-  assert.deepEqual(lines.map(getLineGrams), [92, 10]);
+  assert.deepEqual(lines.map(getLineGrams), [100, 10]);
 });
+
+for (const text of ['150 g chicken breast fried in 1 tbsp oil', '1 onion fried in ghee']) {
+  test(`"${text}" does not match a food that already includes frying fat`, async () => {
+    const [foodLine] = await readMeal(text);
+    assert.doesNotMatch(foodLine.food.name, /fried|sauteed/i);
+  });
+}
 
 test('any line gives at least one valid result', async () => {
   const fragment = fc.constantFrom(

@@ -3,6 +3,7 @@ import type { Food } from '@/domain/food/food';
 import { searchLibrary } from '@/domain/food/library';
 import { splitStems, splitWords } from '@/domain/search/words';
 
+import { MEASURED_FAT_REWRITE } from './cookingFat';
 import type { LineContext, LineSources } from './lineSources';
 import { createNameComparator, hasExtraWord } from './matching/compareName';
 import { findMatch } from './matching/findMatch';
@@ -28,6 +29,7 @@ const CONJUNCTION_PATTERN = /\b(and|with(?! (added )?salt)|plus|on|n)\b|[&+]/i;
 const SEPARATOR_REWRITES: Rewrite[] = [
   [/ w\/o(ut)? /gi, ' without '],
   [/ w\/ ?/gi, ' with '],
+  MEASURED_FAT_REWRITE,
   [/, (?=(fried|cooked|scrambled|roasted|saut[eé]ed) in )/gi, ' '],
   [/\b(eggs?), ((?:white|yolk)s? only)\b/gi, '$1 ($2)'],
   [
