@@ -13,7 +13,7 @@ import { useColorScheme } from '@/theme/theme';
 
 import { createStageCondition } from './appStage';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { StackBoundary, TabBoundary } from './RouteBoundary';
+import { SelectedTabContext, StackBoundary, TabBoundary } from './RouteBoundary';
 import { SCREENS, SHEETS, TABS } from './routes';
 import { TabBar } from './TabBar';
 
@@ -21,6 +21,9 @@ const useIsDiaryOpen = createStageCondition('diary');
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
+  layout: ({ children, state }) => (
+    <SelectedTabContext value={state.routes[state.index]?.key}>{children}</SelectedTabContext>
+  ),
   screenLayout: ({ children }) => <TabBoundary>{children}</TabBoundary>,
   backBehavior: 'history',
   screens: TABS,

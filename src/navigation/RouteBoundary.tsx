@@ -1,10 +1,5 @@
-import {
-  useIsFocused,
-  useNavigation,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { createContext, useContext, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -71,10 +66,15 @@ export function StackBoundary({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
+/**
+ * The selected tab's route key. `useNavigationState` misses a change of tab that comes from a
+ * `screen` parameter, because the navigator applies that parameter while rendering.
+ */
+export const SelectedTabContext = createContext<string | undefined>(undefined);
+
 /** The selected tab stays visible while unfocused, because a sheet covers only part of it. */
 export function TabBoundary({ children }: { children: ReactNode }): ReactNode {
-  const { key } = useRoute();
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
+  const isSelected = useContext(SelectedTabContext) === useRoute().key;
   return (
     <RouteBoundary isHidden={!isSelected}>
       <StartupGate>{children}</StartupGate>

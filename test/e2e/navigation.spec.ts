@@ -1,6 +1,6 @@
 import { getButton, getSummary, openDayLogAt } from './support/dayLog';
 import { expect, test } from './support/fixtures';
-import { openAddFood } from './support/foods';
+import { logFood, openAddFood } from './support/foods';
 
 test('a double tap on a button that opens a sheet leaves the sheet open', async ({ page }) => {
   await getButton(page, 'Quick Entry').dblclick();
@@ -15,6 +15,13 @@ test('a double tap on "Add to log" logs once and presses nothing beneath it', as
   await getButton(page, 'Add to log').dblclick({ delay: 50 });
   await expect(getSummary(page)).toContainText('150 / 300 mg');
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('logging a food from another tab shows Day Log', async ({ page }) => {
+  await expect(getSummary(page)).toBeVisible();
+  await page.getByRole('link', { name: 'Charts' }).click();
+  await logFood(page);
+  await expect(getSummary(page).getByText('114 mg remaining')).toBeVisible();
 });
 
 test('Escape closes a sheet after its focused button has unmounted', async ({ page }) => {
