@@ -32,6 +32,11 @@ test('a food can be logged by keyboard alone, with visible focus @a11y', async (
   await expect(getSummary(page)).toContainText('114 mg remaining');
 });
 
+test('Enter on a tab opens it @a11y', async ({ page }) => {
+  await page.getByRole('link', { name: 'Charts' }).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Charts' })).toBeVisible();
+});
+
 test('Escape closes a sheet and returns focus to its opener @a11y', async ({ page }) => {
   const opener = page.getByRole('button', { name: 'Add to Breakfast' });
   await opener.press('Enter');

@@ -14,6 +14,15 @@ function activateSelectable(event: KeyboardEvent): void {
   target.click();
 }
 
+/** react-native-web leaves Enter on a link to the browser, which activates only an anchor. */
+function activateLink(event: KeyboardEvent): void {
+  const target = event.target as HTMLElement;
+  if (!target.matches('[role="link"]:not(a)')) return;
+  // Otherwise `onPressIn` would run after `onPress`.
+  event.stopPropagation();
+  target.click();
+}
+
 export function FocusScope({
   isActive,
   isHidden,
@@ -60,6 +69,7 @@ export function FocusScope({
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key === 'Escape') onEscape?.();
     if (event.key === ' ') activateSelectable(event);
+    if (event.key === 'Enter') activateLink(event);
   }
 
   return (
