@@ -1,5 +1,5 @@
 import { createActionCounter } from './support/actionCounter';
-import { getButton, getEntryRow, getMeal } from './support/dayLog';
+import { getButton, getEntryRow, getMeal, logQuickEntry } from './support/dayLog';
 import { expect, test } from './support/fixtures';
 import { getFoodRows, openAddFood } from './support/foods';
 
@@ -30,6 +30,16 @@ test('one undo reverts a typed meal', async ({ page }) => {
   await expect(getEntryRow(page, 'Bananas')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expect(page.getByText('Tap + to log your first food')).toBeVisible();
+});
+
+test('a typed meal is in view on a small phone with 200% text @a11y', async ({ openDevice }) => {
+  const page = await openDevice({
+    viewport: { width: 320, height: 568 },
+    args: ['--blink-settings=defaultFontSize=32'],
+  });
+  await logQuickEntry(page, 150);
+  const meal = await typeMeal(page, '2 eggs and a banana');
+  await expect(meal.getByRole('button', { name: /2 eggs/ })).toBeInViewport({ ratio: 0.4 });
 });
 
 test('a corrected match is remembered for the next meal', async ({ page }) => {

@@ -15,6 +15,7 @@ import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
 import { useAddLogEntries } from '@/hooks/diary/useLogEntries';
 import { useMealState } from '@/hooks/diary/useMealState';
 import { useLayout } from '@/hooks/ui/useLayout';
+import { dismissToast } from '@/hooks/ui/useToast';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { BrowseTab } from './BrowseTab';
@@ -51,6 +52,9 @@ export function AddFoodSheet({ route }: StaticScreenProps<{ meal?: Meal } | unde
   const [text, setText] = useState('');
   const hasOpened = useHasOpened();
   const actions = useFoodActions(meal);
+  const searchText = tab === 'search' ? text : '';
+  // With large text, the tab bar and a toast would leave no height for the search results.
+  const hasTabBar = !isCompact || searchText === '';
 
   function chooseMeal(chosenMeal: Meal): void {
     setMeal(chosenMeal);
@@ -60,6 +64,7 @@ export function AddFoodSheet({ route }: StaticScreenProps<{ meal?: Meal } | unde
   function changeText(newText: string): void {
     setText(newText);
     setTab('search');
+    if (isCompact) dismissToast();
   }
 
   function changeTab(newTab: FoodTab): void {
@@ -89,11 +94,11 @@ export function AddFoodSheet({ route }: StaticScreenProps<{ meal?: Meal } | unde
       <View className="gap-2 px-5">
         {isCompact && mealButton}
         {isChoosingMeal && <MealControl value={meal} onChange={chooseMeal} />}
-        <SearchBar meal={meal} text={tab === 'search' ? text : ''} onChangeText={changeText} />
+        <SearchBar meal={meal} text={searchText} onChangeText={changeText} />
       </View>
       {hasOpened && (
         <>
-          <FoodTabBar value={tab} onChange={changeTab} />
+          {hasTabBar && <FoodTabBar value={tab} onChange={changeTab} />}
           {tab === 'search' && <SearchTab meal={meal} text={text} {...actions} />}
           {tab === 'browse' && <BrowseTab {...actions} />}
           {tab === 'recent' && <RecentTab {...actions} />}
