@@ -22,11 +22,11 @@ export const ServingSummary = memo(function ServingSummary({
   const { hasTwoColumns, isCompact } = useLayout();
   if (hasTwoColumns || isCompact || !lines.some(isWeighedLine)) return null;
   return (
-    <View accessible className="flex-row gap-3 px-1">
+    <View accessible className="flex-row flex-wrap gap-x-3 px-1">
       <Text variant="label" color="textSecondary">
         {t('recipes.totals.title')}
       </Text>
-      <View className="flex-1">
+      <View className="max-w-full">
         <HeadlineFigures {...createPreviewEntry(lines, servingCount)} />
       </View>
     </View>

@@ -54,7 +54,7 @@ export const TotalsCard = memo(function TotalsCard({
 
   return (
     <Card title={title}>
-      <NutrientTiles entries={entries} />
+      <NutrientTiles isInCard entries={entries} />
       {gaps.length > 0 && <Notice message={gaps.join(' ')} />}
       {lines.some(isWeighedLine) && (
         <Button
