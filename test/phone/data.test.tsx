@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listRecords } from '@/db/recordQueries';
+import { addDays } from '@/domain/days';
+import { selectDay } from '@/hooks/diary/useDays';
 
 import { createIncomingFile, readSample } from '../support/dataFiles';
 import { createQuickEntry } from '../support/foods';
@@ -75,4 +77,16 @@ test('Delete all data removes the records and the temporary files', async () => 
   expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen();
   expect(await listRecords(database, 'logEntries')).toEqual([]);
   expect(services.files.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
+test('Day Log starts on today after Delete all data', async () => {
+  await renderApp('delete-data', { records });
+  await act(async () => selectDay(addDays(TODAY, -8)));
+
+  await pressControl('Delete all data');
+  await pressControl('Delete from this device');
+  await pressControl(/^Skip/);
+
+  await screen.findByText('0 / 300 mg');
+  expect(screen.queryByText('8 days ago')).not.toBeOnTheScreen();
 });

@@ -3,11 +3,13 @@ import { signOutOfBrowser, wipeDevice } from '@/workflows/account/signOut';
 
 import { useServices } from '../app/useServices';
 import { updateSettings } from '../app/useSettings';
+import { selectDay, useToday } from '../diary/useDays';
 import { showToast } from '../ui/useToast';
 import { useDataTask, type TaskStatus } from './useDataTask';
 
 export function useDataDeletion(): { status: TaskStatus; deleteAllData(): Promise<void> } {
   const services = useServices();
+  const today = useToday();
   const { status, runTask } = useDataTask();
 
   function deleteAllData(): Promise<void> {
@@ -17,6 +19,7 @@ export function useDataDeletion(): { status: TaskStatus; deleteAllData(): Promis
       if (services.isWebAccess) await signOutOfBrowser(services, { clearsCopy: true });
       else await wipeDevice(services);
 
+      selectDay(today);
       updateSettings({ isOnboarded: false, isHealthImportEnabled: false });
       // This also replaces any toast whose Undo would write a record back.
       showToast({ message: i18n.t('yourData.deletion.finished') });
