@@ -79,8 +79,7 @@ export const SummaryCard = memo(function SummaryCard({
           {formatNutrientValue('cholesterolMg', goalMg)}
         </Text>
         <Text variant="figure" color="textMuted">
-          {' '}
-          {NUTRIENTS.cholesterolMg.unit}
+          &nbsp;{NUTRIENTS.cholesterolMg.unit}
         </Text>
       </Text>
       <ProgressBar
