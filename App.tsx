@@ -2,10 +2,15 @@ import './src/theme/global.css';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { useDeferredValue, useEffect, type ComponentType, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, type ComponentType, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  type Metrics,
+} from 'react-native-safe-area-context';
 
 import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { ThemeProvider } from '@/components/layout/ThemeProvider';
@@ -19,6 +24,13 @@ import { StartupProblemScreen } from '@/screens/Startup/StartupProblemScreen';
 import type { Services } from '@/services/services';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** A browser has no `initialWindowMetrics`, and without metrics the app would wait for a layout. */
+function getInitialMetrics(): Metrics {
+  const { width, height } = Dimensions.get('window');
+  const insets = { top: 0, right: 0, bottom: 0, left: 0 };
+  return initialWindowMetrics ?? { frame: { x: 0, y: 0, width, height }, insets };
+}
 
 interface AppProps {
   startup: Startup;
@@ -51,10 +63,10 @@ function AppContent({ startup, Footer }: AppProps): ReactNode {
   );
 }
 
-function App(props: AppProps): ReactNode {
+const App = memo(function App(props: AppProps): ReactNode {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={getInitialMetrics()}>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider>
             <AppContent {...props} />
@@ -63,7 +75,7 @@ function App(props: AppProps): ReactNode {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
-}
+});
 
 /**
  * Returns the root component. The database starts opening at once, before React first renders.
