@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -8,13 +8,14 @@ import { devicePrinter } from '@/services/printer/devicePrinter';
 
 import { PREMIUM_ACCOUNT } from '../support/accounts';
 import { renderApp, TODAY } from './support/renderApp';
+import { pressControl } from './support/userActions';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function shareReport() {
   await renderApp('report', { account: PREMIUM_ACCOUNT, services: { printer: devicePrinter } });
-  fireEvent.press(await screen.findByLabelText('Share PDF'));
+  await pressControl('Share PDF');
 }
 
 test('the report is shared as a PDF named after its dates', async () => {
