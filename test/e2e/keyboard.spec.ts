@@ -1,4 +1,4 @@
-import { getEntryRow, getMeal, getSummary } from './support/dayLog';
+import { getButton, getEntryRow, getMeal, getSummary } from './support/dayLog';
 import { expect, test } from './support/fixtures';
 import { EGG_NAME, getAddFoodSheet, getFoodRows, openFoodDetail } from './support/foods';
 
@@ -12,6 +12,14 @@ async function tabToControl(control) {
   }
   await expect(control).toBeFocused();
   await expect(control).not.toHaveCSS('outline-style', 'none');
+}
+
+/** Types in Quick Entry, presses Escape, and answers the prompt with `buttonName`. */
+async function answerDiscardPrompt(page, buttonName) {
+  await getButton(page, 'Quick Entry').press('Enter');
+  await page.getByLabel('Cholesterol (mg)').fill('50');
+  await page.keyboard.press('Escape');
+  await getButton(page.getByRole('alertdialog'), buttonName).press('Enter');
 }
 
 test('a food can be logged by keyboard alone, with visible focus @a11y', async ({ page }) => {
@@ -43,6 +51,16 @@ test('Escape closes a sheet and returns focus to its opener @a11y', async ({ pag
   await expect(page.getByRole('searchbox')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(opener).toBeFocused();
+});
+
+test('"Keep editing" returns focus to the field @a11y', async ({ page }) => {
+  await answerDiscardPrompt(page, 'Keep editing');
+  await expect(page.getByLabel('Cholesterol (mg)')).toBeFocused();
+});
+
+test('"Discard" returns focus to the opener of the sheet @a11y', async ({ page }) => {
+  await answerDiscardPrompt(page, 'Discard');
+  await expect(getButton(page, 'Quick Entry')).toBeFocused();
 });
 
 test("a sheet's main button stays in view as a keyboard resizes it @a11y", async ({ page }) => {

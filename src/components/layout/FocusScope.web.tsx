@@ -6,6 +6,9 @@ const SELECTABLE_ROLES = ['checkbox', 'radio', 'tab'];
 
 let lastFocusedScope: HTMLElement | null = null;
 
+/** For each active scope, a function that moves focus back into it. */
+const focusRestorers = new Set<() => void>();
+
 /** react-native-web activates only buttons with Space; ARIA expects it of these roles too. */
 function activateSelectable(event: KeyboardEvent): void {
   const target = event.target as HTMLElement;
@@ -35,14 +38,23 @@ export function FocusScope({
 
   useEffect(() => {
     const scope = scopeRef.current;
-    if (!isActive || !scope || scope.contains(document.activeElement)) return;
+    if (!isActive || !scope) return;
+    const restoreFocus = (): void => {
+      if (scope.contains(document.activeElement)) return;
+      const target = lastFocusedRef.current?.isConnected ? lastFocusedRef.current : scope;
+      // With a caret left in an inert scope, Chromium searches the document for it on every layout.
+      getSelection()?.removeAllRanges();
+      target.focus({ preventScroll: true });
+    };
     const opener = document.activeElement;
-    const target = lastFocusedRef.current?.isConnected ? lastFocusedRef.current : scope;
-    // With a caret left in an inert scope, Chromium searches the document for it on every layout.
-    getSelection()?.removeAllRanges();
-    target.focus({ preventScroll: true });
+    restoreFocus();
+    focusRestorers.add(restoreFocus);
     return () => {
-      if (isModal && opener instanceof HTMLElement) opener.focus();
+      focusRestorers.delete(restoreFocus);
+      if (!isModal) return;
+      if (opener instanceof HTMLElement) opener.focus();
+      // `opener` can be the body after `Keyboard.dismiss`, or can have unmounted with its screen.
+      focusRestorers.forEach((restoreScopeFocus) => restoreScopeFocus());
     };
   }, [isActive, isModal]);
 
