@@ -1,6 +1,6 @@
-import { getButton, getSummary, openDayLogAt } from './support/dayLog';
+import { getButton, getEntryRow, getSummary, openDayLogAt } from './support/dayLog';
 import { expect, test } from './support/fixtures';
-import { logFood, openAddFood } from './support/foods';
+import { EGG_NAME, logFood, openAddFood } from './support/foods';
 
 test('a double tap on a button that opens a sheet leaves the sheet open', async ({ page }) => {
   await getButton(page, 'Quick Entry').dblclick();
@@ -22,6 +22,15 @@ test('logging a food from another tab shows Day Log', async ({ page }) => {
   await page.getByRole('link', { name: 'Charts' }).click();
   await logFood(page);
   await expect(getSummary(page).getByText('114 mg remaining')).toBeVisible();
+});
+
+test("an entry's editor offers no Undo of the write that it loaded", async ({ page }) => {
+  await logFood(page);
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await getEntryRow(page, EGG_NAME).click();
+  await getButton(page, 'Save').click({ trial: true });
+  // A retrying assertion would also pass once the toast has timed out.
+  expect(await getButton(page, 'Undo').count()).toBe(0);
 });
 
 test('Escape closes a sheet after its focused button has unmounted', async ({ page }) => {
