@@ -1,9 +1,9 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoredRecord, TableName } from '@/domain/records/tables';
 import { useRecord } from '@/hooks/database/useRecords';
-import { dismissToast } from '@/hooks/ui/useToast';
+import { useDismissEarlierToast } from '@/hooks/ui/useToast';
 
 import { EmptyState } from './EmptyState';
 import type { FrameProps } from './layout/TitleBar';
@@ -31,11 +31,7 @@ export function RecordLoader<Table extends TableName>({
   const query = useRecord(table, id);
   const [record, setRecord] = useState<StoredRecord<Table> | null>(null);
   if (query.data && query.data.id !== record?.id) setRecord(query.data);
-
-  // An earlier toast's Undo could change the record, and the form would keep its old values.
-  useEffect(() => {
-    if (id !== undefined) dismissToast();
-  }, [id]);
+  useDismissEarlierToast(id);
 
   if (id === undefined) return children(null);
   if (record?.id === id) return children(record);

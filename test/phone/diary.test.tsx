@@ -162,3 +162,13 @@ test('copying a meal copies only its entries, to the chosen meal', async () => {
     { date: addDays(TODAY, 1), meal: 'dinner', amount: EGG_ENTRY.amount },
   ]);
 });
+
+test('reopening a saved note withdraws the Undo of that save', async () => {
+  await renderDiary('note');
+  await typeText('Note', 'Ate out');
+  await pressControl('Save');
+  await screen.findByRole('button', { name: 'Undo' });
+  await pressControl(/Ate out/);
+  await screen.findByDisplayValue('Ate out');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

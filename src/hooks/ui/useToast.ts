@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
@@ -21,6 +22,13 @@ export function useToast(): Toast | null {
 export function dismissToast(): void {
   clearTimeout(dismissTimer);
   useToastStore.setState({ toast: null });
+}
+
+/** For the editor of `recordId`: an earlier toast's Undo could change the record beneath its form. */
+export function useDismissEarlierToast(recordId: string | undefined): void {
+  useEffect(() => {
+    if (recordId !== undefined) dismissToast();
+  }, [recordId]);
 }
 
 /** For when the toast would cover the control that the user is likely to tap next. */

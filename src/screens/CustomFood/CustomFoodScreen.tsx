@@ -8,6 +8,7 @@ import type { Meal } from '@/domain/diary/meals';
 import { formatBarcode, isBarcode } from '@/domain/food/barcodes';
 import { createEmptyLabelText, getLabelText } from '@/domain/label/labelText';
 import { useUnitSystem } from '@/hooks/app/useSettings';
+import { useDismissEarlierToast } from '@/hooks/ui/useToast';
 
 import { CustomFoodForm } from './CustomFoodForm';
 
@@ -28,6 +29,7 @@ export function CustomFoodScreen({
   const { t } = useTranslation();
   const unitSystem = useUnitSystem();
   const { foodId, name = '', barcode = '', meal } = route.params ?? {};
+  useDismissEarlierToast(foodId);
 
   if (foodId === undefined) {
     const initialText = {

@@ -17,6 +17,7 @@ import { useRecord } from '@/hooks/database/useRecords';
 import { useSelectedDay, useToday } from '@/hooks/diary/useDays';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
+import { useDismissEarlierToast } from '@/hooks/ui/useToast';
 import { formatRelativeDay } from '@/locales/formatDay';
 
 import { ReplacedNotes } from './ReplacedNotes';
@@ -87,6 +88,7 @@ export function DayNoteSheet(): ReactNode {
   // Fixed when the sheet opens, so that a note typed across midnight keeps its text and its day.
   const [date] = useState(useSelectedDay());
   const query = useRecord('dayNotes', date);
+  useDismissEarlierToast(date);
   return (
     <SheetQueryView title={t('diary.note.title')} query={query}>
       {(note) => <NoteForm date={date} note={note} />}
