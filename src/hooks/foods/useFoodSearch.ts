@@ -55,6 +55,8 @@ export function useFoodSearch(text: string): FoodSearch {
     catalogFoods,
     isComplete: library !== undefined && search.data !== undefined,
     hasCatalogError: search.isError,
-    loadNextPage: () => void search.fetchNextPage({ cancelRefetch: false }),
+    loadNextPage() {
+      if (search.hasNextPage) void search.fetchNextPage({ cancelRefetch: false });
+    },
   };
 }
