@@ -65,10 +65,8 @@ export async function readIntakeOverview(
   reader: SqlReader,
   range: DayRange,
 ): Promise<IntakeOverview> {
-  const [references, history] = await Promise.all([
-    readProfile(reader).then((profile) => readReferenceIntakes(reader, profile, range.end)),
-    readIntakeHistory(reader, range),
-  ]);
+  const history = await readIntakeHistory(reader, range);
+  const references = await readReferenceIntakes(reader, history.profile, range.end);
   const keys = MICRONUTRIENT_GROUPS.flatMap((group) => listNutrientKeys(group));
   return { ...history, references, micronutrients: averageFoodNutrients(history.entries, keys) };
 }
