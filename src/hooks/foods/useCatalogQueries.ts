@@ -34,6 +34,11 @@ function useFoodPages(key: QueryKey, loadPage: PageLoader): UseInfiniteQueryResu
   });
 }
 
+/** Does nothing before the first page has loaded, as while the catalogue installs. */
+export function loadNextPage(query: UseInfiniteQueryResult<Food[]>): void {
+  if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** While `query` loads, the data is that of the previous query. */
 export function useCatalogSearch(query: string): UseInfiniteQueryResult<Food[]> {
   return useFoodPages(['catalogSearch', query], (catalog, cursor) =>

@@ -4,7 +4,7 @@ import { useDebounce } from 'use-debounce';
 import type { Food } from '@/domain/food/food';
 import { excludeListedFoods, searchLibrary } from '@/domain/food/library';
 
-import { useCatalogSearch } from './useCatalogQueries';
+import { loadNextPage, useCatalogSearch } from './useCatalogQueries';
 import { useFoodLibrary } from './useFoods';
 
 export const MIN_QUERY_LENGTH = 2;
@@ -55,8 +55,6 @@ export function useFoodSearch(text: string): FoodSearch {
     catalogFoods,
     isComplete: library !== undefined && search.data !== undefined,
     hasCatalogError: search.isError,
-    loadNextPage() {
-      if (search.hasNextPage) void search.fetchNextPage({ cancelRefetch: false });
-    },
+    loadNextPage: () => loadNextPage(search),
   };
 }

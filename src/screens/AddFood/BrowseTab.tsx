@@ -11,7 +11,11 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { Heading } from '@/components/Text';
 import { FOOD_CATEGORIES, type FoodCategory } from '@/domain/food/categories';
 import { formatNumber } from '@/domain/text/formatNumber';
-import { useSubcategories, useSubcategoryFoods } from '@/hooks/foods/useCatalogQueries';
+import {
+  loadNextPage,
+  useSubcategories,
+  useSubcategoryFoods,
+} from '@/hooks/foods/useCatalogQueries';
 import { useHardwareBack } from '@/hooks/ui/useHardwareBack';
 import { i18n } from '@/locales/i18n';
 
@@ -51,7 +55,7 @@ function SubcategoryFoodList({
     <FoodList
       items={query.data ?? []}
       footer={<CatalogStatus hasQueryError={query.isError} />}
-      onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(query)}
       {...actions}
     />
   );
