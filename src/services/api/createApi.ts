@@ -1,6 +1,7 @@
 import {
   create as createHttpClient,
   type AxiosAdapter,
+  type AxiosInstance,
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
@@ -50,6 +51,9 @@ function parseResponse({ path, reply }: Endpoint, { status, data }: AxiosRespons
 }
 
 export function createApi({ baseUrl, tokenStore, adapter }: ApiOptions): Api {
+  // Created by the first request, so that launch does not evaluate axios.
+  let httpClient: AxiosInstance | undefined;
+
   async function sendRequest(
     name: EndpointName,
     input?: Record<string, unknown>,
@@ -57,7 +61,8 @@ export function createApi({ baseUrl, tokenStore, adapter }: ApiOptions): Api {
     if (baseUrl === null) throw new ApiError('noServer', 'EXPO_PUBLIC_API_URL was not set');
 
     const endpoint: Endpoint = ENDPOINTS[name];
-    const response = await createHttpClient()
+    httpClient ??= createHttpClient();
+    const response = await httpClient
       .request({
         ...createRequestConfig(endpoint, input),
         baseURL: baseUrl,
